@@ -1,0 +1,21 @@
+export const PROJECT_STATUS_LABELS = {
+  planning: 'Planning',
+  piecing: 'Piecing',
+  ready_for_longarm: 'Ready for longarm',
+  finished: 'Finished',
+};
+
+export const PROJECT_SIZE_FIELDS = [
+  { name: 'finishedWidthIn', type: 'length', label: 'Finished width' },
+  { name: 'finishedLengthIn', type: 'length', label: 'Finished length' },
+];
+
+export const LONGARM_CHECKLIST = [
+  'Press top and backing',
+  'Square up',
+  'Trim threads',
+  'Backing and batting 4 in larger on each side',
+  'Mark the top edge',
+  'Stay-stitch edges if bias',
+  'Note quilting preference',
+];

@@ -1,0 +1,37 @@
+import { updateProject } from '../projects/projectChanges.js';
+import { putRecord } from '../storage/changes.js';
+
+export function createCalculationDraft(calculator, { projectId, inputs, measure, result }) {
+  return {
+    projectId,
+    calculatorKey: calculator.key,
+    label: calculator.title,
+    inputs,
+    settings: Object.fromEntries(['units', ...calculator.settingNames].map(name => [name, measure[name]])),
+    results: { headline: result.headline, detail: result.detail, values: result.values },
+  };
+}
+
+/** Finds a saved calculation with the same inputs and settings, in the same project or in none. */
+export function findIdenticalCalculation(records, draft) {
+  const matches = records
+    .listRecords('calculations')
+    .filter(
+      saved =>
+        saved.calculatorKey === draft.calculatorKey &&
+        JSON.stringify(saved.inputs) === JSON.stringify(draft.inputs) &&
+        Object.entries(draft.settings).every(([name, value]) => saved.settings[name] === value),
+    );
+  return (
+    matches.find(saved => saved.projectId === draft.projectId) ??
+    matches.find(saved => saved.projectId === null)
+  );
+}
+
+export function saveCalculation(transaction, id, draft) {
+  const createdAt = transaction.getRecord('calculations', id)?.createdAt ?? transaction.now;
+  return [
+    putRecord('calculations', { ...draft, id, createdAt }),
+    ...updateProject(transaction, draft.projectId),
+  ];
+}

@@ -1,0 +1,4 @@
+export * from './parse.js';
+export * from './round.js';
+export * from './format.js';
+export * from './measureContext.js';

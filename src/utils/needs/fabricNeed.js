@@ -1,0 +1,50 @@
+import { ceilCount, floorCount, roundUpToYards } from '../measure/index.js';
+
+/**
+ * Builds a fabric need, the one shape that calculators, planners and shopping items share.
+ * `needSchema` in storage/schemas documents each property.
+ */
+export function createFabricNeed({
+  role,
+  lengthIn,
+  fabricWidthIn,
+  kind = 'pieces',
+  lengthCount = 1,
+  pieces = [],
+  directional = false,
+  pack = null,
+}) {
+  return { role, kind, lengthIn, fabricWidthIn, lengthCount, pieces, directional, pack };
+}
+
+/** Builds the need for `count` squares of side `sideIn`, cut from crosswise strips. */
+export function createSquaresNeed({ role, sideIn, count, fabricWidthIn }) {
+  const stripCount = ceilCount(count / floorCount(fabricWidthIn / sideIn));
+  const pieces = [{ widthIn: sideIn, lengthIn: sideIn, count }];
+  return createFabricNeed({ role, lengthIn: stripCount * sideIn, fabricWidthIn, pieces });
+}
+
+/** The exact length to buy: the need plus one squaring allowance for each separate length. */
+export function getBuyLengthIn(need, { squaringAllowanceIn }) {
+  return need.kind === 'batting' ? need.lengthIn : need.lengthIn + need.lengthCount * squaringAllowanceIn;
+}
+
+export function getYardageValues(need, settings) {
+  const buyIn = getBuyLengthIn(need, settings);
+  return {
+    needIn: need.lengthIn,
+    needYards: roundUpToYards(need.lengthIn),
+    buyIn,
+    buyYards: roundUpToYards(buyIn),
+  };
+}
+
+/** The step that leads from the length needed to the amount to buy. */
+export function createBuyStep(need, measure) {
+  const buyIn = getBuyLengthIn(need, measure);
+  const perLength = need.lengthCount > 1 ? ' a panel' : '';
+  return {
+    text: `${measure.formatLength(measure.squaringAllowanceIn)}${perLength} for squaring = ${measure.formatLength(buyIn)}`,
+    result: `buy ${measure.formatPurchase(buyIn)}`,
+  };
+}

@@ -1,0 +1,17 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium() {
+  if (process.env.CHROMIUM_PATH) return process.env.CHROMIUM_PATH;
+  const executablePath = process.env.PATH.split(path.delimiter)
+    .flatMap(directory => EXECUTABLE_NAMES.map(name => path.join(directory, name)))
+    .find(existsSync);
+  if (!executablePath) throw new Error('No Chromium executable on PATH. Install it or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
+export function getChromiumLaunchOptions() {
+  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+}

@@ -1,0 +1,10 @@
+// Jest takes one resolver, and React Native and Reanimated each ship their own.
+const resolveReactNative = require('@react-native/jest-preset/jest/resolver');
+const resolveReanimated = require('react-native-reanimated/jest/resolver');
+
+module.exports = (request, options) =>
+  resolveReanimated(request, {
+    ...options,
+    defaultResolver: (path, innerOptions) =>
+      resolveReactNative(path, { ...innerOptions, defaultResolver: options.defaultResolver }),
+  });

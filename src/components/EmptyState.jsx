@@ -1,0 +1,44 @@
+import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { SPACING } from '../constants/theme.js';
+import { Button } from './Button.jsx';
+import { Perle } from './perle/Perle.jsx';
+import { Heading, Text } from './Text.jsx';
+
+/** An empty or error state. `actions` are Button props, and say what to do next. */
+export function EmptyState({ title, message, mood, actions = [] }) {
+  return (
+    <View style={styles.container}>
+      <Perle size={96} mood={mood} />
+      <Heading align="center">{title}</Heading>
+      <Text color="textMuted" align="center">
+        {message}
+      </Text>
+      {actions.map(action => (
+        <Button key={action.label} {...action} />
+      ))}
+    </View>
+  );
+}
+
+export function LoadingState({ label }) {
+  return (
+    <View style={styles.container}>
+      <ActivityIndicator aria-label={label} />
+      <Text color="textMuted" align="center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.xl,
+    paddingHorizontal: SPACING.sm,
+  },
+});

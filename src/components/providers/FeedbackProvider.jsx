@@ -1,0 +1,80 @@
+import { useMemo, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { MAX_CONTENT_WIDTH, RADII, TOUCH_TARGET, TYPOGRAPHY } from '../../constants/theme.js';
+import { FeedbackContext } from '../../hooks/useFeedback.js';
+import { Dialog } from '../Dialog.jsx';
+import { Text } from '../Text.jsx';
+
+const TOAST_DURATION_MS = 4000;
+const ACTION_TOAST_DURATION_MS = 8000;
+const FOOTER_CLEARANCE = 76;
+
+export function FeedbackProvider({ children }) {
+  const [prompts, setPrompts] = useState([]);
+  const [toast, setToast] = useState(null);
+
+  const feedback = useMemo(() => {
+    function showPrompt(options) {
+      Keyboard.dismiss();
+      return new Promise(resolve => setPrompts(queue => [...queue, { ...options, resolve }]));
+    }
+    async function confirmAction({ confirmLabel, cancelLabel = 'Cancel', isDestructive, ...options }) {
+      const actions = [
+        { label: cancelLabel, value: false },
+        { label: confirmLabel, value: true, variant: isDestructive ? 'danger' : 'primary' },
+      ];
+      return Boolean(await showPrompt({ ...options, actions }));
+    }
+    const showToast = (message, action) =>
+      setToast(previous => ({ message, action, id: (previous?.id ?? 0) + 1 }));
+    return { showPrompt, confirmAction, showToast };
+  }, []);
+
+  const [prompt] = prompts;
+  function resolvePrompt(value) {
+    setPrompts(queue => queue.filter(entry => entry !== prompt));
+    prompt.resolve(value);
+  }
+
+  return (
+    <FeedbackContext value={feedback}>
+      {children}
+      {toast && (
+        <Snackbar
+          key={toast.id}
+          visible
+          duration={toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS}
+          onDismiss={() => setToast(current => (current === toast ? null : current))}
+          action={
+            toast.action && { ...toast.action, labelStyle: styles.actionLabel, contentStyle: styles.action }
+          }
+          wrapperStyle={styles.toastWrapper}
+          style={styles.toast}
+        >
+          <Text color="background">{toast.message}</Text>
+        </Snackbar>
+      )}
+      {prompt && (
+        <Dialog
+          title={prompt.title}
+          onDismiss={() => resolvePrompt(null)}
+          actions={prompt.actions.map(({ value, ...action }) => ({
+            ...action,
+            onPress: () => resolvePrompt(value),
+          }))}
+        >
+          {prompt.message ? <Text>{prompt.message}</Text> : null}
+          {prompt.content}
+        </Dialog>
+      )}
+    </FeedbackContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  toastWrapper: { bottom: FOOTER_CLEARANCE, maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  toast: { borderRadius: RADII.md },
+  action: { minHeight: TOUCH_TARGET },
+  actionLabel: { ...TYPOGRAPHY.strong, textDecorationLine: 'underline' },
+});

@@ -1,0 +1,39 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { useColors } from '../hooks/useColors.js';
+import { useEntitlement } from '../hooks/useEntitlement.js';
+import { useRecordStoreState } from '../hooks/useRecords.js';
+import { LaunchScreen, StorageErrorScreen } from './LaunchScreen.jsx';
+import { LOCKED_ROUTES, PUBLIC_ROUTES, SUBSCRIBER_ROUTES } from './routes.js';
+
+const Stack = createNativeStackNavigator();
+const SCREEN_OPTIONS = { headerShown: false };
+const DOCUMENT_TITLE = { enabled: false };
+
+export function RootNavigator({ linking }) {
+  const { background } = useColors();
+  const storageStatus = useRecordStoreState(state => state.status);
+  const entitlementStatus = useEntitlement().status;
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
+    [background],
+  );
+
+  if (storageStatus === 'loading' || entitlementStatus === 'checking') return <LaunchScreen />;
+  if (storageStatus !== 'ready') return <StorageErrorScreen status={storageStatus} />;
+
+  const routes = {
+    ...(entitlementStatus === 'active' ? SUBSCRIBER_ROUTES : LOCKED_ROUTES),
+    ...PUBLIC_ROUTES,
+  };
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        {Object.entries(routes).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

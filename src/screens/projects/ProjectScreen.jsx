@@ -1,0 +1,98 @@
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button.jsx';
+import { EmptyState } from '../../components/EmptyState.jsx';
+import { SelectField } from '../../components/fields/SelectField.jsx';
+import { ProjectThumbnail } from '../../components/projects/ProjectThumbnail.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { Text } from '../../components/Text.jsx';
+import { PROJECT_STATUS_LABELS } from '../../constants/projects.js';
+import { SPACING } from '../../constants/theme.js';
+import { useFeedback } from '../../hooks/useFeedback.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { useRecord } from '../../hooks/useRecords.js';
+import { useMeasure } from '../../hooks/useSettings.js';
+import { useTransaction } from '../../hooks/useTransaction.js';
+import { createOptions } from '../../utils/fields/options.js';
+import { deleteProject, updateProject } from '../../utils/projects/projectChanges.js';
+import { ProjectCalculations } from './ProjectCalculations.jsx';
+
+function ProjectSummary({ project }) {
+  const { formatSize } = useMeasure();
+  const { isLargeText } = useLayout();
+  const runTransaction = useTransaction();
+  return (
+    <View style={styles.summary}>
+      {!isLargeText && <ProjectThumbnail project={project} size={96} />}
+      <View style={styles.summaryText}>
+        <Text variant="title">{formatSize(project.finishedWidthIn, project.finishedLengthIn)}</Text>
+        <SelectField
+          label="Status"
+          options={createOptions(PROJECT_STATUS_LABELS)}
+          value={project.status}
+          onChange={status =>
+            runTransaction(transaction => updateProject(transaction, project.id, { status }))
+          }
+        />
+      </View>
+    </View>
+  );
+}
+
+/** Route parameters: `projectId`. */
+export function ProjectScreen({ navigation, route }) {
+  const projectId = route.params?.projectId;
+  const project = useRecord('projects', projectId);
+  const runTransaction = useTransaction();
+  const { confirmAction } = useFeedback();
+
+  if (!project) {
+    return (
+      <Screen title="Project">
+        <EmptyState
+          mood="thinking"
+          title="This project is gone"
+          message="It has been deleted."
+          actions={[{ label: 'Go home', onPress: () => navigation.popToTop() }]}
+        />
+      </Screen>
+    );
+  }
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirmAction({
+      title: `Delete ${project.name}?`,
+      message: 'Everything saved in this project goes with it. Your stash and shopping list stay.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (isConfirmed && (await runTransaction(transaction => deleteProject(transaction, projectId))))
+      navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={project.name}
+      headerActions={[
+        {
+          icon: 'pencil-outline',
+          label: 'Edit project',
+          onPress: () => navigation.navigate('ProjectEditor', { projectId }),
+        },
+      ]}
+    >
+      <ProjectSummary project={project} />
+      <ProjectCalculations projectId={projectId} />
+      <Button
+        variant="dangerText"
+        icon="trash-can-outline"
+        label="Delete project"
+        onPress={confirmDeletion}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
+  summaryText: { flex: 1, gap: SPACING.sm },
+});

@@ -1,0 +1,3 @@
+import { ShoppingListScreen } from './ShoppingListScreen.jsx';
+
+export const SHOPPING_ROUTES = { ShoppingList: ShoppingListScreen };

@@ -3,9 +3,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { FeedbackProvider } from './components/providers/FeedbackProvider.jsx';
 import { LayoutProvider } from './components/providers/LayoutProvider.jsx';
+import { MessagingProvider } from './components/providers/MessagingProvider.jsx';
 import { ThemeProvider } from './components/providers/ThemeProvider.jsx';
 import { useAppStateChange } from './hooks/useAppStateChange.js';
+import { usePhotoCleanup } from './hooks/usePhotoCleanup.js';
 import { AppContext } from './hooks/useServices.js';
+import { useStorageLifecycle } from './hooks/useStorageLifecycle.js';
 import { RootNavigator } from './screens/RootNavigator.jsx';
 import { createEntitlementStore } from './utils/billing/entitlementStore.js';
 import { createRecordStore } from './utils/storage/recordStore.js';
@@ -18,8 +21,9 @@ export function App({ services, linking }) {
     entitlementStore: createEntitlementStore(services),
   }));
 
+  useStorageLifecycle(app);
+  usePhotoCleanup(app);
   useEffect(() => {
-    app.recordStore.loadRecords();
     app.entitlementStore.loadEntitlement();
   }, [app]);
   useAppStateChange('active', app.entitlementStore.refreshEntitlement);
@@ -31,7 +35,9 @@ export function App({ services, linking }) {
           <LayoutProvider>
             <ThemeProvider>
               <FeedbackProvider>
-                <RootNavigator linking={linking} />
+                <MessagingProvider>
+                  <RootNavigator linking={linking} />
+                </MessagingProvider>
               </FeedbackProvider>
             </ThemeProvider>
           </LayoutProvider>

@@ -1,8 +1,11 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { createBillingStandIn } from '../standIns/billing.js';
+import { createBrowserBackendServices } from './backendServices.js';
+import { createBrowserFileServices } from './fileServices.js';
+import { createBrowserPhotoServices } from './photoServices.js';
 import { readDevSetting } from './devSettings.js';
 
-export function createBrowserServices() {
+export async function createBrowserServices() {
   const clock = { getTime: () => Date.now() };
   const { billing, controls } = createBillingStandIn({ storage: localStorage, clock });
   const services = {
@@ -10,6 +13,9 @@ export function createBrowserServices() {
     billing,
     clock,
     display: { getFontScale: () => readDevSetting('fontScale') },
+    ...(await createBrowserFileServices()),
+    ...createBrowserPhotoServices(),
+    ...createBrowserBackendServices(),
   };
   return { services, billingControls: controls };
 }

@@ -8,7 +8,7 @@ import { readDevSetting } from './devSettings.js';
 import { linking } from './linking.js';
 import { scaleStylesheetText } from './scaleStylesheetText.js';
 
-const { services, billingControls } = createBrowserServices();
+const { services, billingControls } = await createBrowserServices();
 const devApi = { services, billingControls, loadSampleData: () => loadSampleData(services) };
 
 // Browser tests and benchmarks drive the same controls as the panel.

@@ -27,7 +27,7 @@ export function updateProject({ getRecord, now }, projectId, values = {}) {
   return project ? [putRecord('projects', { ...project, ...values, updatedAt: now })] : [];
 }
 
-/** Deletes the project and the records it owns, and unlinks its shopping items. */
+/** Deletes the project and the records it owns, and unlinks its shopping items and fabrics. */
 export function deleteProject({ listRecords }, projectId) {
   const listLinked = collection => listRecords(collection).filter(record => record.projectId === projectId);
   const ownedCollections = COLLECTION_NAMES.filter(name => COLLECTIONS[name].isOwnedByProject);
@@ -35,5 +35,10 @@ export function deleteProject({ listRecords }, projectId) {
     deleteRecord('projects', projectId),
     ...ownedCollections.flatMap(name => listLinked(name).map(({ id }) => deleteRecord(name, id))),
     ...listLinked('shoppingItems').map(item => putRecord('shoppingItems', { ...item, projectId: null })),
+    ...listRecords('fabrics')
+      .filter(fabric => fabric.projectIds.includes(projectId))
+      .map(fabric =>
+        putRecord('fabrics', { ...fabric, projectIds: fabric.projectIds.filter(id => id !== projectId) }),
+      ),
   ];
 }

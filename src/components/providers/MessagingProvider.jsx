@@ -1,0 +1,3 @@
+export function MessagingProvider({ children }) {
+  return children;
+}

@@ -1,0 +1,56 @@
+import { LINKS } from '../links.js';
+
+export const SUBSCRIPTION_ANSWERS = [
+  {
+    id: 'restore-purchases',
+    questions: [
+      'I have a new phone and the app asks me to pay again',
+      'I already paid but I am locked out',
+      'How do I restore my subscription?',
+    ],
+    keywords:
+      'restore purchase reinstall paywall subscribe subscriber unlock recognize switched missing showing',
+    text: 'You shouldn’t have to pay twice. Sign in to the same App Store or Google Play account that you subscribed with, then tap Restore on the paywall, or Restore purchases in Settings. If it still won’t unlock, write to support.',
+    link: LINKS.settings,
+  },
+  {
+    id: 'cancel-subscription',
+    questions: ['How do I cancel my subscription?', 'How do I stop being charged?'],
+    keywords:
+      'unsubscribe cancel end quit turn off auto renewal renew membership paying billing manage trial',
+    text: 'Open Settings and tap Manage subscription. That takes you to your App Store or Google Play subscriptions, where you can cancel. Do it at least 24 hours before the renewal; you keep access until the period ends. Deleting the app does not cancel.',
+    link: LINKS.settings,
+  },
+  {
+    id: 'free-trial',
+    questions: ['How long is the free trial?', 'When will I be charged?'],
+    keywords: 'trial days left ends try before period',
+    text: 'New subscribers get a 3-day free trial of everything, once for each store account. Home shows how many of the 3 days are left. The plan you chose is billed when the trial ends, unless you cancel at least 24 hours before.',
+    link: LINKS.settings,
+  },
+  {
+    id: 'subscription-price',
+    questions: [
+      'How much does the app cost?',
+      'Is there a free version?',
+      'Can I switch from monthly to yearly?',
+    ],
+    keywords: 'subscription price plan annual month year upgrade change lifetime fee piecewise pay',
+    text: 'Piecewise has a monthly and a yearly subscription, and both include everything after a 3-day free trial. Your app store sets the price in your currency. To see your price or change plans, open Settings and tap Manage subscription.',
+    link: LINKS.settings,
+  },
+  {
+    id: 'refund',
+    questions: ['Can I get a refund?', 'I was charged twice'],
+    keywords: 'money back billed double mistake receipt invoice payment credit card declined billing',
+    text: 'Your app store takes the payment, so it handles refunds, receipts and cards: look in the purchase history of your App Store or Google Play account. If a charge looks wrong, write to support with the topic Billing and we’ll help you sort it out.',
+    link: LINKS.support,
+  },
+  {
+    id: 'subscription-lapsed',
+    questions: ['Will I lose my projects if my subscription ends?', 'What happens to my data if I cancel?'],
+    keywords: 'expire lapse runs out keep stash deleted stop paying resubscribe trial',
+    text: 'Your saved work is never deleted when a subscription ends. Projects, stash and lists stay safe on your phone, and they’re there when you subscribe or restore again. You can still export a backup and write to support from the paywall.',
+    link: LINKS.backup,
+  },
+];

@@ -1,3 +1,7 @@
+import { createDeviceFiles } from './deviceFiles.js';
+import { createDeviceSharing } from './deviceSharing.js';
+
 export function createFileServices() {
-  return {};
+  const files = createDeviceFiles();
+  return { files, sharing: createDeviceSharing(files) };
 }

@@ -1,0 +1,43 @@
+import { gzipSync, strToU8, zlibSync } from 'fflate';
+
+const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
+const BIT_DEPTH = 8;
+const COLOR_TYPE_BY_CHANNELS = { 1: 0, 3: 2 };
+const UNCOMPRESSED = { level: 0 };
+
+function concatenateBytes(parts) {
+  const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}
+
+const encodeUint32 = value => Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
+
+/** fflate exposes CRC-32 only in a gzip trailer, where it is little-endian. PNG's is big-endian. */
+const computeCrc32 = bytes => gzipSync(bytes, UNCOMPRESSED).slice(-8, -4).reverse();
+
+function encodeChunk(type, data) {
+  const body = concatenateBytes([strToU8(type, true), data]);
+  return [encodeUint32(data.length), body, computeCrc32(body)];
+}
+
+/** Encodes an image of 1 (gray) or 3 (RGB) `channels`. It is not compressed, as deflate is slow on Hermes. */
+export function encodePng({ width, height, channels, pixels }) {
+  const rowLength = width * channels;
+  // Each scanline starts with its filter type, 0 for none.
+  const scanlines = new Uint8Array((rowLength + 1) * height);
+  for (let row = 0; row < height; row++)
+    scanlines.set(pixels.subarray(row * rowLength, (row + 1) * rowLength), row * (rowLength + 1) + 1);
+
+  const format = [BIT_DEPTH, COLOR_TYPE_BY_CHANNELS[channels], 0, 0, 0];
+  return concatenateBytes([
+    SIGNATURE,
+    ...encodeChunk('IHDR', concatenateBytes([encodeUint32(width), encodeUint32(height), format])),
+    ...encodeChunk('IDAT', zlibSync(scanlines, UNCOMPRESSED)),
+    ...encodeChunk('IEND', []),
+  ]);
+}

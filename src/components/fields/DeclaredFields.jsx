@@ -1,4 +1,5 @@
 import { BUYING_UNIT, SEWING_UNIT } from '../../constants/units.js';
+import { formatAmount, parseMoney } from '../../utils/fields/money.js';
 import { FieldRow } from './FieldFrame.jsx';
 import { LengthField, NumberField } from './NumericFields.jsx';
 import { SegmentedControl } from './SegmentedControl.jsx';
@@ -6,7 +7,7 @@ import { SelectField } from './SelectField.jsx';
 import { SwitchRow } from './SwitchRow.jsx';
 
 const MAX_SEGMENTS = 3;
-const TYPED_FIELD_TYPES = ['length', 'yardage', 'count', 'number'];
+const TYPED_FIELD_TYPES = ['length', 'yardage', 'count', 'number', 'money'];
 
 function DeclaredField({ field, measure, ...state }) {
   const props = { label: field.label, hint: field.hint, ...state };
@@ -19,6 +20,10 @@ function DeclaredField({ field, measure, ...state }) {
       return <NumberField inputMode="numeric" suffix={field.suffix} {...props} />;
     case 'number':
       return <NumberField suffix={field.suffix} {...props} />;
+    case 'money':
+      return (
+        <NumberField suffix={field.suffix} parseText={parseMoney} formatValue={formatAmount} {...props} />
+      );
     case 'toggle':
       return <SwitchRow {...props} />;
     case 'choice':

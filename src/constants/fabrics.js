@@ -16,13 +16,37 @@ export const COLOR_FAMILIES = {
 
 export const FABRIC_VALUE_LABELS = { light: 'Light', medium: 'Medium', dark: 'Dark' };
 
-/** `widthIn` runs from selvage to selvage. A null dimension has no standard size. */
+/** The usable area of one yard of 40 in fabric. */
+export const SQ_IN_PER_YARD = 1440;
+
+/**
+ * `widthIn` runs from selvage to selvage, and a null dimension has no standard size.
+ * `yardsEach` is the yardage that one precut stands for on the shopping list.
+ */
 export const CUT_TYPES = {
-  fat_quarter: { label: 'Fat quarter', widthIn: 22, lengthIn: 18 },
-  fat_eighth: { label: 'Fat eighth', widthIn: 22, lengthIn: 9 },
+  fat_quarter: { label: 'Fat quarter', widthIn: 22, lengthIn: 18, yardsEach: 1 / 4 },
+  fat_eighth: { label: 'Fat eighth', widthIn: 22, lengthIn: 9, yardsEach: 1 / 8 },
   yardage: { label: 'Yardage', widthIn: null, lengthIn: 36 },
-  precut_strip: { label: 'Precut strip', widthIn: 42, lengthIn: 2.5 },
-  charm: { label: 'Charm square', widthIn: 5, lengthIn: 5 },
-  ten_inch_square: { label: '10 in square', widthIn: 10, lengthIn: 10 },
+  precut_strip: { label: 'Precut strip', widthIn: 42, lengthIn: 2.5, yardsEach: 100 / SQ_IN_PER_YARD },
+  charm: { label: 'Charm square', widthIn: 5, lengthIn: 5, yardsEach: 25 / SQ_IN_PER_YARD },
+  ten_inch_square: { label: '10 in square', widthIn: 10, lengthIn: 10, yardsEach: 100 / SQ_IN_PER_YARD },
   scrap: { label: 'Scrap', widthIn: null, lengthIn: null },
 };
+
+export const COMMON_FIBERS = [
+  'Cotton',
+  'Batik',
+  'Flannel',
+  'Linen',
+  'Cotton and linen',
+  'Lawn',
+  'Minky',
+  'Wool',
+];
+
+export const MAX_FABRIC_QUANTITY = 9999;
+export const MAX_NOTES_LENGTH = 2000;
+export const MAX_DESCRIPTION_LENGTH = 200;
+
+/** What is left of a cut counts as fabric only from this length up. */
+export const MIN_REMNANT_LENGTH_IN = 2;

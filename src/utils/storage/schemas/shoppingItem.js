@@ -1,6 +1,12 @@
 import { z } from 'zod';
-import { COLOR_FAMILIES, CUT_TYPES } from '../../../constants/fabrics.js';
+import {
+  COLOR_FAMILIES,
+  CUT_TYPES,
+  FABRIC_VALUE_LABELS,
+  MAX_DESCRIPTION_LENGTH,
+} from '../../../constants/fabrics.js';
 import { createEnumSchema, createNullableSchema, createRecordSchema, idSchema } from './common.js';
+import { createTextSchema, fabricSchema } from './fabric.js';
 import { needSchema } from './need.js';
 
 const sourceSchema = z.object({
@@ -9,19 +15,42 @@ const sourceSchema = z.object({
   role: z.string(),
 });
 
-const reservationSchema = z.object({ fabricId: idSchema, areaSqIn: z.number().positive() });
+const reservationSchema = z.object({
+  fabricId: idSchema,
+  // Index n is the full-width length reserved from copy n of the fabric. Later copies are untouched.
+  lengthsIn: z.array(z.number().nonnegative()).min(1),
+});
+
+const demandShape = {
+  // Unrounded, so that it is rounded once, in the buying unit.
+  amountYards: z.number().positive(),
+  need: createNullableSchema(needSchema),
+};
+
+const purchaseSchema = z.object({
+  widthIn: z.number().positive(),
+  lengthIn: z.number().positive(),
+  quantity: fabricSchema.shape.quantity,
+  pack: createNullableSchema(z.string()),
+  // The stash fabric that the purchase became.
+  fabricId: createNullableSchema(idSchema),
+});
 
 export const shoppingItemSchema = createRecordSchema({
   projectId: createNullableSchema(idSchema),
-  description: z.string().trim().min(1).max(200),
-  // Unrounded, so that it is rounded once, in the buying unit.
-  amountYards: z.number().positive(),
+  description: createTextSchema(MAX_DESCRIPTION_LENGTH).min(1, 'Say what to buy'),
+  ...demandShape,
   cutType: createEnumSchema(CUT_TYPES),
   status: z.enum(['to_buy', 'covered', 'bought']),
   colorFamily: createNullableSchema(createEnumSchema(COLOR_FAMILIES)),
-  designerLine: createNullableSchema(z.string()),
-  need: createNullableSchema(needSchema),
+  value: createNullableSchema(createEnumSchema(FABRIC_VALUE_LABELS)),
+  designerLine: fabricSchema.shape.designerLine,
   source: createNullableSchema(sourceSchema),
+  // The fabrics that the source asked to reserve, as opposed to those chosen on the list.
+  sourceFabricIds: z.array(idSchema).default([]),
   reservations: z.array(reservationSchema).default([]),
   coveredByStashId: createNullableSchema(idSchema),
+  purchases: z.array(purchaseSchema).default([]),
+  // What is left to buy when reservations and purchases supply only part of the item.
+  shortfall: createNullableSchema(z.object(demandShape)),
 });

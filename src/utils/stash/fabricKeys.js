@@ -1,0 +1,38 @@
+import { COLOR_FAMILIES, CUT_TYPES } from '../../constants/fabrics.js';
+import { normalizeText } from '../text/normalizeText.js';
+
+// Records are immutable, so the keys of one are computed once.
+const keysByFabric = new WeakMap();
+
+const removeSpaces = text => text.replace(/ /g, '');
+
+/** Two texts have the same key when they differ only in case, accents, spacing or the style of apostrophe. */
+export const createTextKey = text => removeSpaces(normalizeSearchText(text ?? ''));
+
+export function normalizeSearchText(text) {
+  return normalizeText(text).replace(/[‘’]/g, "'");
+}
+
+function createFabricKeys({ name, designerLine, colorFamily, value, cutType, fiber, notes }) {
+  const sortName = normalizeSearchText(name);
+  const line = designerLine ? normalizeSearchText(designerLine) : '';
+  const details = [COLOR_FAMILIES[colorFamily].label, value, CUT_TYPES[cutType].label, fiber, notes].join(
+    ' ',
+  );
+  return {
+    sortName,
+    nameKey: removeSpaces(sortName),
+    lineKey: removeSpaces(line),
+    searchText: `${sortName} ${line} ${normalizeSearchText(details)}`,
+  };
+}
+
+/** Returns the normalized `{ sortName, nameKey, lineKey, searchText }` of `fabric`. */
+export function getFabricKeys(fabric) {
+  let keys = keysByFabric.get(fabric);
+  if (!keys) {
+    keys = createFabricKeys(fabric);
+    keysByFabric.set(fabric, keys);
+  }
+  return keys;
+}

@@ -1,19 +1,10 @@
 import { gzipSync, strToU8, zlibSync } from 'fflate';
+import { concatBytes } from '../backup/concatBytes.js';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const BIT_DEPTH = 8;
 const COLOR_TYPE_BY_CHANNELS = { 1: 0, 3: 2 };
 const UNCOMPRESSED = { level: 0 };
-
-function concatenateBytes(parts) {
-  const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
-}
 
 const encodeUint32 = value => Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
 
@@ -21,7 +12,7 @@ const encodeUint32 = value => Uint8Array.of(value >>> 24, value >>> 16, value >>
 const computeCrc32 = bytes => gzipSync(bytes, UNCOMPRESSED).slice(-8, -4).reverse();
 
 function encodeChunk(type, data) {
-  const body = concatenateBytes([strToU8(type, true), data]);
+  const body = concatBytes([strToU8(type, true), data]);
   return [encodeUint32(data.length), body, computeCrc32(body)];
 }
 
@@ -34,9 +25,9 @@ export function encodePng({ width, height, channels, pixels }) {
     scanlines.set(pixels.subarray(row * rowLength, (row + 1) * rowLength), row * (rowLength + 1) + 1);
 
   const format = [BIT_DEPTH, COLOR_TYPE_BY_CHANNELS[channels], 0, 0, 0];
-  return concatenateBytes([
+  return concatBytes([
     SIGNATURE,
-    ...encodeChunk('IHDR', concatenateBytes([encodeUint32(width), encodeUint32(height), format])),
+    ...encodeChunk('IHDR', concatBytes([encodeUint32(width), encodeUint32(height), format])),
     ...encodeChunk('IDAT', zlibSync(scanlines, UNCOMPRESSED)),
     ...encodeChunk('IEND', []),
   ]);

@@ -1,0 +1,58 @@
+import UPNG from '@pdf-lib/upng';
+import jpeg from 'jpeg-js';
+import { JPEG_QUALITY } from '../../src/constants/photos.js';
+import { decodePng } from '../../src/utils/image/transparency.js';
+import { PhotoError } from '../../src/utils/photos/photoError.js';
+
+const isJpeg = bytes => bytes[0] === 0xff;
+
+function decodeRgba(bytes) {
+  if (!isJpeg(bytes)) return decodePng(bytes);
+  const { width, height, data } = jpeg.decode(bytes);
+  return { width, height, pixels: data };
+}
+
+/** Scales an RGBA image down by nearest neighbor, and encodes it. */
+function encodeResized(image, { maxEdge, format }) {
+  const scale = Math.min(1, maxEdge / Math.max(image.width, image.height));
+  const [width, height] = [image.width, image.height].map(length => Math.max(1, Math.round(length * scale)));
+  const data = new Uint8Array(width * height * 4);
+  for (let index = 0; index < width * height; index++) {
+    const [x, y] = [index % width, Math.floor(index / width)].map(offset => Math.floor(offset / scale));
+    const start = (y * image.width + x) * 4;
+    data.set(image.pixels.subarray(start, start + 4), index * 4);
+  }
+  return new Uint8Array(
+    format === 'png'
+      ? UPNG.encode([data.buffer], width, height, 0)
+      : jpeg.encode({ width, height, data }, JPEG_QUALITY).data,
+  );
+}
+
+/**
+ * An in-memory `photos` service for Node (see src/utils/device/devicePhotos.js). `queuePhoto(bytes)` supplies
+ * the result of the next pick or crop; with none queued, the user cancels.
+ */
+export function createMemoryPhotos(files) {
+  const queuedPhotos = [];
+
+  async function dequeuePhoto() {
+    const bytes = queuedPhotos.shift();
+    if (!bytes) return null;
+    const mimeType = isJpeg(bytes) ? 'image/jpeg' : 'image/png';
+    return { uri: await files.writeCacheFile('picked', bytes), mimeType };
+  }
+
+  return {
+    queuePhoto: bytes => queuedPhotos.push(bytes),
+    pickPhoto: dequeuePhoto,
+    cropPhoto: dequeuePhoto,
+    async resizePhoto(uri, options) {
+      const image = await files
+        .readUri(uri)
+        .then(decodeRgba)
+        .catch(error => Promise.reject(new PhotoError('unreadable', String(error))));
+      return { uri: await files.writeCacheFile('resized', encodeResized(image, options)) };
+    },
+  };
+}

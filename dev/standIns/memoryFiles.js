@@ -42,6 +42,7 @@ export function createMemoryFiles({ readFont } = {}) {
     writeFile: async (path, bytes) => writeBytes(getUri(path), bytes),
     readTextFile: async path => strFromU8(readBytes(getUri(path))),
     writeTextFile: async (path, text) => writeBytes(getUri(path), strToU8(text)),
+    getFileSize: async path => readBytes(getUri(path)).length,
     deleteFile: path => deleteUri(getUri(path)),
     listFiles: async directory => listChildNames(chunksByUri.keys(), getUri(directory)),
     importFile: async (uri, path) => writeBytes(getUri(path), readBytes(uri)),

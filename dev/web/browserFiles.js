@@ -50,6 +50,7 @@ export async function createBrowserFiles({ database, getFontUrl }) {
     writeFile,
     readTextFile: async path => getBlob(path).text(),
     writeTextFile: writeFile,
+    getFileSize: async path => getBlob(path).size,
     async deleteFile(path) {
       for (const match of selectSubtree(blobsByPath.keys(), path)) {
         await database.deleteRow(match);

@@ -29,6 +29,11 @@ export function describeFilesContract(name, createFiles) {
       await expectBytes(files.readFile('a.jpg'), [7]);
     });
 
+    test('reports the size of a file in bytes', async () => {
+      await files.writeFile('a.jpg', BYTES);
+      expect(await files.getFileSize('a.jpg')).toBe(256);
+    });
+
     test('rejects reading a missing file', async () => {
       await expect(files.readFile('missing.jpg')).rejects.toThrow('ENOENT');
     });

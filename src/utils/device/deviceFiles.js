@@ -44,6 +44,8 @@ export function createDeviceFiles() {
     writeTextFile: (path, text) =>
       writeViaStaging(path, stagingPath => fs.writeFile(stagingPath, text, 'utf8')),
 
+    getFileSize: async path => (await fs.stat(resolvePath(path))).size,
+
     /** Deletes a file, or a directory with its contents. */
     deleteFile: path => unlinkIfPresent(resolvePath(path)),
 

@@ -1,9 +1,12 @@
-import { COLLECTIONS } from './collections.js';
+import { COLLECTION_NAMES, COLLECTIONS } from './collections.js';
 
 /** Entry n is `(collection, data) => data`, and upgrades a record from format n + 1 to n + 2. */
 const MIGRATIONS = [];
 
 export const FORMAT_VERSION = MIGRATIONS.length + 1;
+
+/** What backups and snapshots hold. A queued support request copied to another phone would be sent twice. */
+export const PORTABLE_COLLECTION_NAMES = COLLECTION_NAMES.filter(name => name !== 'supportRequests');
 
 export class NewerFormatError extends Error {
   constructor(version) {

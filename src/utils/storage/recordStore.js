@@ -5,30 +5,36 @@ import { deleteRecord } from './changes.js';
 import { COLLECTION_NAMES, COLLECTIONS } from './collections.js';
 import { NewerFormatError, validateRecord } from './recordFormat.js';
 import { createRepository } from './repository.js';
+import { deleteSnapshots, readSnapshot, writeSnapshot } from './snapshotFiles.js';
+import { splitIntoBatches } from './splitIntoBatches.js';
 
 const READ_BATCH_SIZE = 200;
 
 /**
  * Holds every record in memory and writes through to `storage`. Memory changes only after a write succeeds.
+ * `files` holds the snapshot that an empty storage is recovered from; without it, no snapshot is kept.
  *
  * `state` is a zustand store of:
  *   status            'loading' | 'ready' | 'newerFormat' | 'unreadable'
  *   isFullyLoaded     false until the deferred collections are in memory
  *   quarantinedCount  unreadable records that were set aside
+ *   isRestoring       true while a restore runs; no photo file may be deleted meanwhile
  *   revision          incremented by each commit
  */
-export function createRecordStore({ storage, clock }) {
+export function createRecordStore({ storage, clock, files }) {
   const repository = createRepository(storage);
   const enqueueTask = createSerialQueue();
   const state = createStore(() => ({
     status: 'loading',
     isFullyLoaded: false,
     quarantinedCount: 0,
+    isRestoring: false,
     revision: 0,
   }));
   const recordsByCollection = Object.fromEntries(COLLECTION_NAMES.map(name => [name, new Map()]));
   const listCache = new Map();
   const commitListeners = new Set();
+  let snapshotRevision = null;
 
   const getRecord = (collection, id) => recordsByCollection[collection].get(id) ?? null;
 
@@ -39,21 +45,28 @@ export function createRecordStore({ storage, clock }) {
   }
 
   async function loadCollection(collection) {
-    const keys = repository.listKeys(collection);
     const records = new Map();
-    for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
+    for (const keys of splitIntoBatches(repository.listKeys(collection), READ_BATCH_SIZE)) {
       if (COLLECTIONS[collection].isDeferred) await yieldToEventLoop();
-      const batch = await repository.readRecords(collection, keys.slice(start, start + READ_BATCH_SIZE));
+      const batch = await repository.readRecords(collection, keys);
       batch.forEach(record => records.set(record.id, record));
     }
     recordsByCollection[collection] = records;
     listCache.delete(collection);
   }
 
+  async function recoverFromSnapshot() {
+    const snapshot = await readSnapshot(files);
+    if (!snapshot) return;
+    await repository.importSnapshot(snapshot);
+    await repository.openStorage();
+  }
+
   async function loadRecords() {
     state.setState({ status: 'loading' });
     try {
       await repository.openStorage();
+      if (files && repository.isPristine()) await recoverFromSnapshot();
       await Promise.all(COLLECTION_NAMES.filter(name => !COLLECTIONS[name].isDeferred).map(loadCollection));
       state.setState({ status: 'ready' });
       await Promise.all(COLLECTION_NAMES.filter(name => COLLECTIONS[name].isDeferred).map(loadCollection));
@@ -75,9 +88,13 @@ export function createRecordStore({ storage, clock }) {
     state.setState(({ revision }) => ({ revision: revision + 1 }));
   }
 
-  async function commitTransaction(buildChanges) {
+  function assertReady() {
     const { status } = state.getState();
-    if (status !== 'ready') throw new Error(`Cannot write while the record store status is "${status}"`);
+    if (status !== 'ready') throw new Error(`Record store status is "${status}", expected "ready"`);
+  }
+
+  async function commitTransaction(buildChanges) {
+    assertReady();
     const transaction = { getRecord, listRecords, now: new Date(clock.getTime()).toISOString() };
     const changes = buildChanges(transaction).map(change => ({
       ...change,
@@ -97,7 +114,34 @@ export function createRecordStore({ storage, clock }) {
     return commit;
   }
 
+  async function saveSnapshot() {
+    const { status, revision } = state.getState();
+    if (!files || status !== 'ready' || revision === snapshotRevision) return;
+    await writeSnapshot(files, await repository.exportEntries());
+    snapshotRevision = revision;
+  }
+
+  function captureRecords() {
+    assertReady();
+    const lists = Object.fromEntries(COLLECTION_NAMES.map(name => [name, listRecords(name)]));
+    return { listRecords: collection => lists[collection] };
+  }
+
+  async function runRestore(restoreRecords) {
+    assertReady();
+    state.setState({ isRestoring: true });
+    try {
+      return await restoreRecords(commitTransaction);
+    } finally {
+      state.setState({ isRestoring: false });
+    }
+  }
+
   async function deleteAllRecords() {
+    assertReady();
+    // The snapshot goes first, so that an interruption cannot leave one that brings the records back.
+    snapshotRevision = null;
+    if (files) await deleteSnapshots(files);
     await commitTransaction(() =>
       COLLECTION_NAMES.flatMap(name => listRecords(name).map(({ id }) => deleteRecord(name, id))),
     );
@@ -118,6 +162,15 @@ export function createRecordStore({ storage, clock }) {
 
     loadRecords: () => enqueueTask(loadRecords),
     deleteAllRecords: () => enqueueTask(deleteAllRecords),
+
+    /** Does nothing when no commit has followed the last snapshot of this launch. */
+    saveSnapshot: () => enqueueTask(saveSnapshot),
+
+    /** Waits for the deferred collections. Resolves to a `{ listRecords }` that later commits do not change. */
+    captureRecords: () => enqueueTask(captureRecords),
+
+    /** Awaits `restoreRecords(commitTransaction)` with `isRestoring` set. Other transactions wait for it. */
+    runRestore: restoreRecords => enqueueTask(() => runRestore(restoreRecords)),
 
     /**
      * Calls `buildChanges({ getRecord, listRecords, now })` once loading and all earlier transactions have

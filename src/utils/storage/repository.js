@@ -1,12 +1,24 @@
 import { createId } from './changes.js';
-import { assertSupportedVersion, FORMAT_VERSION, migrateRecord, NewerFormatError } from './recordFormat.js';
+import {
+  assertSupportedVersion,
+  FORMAT_VERSION,
+  migrateRecord,
+  NewerFormatError,
+  PORTABLE_COLLECTION_NAMES,
+} from './recordFormat.js';
+import { splitIntoBatches } from './splitIntoBatches.js';
 
 const VERSION_KEY = 'formatVersion';
 const QUARANTINE_PREFIX = 'quarantine:';
+// SQLite before 3.32 (Android 11 and older) binds at most 999 variables in one statement.
+const MAX_KEYS_PER_QUERY = 500;
 
 const getStorageKey = (collection, id) => `${collection}:${id}`;
 const serializeRecord = record => JSON.stringify({ version: FORMAT_VERSION, data: record });
 const TOMBSTONE = serializeRecord(null);
+const createQuarantineKey = origin => `${QUARANTINE_PREFIX}${origin}:${createId()}`;
+const isPortableKey = key =>
+  key.startsWith(QUARANTINE_PREFIX) || PORTABLE_COLLECTION_NAMES.includes(key.split(':')[0]);
 
 /** Returns the record, or null for a tombstone. Throws when `json` is unreadable. */
 function deserializeRecord(collection, key, json) {
@@ -32,16 +44,20 @@ export function createRepository(storage) {
   let pendingEntries = {};
 
   function quarantineValue(key, json) {
-    const quarantineKey = `${QUARANTINE_PREFIX}${key}:${createId()}`;
+    const quarantineKey = createQuarantineKey(key);
     Object.assign(pendingEntries, { [quarantineKey]: json, [key]: TOMBSTONE });
     quarantineKeys.add(quarantineKey);
+  }
+
+  async function removeKeys(keys) {
+    for (const batch of splitIntoBatches([...keys], MAX_KEYS_PER_QUERY)) await storage.removeMany(batch);
+    keys.clear();
   }
 
   async function sweepTombstones() {
     if (tombstoneKeys.size === 0) return;
     try {
-      await storage.removeMany([...tombstoneKeys]);
-      tombstoneKeys.clear();
+      await removeKeys(tombstoneKeys);
     } catch {
       // A tombstone already reads as deleted, and the next write sweeps again.
     }
@@ -98,8 +114,30 @@ export function createRepository(storage) {
 
     async clearQuarantine() {
       await writeChanges([]);
-      await storage.removeMany([...quarantineKeys]);
-      quarantineKeys.clear();
+      await removeKeys(quarantineKeys);
+    },
+
+    /** Whether no record had ever been written when the storage was opened. Deletions leave the version key. */
+    isPristine: () => !storedKeys.some(key => key === VERSION_KEY || isPortableKey(key)),
+
+    /** Resolves to the `[key, value]` of every portable record and quarantined value. */
+    async exportEntries() {
+      const keys = (await storage.getAllKeys()).filter(isPortableKey);
+      const entries = [];
+      for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_QUERY))
+        entries.push(...Object.entries(await storage.getMany(batch)));
+      return entries.filter(([, json]) => json !== TOMBSTONE);
+    },
+
+    /** Writes a snapshot in one atomic batch, with its damaged parts quarantined. Reopen the storage afterwards. */
+    async importSnapshot({ entries, damagedLines }) {
+      await storage.setMany(
+        Object.fromEntries([
+          ...entries.map(([key, json]) => [isPortableKey(key) ? key : createQuarantineKey(key), json]),
+          ...damagedLines.map(line => [createQuarantineKey('snapshot'), line]),
+          [VERSION_KEY, String(FORMAT_VERSION)],
+        ]),
+      );
     },
   };
 }

@@ -1,3 +1,4 @@
+import { measureCutPlan } from '../cutting/index.js';
 import { ceilCount, floorCount, roundUpToYards } from '../measure/index.js';
 
 /**
@@ -22,6 +23,12 @@ export function createSquaresNeed({ role, sideIn, count, fabricWidthIn }) {
   const stripCount = ceilCount(count / floorCount(fabricWidthIn / sideIn));
   const pieces = [{ widthIn: sideIn, lengthIn: sideIn, count }];
   return createFabricNeed({ role, lengthIn: stripCount * sideIn, fabricWidthIn, pieces });
+}
+
+/** Builds the need for `pieces`, with its length from the cutting planner. Returns `{ error }` if it refuses. */
+export function createPiecesNeed({ role, pieces, fabricWidthIn, directional = false }) {
+  const { lengthIn, error } = measureCutPlan({ pieces, usableWidthIn: fabricWidthIn, directional });
+  return error ? { error } : createFabricNeed({ role, lengthIn, fabricWidthIn, pieces, directional });
 }
 
 /** The exact length to buy: the need plus one squaring allowance for each separate length. */

@@ -1,5 +1,12 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`. The worklets plugin must be last.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  plugins: [
+    // zod uses `export * as`.
+    '@babel/plugin-transform-export-namespace-from',
+    // metro.config.cjs sets and checks this variable.
+    ['transform-inline-environment-variables', { include: ['PIECEWISE_API_URL'] }],
+    // Must be last.
+    'react-native-worklets/plugin',
+  ],
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

@@ -23,7 +23,15 @@ export default defineConfig({
   },
   webServer: {
     command: 'node dev/start.js --build development',
-    env: { WEB_PORT: webPort, API_PORT: apiPort },
+    // Empty settings count as unset, so the backend uses its in-memory store and the built-in guide.
+    env: {
+      WEB_PORT: webPort,
+      API_PORT: apiPort,
+      DATABASE_URL: '',
+      MODEL_BASE_URL: '',
+      MODEL_NAME: '',
+      MODEL_API_KEY: '',
+    },
     url: `http://localhost:${webPort}`,
     timeout: 180_000,
   },

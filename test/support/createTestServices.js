@@ -9,13 +9,14 @@ import { createTestClock } from './createTestStore.js';
 export function createTestServices() {
   const clock = createTestClock();
   const { billing, controls } = createBillingStandIn({ storage: createMemoryStorage(), clock });
+  const fileServices = createTestFileServices();
   const services = {
     storage: createMemoryStorage(),
     billing,
     clock,
     display: { getFontScale: () => 1 },
-    ...createTestFileServices(),
-    ...createTestPhotoServices(),
+    ...fileServices,
+    ...createTestPhotoServices(fileServices.files),
     ...createTestBackendServices(),
   };
   return { services, billingControls: controls };

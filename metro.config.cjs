@@ -1,3 +1,6 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // babel.config.cjs inlines this variable, so it must be part of the transform cache's key.
+  cacheVersion: `api:${process.env.PIECEWISE_API_URL}`,
+});

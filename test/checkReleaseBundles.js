@@ -27,6 +27,9 @@ function listBundledModules(bundlePath) {
   return sources.map(source => path.relative(process.cwd(), source));
 }
 
+// These bundles are only inspected, never run.
+process.env.PIECEWISE_API_URL ??= 'https://api.example.com';
+
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (const platform of ['ios', 'android']) {
   const bundlePath = `${OUTPUT_DIRECTORY}/${platform}.jsbundle`;

@@ -38,6 +38,11 @@ body {
   outline: none;
 }
 
+/* Multiline fields grow with their text, as on a phone. */
+#app textarea {
+  field-sizing: content;
+}
+
 #dev-controls {
   position: fixed;
   z-index: 10;

@@ -1,24 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '../constants/theme.js';
 import { useColors } from '../hooks/useColors.js';
 import { useKeyboardVisible } from '../hooks/useKeyboardVisible.js';
 import { useLayout } from '../hooks/useLayout.js';
+import { useNavigateBack } from '../hooks/useNavigateBack.js';
 import { Button, IconButton } from './Button.jsx';
 import { KeyboardAccessory, KeyboardAccessoryProvider } from './fields/KeyboardAccessory.jsx';
 import { Heading } from './Text.jsx';
 
 function Header({ title, isRoot, actions }) {
-  const navigation = useNavigation();
+  const navigateBack = useNavigateBack();
   const { isLargeText } = useLayout();
   const titleVariant = isLargeText ? 'strong' : 'title';
   const rootVariant = isLargeText ? 'title' : 'display';
-
-  function navigateBack() {
-    if (navigation.canGoBack()) navigation.goBack();
-    else navigation.replace(navigation.getState().routeNames[0]);
-  }
 
   return (
     <View style={[styles.header, isRoot && styles.rootHeader]}>

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary.jsx';
 import { useColors } from '../hooks/useColors.js';
 import { useEntitlement } from '../hooks/useEntitlement.js';
 import { useRecordStoreState } from '../hooks/useRecords.js';
@@ -10,6 +11,10 @@ import { LOCKED_ROUTES, PUBLIC_ROUTES, SUBSCRIBER_ROUTES } from './routes.js';
 const Stack = createNativeStackNavigator();
 const SCREEN_OPTIONS = { headerShown: false };
 const DOCUMENT_TITLE = { enabled: false };
+
+const renderScreenLayout = ({ navigation, children }) => (
+  <ScreenErrorBoundary navigation={navigation}>{children}</ScreenErrorBoundary>
+);
 
 export function RootNavigator({ linking }) {
   const { background } = useColors();
@@ -29,7 +34,7 @@ export function RootNavigator({ linking }) {
   };
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
         {Object.entries(routes).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -3,7 +3,7 @@ import { DeclaredFields } from '../fields/DeclaredFields.jsx';
 import { TextField } from '../fields/TextField.jsx';
 
 /** The name and size fields of `form`, which comes from useProjectForm. */
-export function ProjectFields({ form }) {
+export function ProjectFields({ form, hasSizeFields = true }) {
   return (
     <>
       <TextField
@@ -13,13 +13,15 @@ export function ProjectFields({ form }) {
         onChangeText={name => form.updateValues({ name })}
         autoCapitalize="words"
       />
-      <DeclaredFields
-        fields={PROJECT_SIZE_FIELDS}
-        values={form.values}
-        errors={form.errors}
-        measure={form.measure}
-        onChange={(name, value) => form.updateValues({ [name]: value })}
-      />
+      {hasSizeFields && (
+        <DeclaredFields
+          fields={PROJECT_SIZE_FIELDS}
+          values={form.values}
+          errors={form.errors}
+          measure={form.measure}
+          onChange={(name, value) => form.updateValues({ [name]: value })}
+        />
+      )}
     </>
   );
 }

@@ -11,6 +11,7 @@ import { useProjects, useRecordStoreState } from '../../hooks/useRecords.js';
 import { useServices } from '../../hooks/useServices.js';
 import { countTrialDaysLeft } from '../../utils/billing/entitlementCache.js';
 import { formatCount } from '../../utils/measure/index.js';
+import { AskPerleCard } from './AskPerleCard.jsx';
 import { HomeTiles } from './HomeTiles.jsx';
 
 const RECENT_PROJECT_COUNT = 3;
@@ -48,6 +49,7 @@ export function HomeScreen({ navigation }) {
     >
       <TrialNotice />
       <QuarantineNotice />
+      <AskPerleCard onPress={() => navigation.navigate('Chat')} />
       <HomeTiles />
       <Section title="Recent projects">
         {projects.slice(0, RECENT_PROJECT_COUNT).map(project => (

@@ -5,8 +5,9 @@ import { QuiltBlock } from '../../components/drawing/QuiltBlock.jsx';
 import { Text } from '../../components/Text.jsx';
 import { COLORWAYS, SPACING } from '../../constants/theme.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useRecords } from '../../hooks/useRecords.js';
+import { useRecordCount, useRecords } from '../../hooks/useRecords.js';
 import { calculators } from '../../utils/calculators/index.js';
+import { formatCount } from '../../utils/measure/index.js';
 
 const MIN_TILE_WIDTH = 140;
 const MAX_COLUMNS = 3;
@@ -14,13 +15,35 @@ const MAX_COLUMNS = 3;
 function useTiles() {
   const toBuyCount = useRecords('shoppingItems').filter(item => item.status === 'to_buy').length;
   const inProgressCount = useRecords('projects').filter(project => project.status !== 'finished').length;
+  const fabricCount = useRecordCount('fabrics');
   return [
+    {
+      route: 'ValueCheck',
+      title: 'Value Check',
+      subtitle: 'Contrast or blend?',
+      motif: 'hourglass',
+      colors: COLORWAYS.gray,
+    },
     {
       route: 'Calculators',
       title: 'Calculators',
       subtitle: `${calculators.length}, with diagrams`,
       motif: 'pinwheel',
       colors: COLORWAYS.indigo,
+    },
+    {
+      route: 'FinishPlanner',
+      title: 'Finish Planner',
+      subtitle: 'Back, bind, batting',
+      motif: 'economy',
+      colors: COLORWAYS.sage,
+    },
+    {
+      route: 'Stash',
+      title: 'Stash',
+      subtitle: fabricCount > 0 ? formatCount(fabricCount, 'fabric') : 'Add your fabrics',
+      motif: 'ninePatch',
+      colors: COLORWAYS.madder,
     },
     {
       route: 'ShoppingList',

@@ -16,8 +16,8 @@ import { usePlans } from './usePlans.js';
 
 const BENEFITS = [
   { motif: 'pinwheel', colors: COLORWAYS.indigo, text: 'Yardage that never leaves you short' },
-  { motif: 'economy', colors: COLORWAYS.sage, text: 'Backs and bindings, drawn to scale' },
-  { motif: 'geese', colors: COLORWAYS.gold, text: 'A shopping list that writes itself' },
+  { motif: 'hourglass', colors: COLORWAYS.gray, text: 'See which fabrics blend, from a photo' },
+  { motif: 'ninePatch', colors: COLORWAYS.madder, text: 'Shop your own stash first' },
 ];
 
 function RenewalTerms({ hasTrial }) {
@@ -79,7 +79,7 @@ export function PaywallScreen({ navigation }) {
         onPress={async () => setMessage(await restorePurchases())}
       />
       <View style={styles.links}>
-        {['Terms', 'Privacy'].map(route => (
+        {['Support', 'Terms', 'Privacy'].map(route => (
           <Button key={route} variant="text" label={route} onPress={() => navigation.navigate(route)} />
         ))}
       </View>

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Button } from '../../components/Button.jsx';
 import { SegmentedControl } from '../../components/fields/SegmentedControl.jsx';
 import { SelectField } from '../../components/fields/SelectField.jsx';
+import { PerleNote } from '../../components/perle/PerleNote.jsx';
 import { ProjectFields } from '../../components/projects/ProjectFields.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { PROJECT_STATUS_LABELS } from '../../constants/projects.js';
@@ -15,6 +16,7 @@ import { StandardSizeDialog } from './StandardSizeDialog.jsx';
 /** Route parameters: `projectId` to edit, or `inputs` ({ name?, finishedWidthIn, finishedLengthIn }) to prefill. */
 export function ProjectEditorScreen({ navigation, route }) {
   const project = useRecord('projects', route.params?.projectId);
+  const hasPlan = useRecord('quiltPlans', project?.id) !== null;
   const form = useProjectForm({ project, initialValues: route.params?.inputs });
   const [isPickingSize, setIsPickingSize] = useState(false);
   const disableGuard = useUnsavedChangesGuard(form.hasChanges);
@@ -37,19 +39,28 @@ export function ProjectEditorScreen({ navigation, route }) {
       title={project ? 'Edit project' : 'New project'}
       footerActions={[{ label: project ? 'Save' : 'Create project', onPress: submitForm }]}
     >
-      <ProjectFields form={form} />
-      <SegmentedControl
-        label="Units"
-        options={SEWING_UNIT_OPTIONS}
-        value={form.measure.units}
-        onChange={form.setUnits}
-      />
-      <Button
-        variant="outline"
-        icon="bed-outline"
-        label="Start from a standard size"
-        onPress={() => setIsPickingSize(true)}
-      />
+      <ProjectFields form={form} hasSizeFields={!hasPlan} />
+      {hasPlan ? (
+        <PerleNote>
+          Its size, {form.measure.formatSize(project.finishedWidthIn, project.finishedLengthIn)}, follows the
+          quilt plan. Change it there.
+        </PerleNote>
+      ) : (
+        <>
+          <SegmentedControl
+            label="Units"
+            options={SEWING_UNIT_OPTIONS}
+            value={form.measure.units}
+            onChange={form.setUnits}
+          />
+          <Button
+            variant="outline"
+            icon="bed-outline"
+            label="Start from a standard size"
+            onPress={() => setIsPickingSize(true)}
+          />
+        </>
+      )}
       <SelectField
         label="Status"
         options={createOptions(PROJECT_STATUS_LABELS)}

@@ -12,8 +12,13 @@ export function SettingsScreen({ navigation }) {
       <MeasurementSettings />
       <SubscriptionSettings />
       <DataSettings />
-      <Section title="About">
+      <Section title="Help">
         <ListCard>
+          <ListRow
+            icon="email-outline"
+            title="Contact support"
+            onPress={() => navigation.navigate('Support')}
+          />
           <ListRow icon="file-document-outline" title="Terms" onPress={() => navigation.navigate('Terms')} />
           <ListRow
             icon="shield-lock-outline"

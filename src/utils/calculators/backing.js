@@ -1,69 +1,45 @@
-import { createLine, createRect } from '../diagram/shapes.js';
-import {
-  BACKING_JOIN_LOSS_IN,
-  createStraightLayouts,
-  selectCheaperLayout,
-} from '../finishing/backingLayouts.js';
-import { formatCount, isAtMost } from '../measure/index.js';
-import { createBuyStep, createFabricNeed, getYardageValues } from '../needs/fabricNeed.js';
+import { createBackDiagram } from '../finishing/backing/diagrams.js';
+import { getBackSize } from '../finishing/backing/layouts.js';
+import { createBackingNeed, listBackingLayouts } from '../finishing/backing/options.js';
+import { createSewingSteps, createYardageSteps } from '../finishing/backing/steps.js';
+import { describeLayout, describeTightOverhang, getSeamDirection } from '../finishing/backing/wording.js';
+import { roundPurchase } from '../measure/index.js';
+import { getBuyLengthIn, getYardageValues } from '../needs/fabricNeed.js';
 import { QUILT_SIZE_FIELDS } from './commonFields.js';
 
-function selectLayout(layouts, { type, directional }) {
-  if (directional) return layouts.upright;
-  const seamless = [layouts.upright, layouts.turned].find(layout => layout.panels === 1);
-  return type === 'wide' && seamless ? seamless : selectCheaperLayout(layouts);
+/** Layouts that cannot be sewn from the diagram alone. */
+const METHODS_WITH_SEWING_STEPS = ['split', 'diagonal'];
+const REPEAT_FIELD = { type: 'length', default: null, min: 0, max: 72, optional: true, advanced: true };
+
+function getSeamsValue(layout) {
+  if (layout.seamLines.length === 0) return 'none';
+  return layout.method === 'diagonal' ? 'diagonal' : getSeamDirection(layout);
 }
 
-function describeSeams({ panels, seams, isTurned }) {
-  if (panels === 1) return isTurned ? '1 panel, turned, no seam' : '1 panel, no seam';
-  return `${panels} panels, ${seams} ${panels === 2 ? 'seam' : 'seams'}`;
-}
+function createTip(layout, layouts, inputs, measure) {
+  if (![layout.method, 'standard'].includes(inputs.layout)) {
+    return 'The layout you chose does not suit this size and fabric, so this is the standard one.';
+  }
+  const getPurchaseIn = option =>
+    roundPurchase(getBuyLengthIn(createBackingNeed(option, inputs), measure), measure.buyingUnits);
+  const formatBuy = option => measure.formatPurchase(getPurchaseIn(option));
+  const findCheaper = method =>
+    layouts.find(option => option.method === method && getPurchaseIn(option) < getPurchaseIn(layout));
 
-function createTip({ layout, layouts, inputs, fabricWidthIn }, measure) {
-  const formatBuy = (panels, panelLengthIn) =>
-    measure.formatPurchase(panels * (panelLengthIn + measure.squaringAllowanceIn));
-  const { upright, turned } = layouts;
-  const tight = (inputs.directional ? [upright] : [upright, turned]).find(
-    ({ panels, spanIn, panelLengthIn }) =>
-      isAtMost(spanIn, (panels - 1) * fabricWidthIn) && (panels - 1) * panelLengthIn < layout.needIn,
-  );
+  const tight = findCheaper('tight');
   if (tight) {
-    const panels = tight.panels - 1;
-    const overhangIn = inputs.overhangIn - ((panels - 1) * BACKING_JOIN_LOSS_IN) / 2;
-    if (overhangIn > 0) {
-      return `A tight fit: ${panels} panels take ${formatBuy(panels, tight.panelLengthIn)} and leave ${measure.formatLength(overhangIn)} of overhang.`;
-    }
+    return `A tight fit: ${tight.lengths.length} panels take ${formatBuy(tight)} and leave ${describeTightOverhang(tight, measure)}.`;
   }
-  if (layout.isTurned)
-    return `One-way print? Keeping it upright takes ${formatBuy(upright.panels, upright.panelLengthIn)}.`;
-  if (!inputs.directional && turned.needIn < layout.needIn) {
-    return `If the print can run sideways, turn it and buy ${formatBuy(turned.panels, turned.panelLengthIn)}.`;
-  }
-  return null;
-}
-
-function createDiagram({ layout, inputs, backWidthIn, backLengthIn }, measure) {
-  const seamLines = Array.from({ length: layout.panels - 1 }, (_, index) => {
-    const offset = ((index + 1) * layout.spanIn) / layout.panels;
-    return layout.isTurned
-      ? createLine(0, offset, backWidthIn, offset, 'seam')
-      : createLine(offset, 0, offset, backLengthIn, 'seam');
-  });
-  return {
-    width: backWidthIn,
-    height: backLengthIn,
-    shapes: [
-      createRect(0, 0, backWidthIn, backLengthIn, 'sky'),
-      createRect(inputs.overhangIn, inputs.overhangIn, inputs.widthIn, inputs.lengthIn, 'pale', 'Quilt top'),
-      ...seamLines,
-    ],
-    labels: {
-      top: measure.formatLength(backWidthIn),
-      left: measure.formatLength(backLengthIn),
-      right: seamLines.length > 0 ? 'seam' : undefined,
-    },
-    description: `The quilt top over a back of ${describeSeams(layout)}`,
-  };
+  const turned = findCheaper('turned');
+  if (turned) return `If the print can run sideways, turn it and buy ${formatBuy(turned)}.`;
+  const upright =
+    layout.isTurned &&
+    listBackingLayouts({ ...inputs, directional: true }, inputs.type, measure).standardLayout;
+  if (upright) return `One-way print? Keeping it upright takes ${formatBuy(upright)}.`;
+  const split = findCheaper('split');
+  return split
+    ? `The last panel is narrow. Split a shorter length for it and buy ${formatBuy(split)}.`
+    : null;
 }
 
 export const backing = {
@@ -81,11 +57,56 @@ export const backing = {
       label: 'Backing type',
       default: 'pieced',
       options: [
-        { value: 'pieced', label: 'Pieced' },
-        { value: 'wide', label: 'Wide-back' },
+        { value: 'pieced', label: 'Pieced', keywords: ['pieced'] },
+        { value: 'wide', label: 'Wide-back', keywords: ['wide-back', 'wideback', 'wide back', 'extra wide'] },
       ],
     },
-    { name: 'directional', type: 'toggle', label: 'One-way print', default: false, advanced: true },
+    {
+      name: 'layout',
+      type: 'choice',
+      label: 'Layout',
+      default: 'standard',
+      advanced: true,
+      options: [
+        {
+          value: 'standard',
+          label: 'Standard',
+          subtitle: 'Straight seams in the thriftier direction, or a wide-back in one piece',
+        },
+        { value: 'upright', label: 'Upright', subtitle: 'Any seams are vertical', keywords: ['vertical'] },
+        {
+          value: 'turned',
+          label: 'Turned',
+          subtitle: 'Any seams are horizontal',
+          keywords: ['horizontal', 'sideways'],
+        },
+        {
+          value: 'tight',
+          label: 'Tight fit',
+          subtitle: 'A panel fewer, with a little less overhang',
+          keywords: ['tight fit'],
+        },
+        {
+          value: 'split',
+          label: 'Split last length',
+          subtitle: 'A narrow last panel joined from short strips',
+        },
+        {
+          value: 'diagonal',
+          label: 'Diagonal seam',
+          subtitle: 'For a back up to 1½ fabric widths',
+          keywords: ['diagonal'],
+        },
+      ],
+    },
+    {
+      name: 'directional',
+      type: 'toggle',
+      label: 'One-way print',
+      default: false,
+      advanced: true,
+      keywords: ['one-way', 'directional', 'nap'],
+    },
     {
       name: 'overhangIn',
       type: 'length',
@@ -94,48 +115,41 @@ export const backing = {
       min: 0,
       max: 12,
       advanced: true,
+      keywords: ['overhang', 'extra'],
     },
+    { ...REPEAT_FIELD, name: 'repeatIn', label: 'Repeat along fabric', keywords: ['repeat'] },
+    { ...REPEAT_FIELD, name: 'crossRepeatIn', label: 'Repeat across fabric' },
   ],
   settingNames: ['usableWidthIn', 'wideBackWidthIn', 'squaringAllowanceIn'],
 
+  /** The result also holds `layout` (see finishing/backing/layouts.js). */
   compute(inputs, measure) {
-    const { formatLength, formatSize, formatPurchase } = measure;
-    const backWidthIn = inputs.widthIn + 2 * inputs.overhangIn;
-    const backLengthIn = inputs.lengthIn + 2 * inputs.overhangIn;
-    const fabricWidthIn = inputs.type === 'wide' ? measure.wideBackWidthIn : measure.usableWidthIn;
-    const layouts = createStraightLayouts({ backWidthIn, backLengthIn, fabricWidthIn });
-    const layout = selectLayout(layouts, inputs);
-    const { panels, panelLengthIn, seams } = layout;
-    const panelWidthIn = (layout.spanIn + (panels - 1) * BACKING_JOIN_LOSS_IN) / panels;
-    const need = createFabricNeed({
-      role: 'Backing',
-      kind: 'panels',
-      lengthIn: layout.needIn,
-      fabricWidthIn,
-      lengthCount: panels,
-      pieces: [{ widthIn: panelWidthIn, lengthIn: panelLengthIn, count: panels }],
-      directional: inputs.directional,
-    });
+    const { standardLayout, layouts } = listBackingLayouts(inputs, inputs.type, measure);
+    if (!standardLayout) return { errors: { crossRepeatIn: 'Too wide to match on this fabric' } };
+    const layout = layouts.find(option => option.method === inputs.layout) ?? standardLayout;
+    const [backWidthIn, backLengthIn] = getBackSize(layout);
+    const need = createBackingNeed(layout, inputs);
     const yardage = getYardageValues(need, measure);
+    const sewingSteps = METHODS_WITH_SEWING_STEPS.includes(layout.method)
+      ? createSewingSteps(layout, inputs, measure)
+      : [];
 
     return {
-      values: { backWidthIn, backLengthIn, panels, panelLengthIn, seams, ...yardage },
-      headline: `Buy ${formatPurchase(yardage.buyIn)}`,
-      detail: `${describeSeams(layout)} · back ${formatSize(backWidthIn, backLengthIn)}`,
-      diagrams: [createDiagram({ layout, inputs, backWidthIn, backLengthIn }, measure)],
-      steps: [
-        {
-          text: `Add ${formatLength(inputs.overhangIn)} on every side`,
-          result: formatSize(backWidthIn, backLengthIn),
-        },
-        {
-          text: `${formatCount(panels, 'panel')} × ${formatLength(panelLengthIn)} = ${formatLength(need.lengthIn)}`,
-          result: `needs ${formatPurchase(need.lengthIn)}`,
-        },
-        createBuyStep(need, measure),
-      ],
+      values: {
+        backWidthIn,
+        backLengthIn,
+        panels: layout.lengths.length,
+        panelLengthIn: layout.lengths[0].lengthIn,
+        seams: getSeamsValue(layout),
+        ...yardage,
+      },
+      headline: `Buy ${measure.formatPurchase(yardage.buyIn)}`,
+      detail: `${describeLayout(layout)} · back ${measure.formatSize(backWidthIn, backLengthIn)}`,
+      diagrams: [createBackDiagram(layout, inputs, measure)],
+      steps: [...createYardageSteps(layout, need, measure), ...sewingSteps],
       needs: [need],
-      tip: createTip({ layout, layouts, inputs, fabricWidthIn }, measure),
+      tip: createTip(layout, layouts, inputs, measure),
+      layout,
     };
   },
 };

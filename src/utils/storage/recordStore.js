@@ -18,7 +18,6 @@ const READ_BATCH_SIZE = 200;
  *   status            'loading' | 'ready' | 'newerFormat' | 'unreadable'
  *   isFullyLoaded     false until the deferred collections are in memory
  *   quarantinedCount  unreadable records that were set aside
- *   isRestoring       true while a restore runs; no photo file may be deleted meanwhile
  *   revision          incremented by each commit
  */
 export function createRecordStore({ storage, clock, files }) {
@@ -28,7 +27,6 @@ export function createRecordStore({ storage, clock, files }) {
     status: 'loading',
     isFullyLoaded: false,
     quarantinedCount: 0,
-    isRestoring: false,
     revision: 0,
   }));
   const recordsByCollection = Object.fromEntries(COLLECTION_NAMES.map(name => [name, new Map()]));
@@ -127,16 +125,6 @@ export function createRecordStore({ storage, clock, files }) {
     return { listRecords: collection => lists[collection] };
   }
 
-  async function runRestore(restoreRecords) {
-    assertReady();
-    state.setState({ isRestoring: true });
-    try {
-      return await restoreRecords(commitTransaction);
-    } finally {
-      state.setState({ isRestoring: false });
-    }
-  }
-
   async function deleteAllRecords() {
     assertReady();
     // The snapshot goes first, so that an interruption cannot leave one that brings the records back.
@@ -169,8 +157,8 @@ export function createRecordStore({ storage, clock, files }) {
     /** Waits for the deferred collections. Resolves to a `{ listRecords }` that later commits do not change. */
     captureRecords: () => enqueueTask(captureRecords),
 
-    /** Awaits `restoreRecords(commitTransaction)` with `isRestoring` set. Other transactions wait for it. */
-    runRestore: restoreRecords => enqueueTask(() => runRestore(restoreRecords)),
+    /** Awaits `task(commitTransaction)`. Other transactions wait for it, so the records change only through it. */
+    runExclusive: task => enqueueTask(() => task(commitTransaction)),
 
     /**
      * Calls `buildChanges({ getRecord, listRecords, now })` once loading and all earlier transactions have

@@ -1,3 +1,11 @@
+import { createApiClients } from '../../src/utils/api/apiClients.js';
+import { createBrowserNetwork } from '../standIns/browserNetwork.js';
+import { deviceInfoStandIn } from '../standIns/deviceInfo.js';
+
 export function createBrowserBackendServices() {
-  return {};
+  return {
+    ...createApiClients({ baseUrl: '/api' }),
+    network: createBrowserNetwork(window),
+    deviceInfo: deviceInfoStandIn,
+  };
 }

@@ -6,10 +6,10 @@ export const MAX_DIAGNOSTIC_LENGTH = 200;
 export const SUPPORT_RETENTION_DAYS = 90;
 
 export const SUPPORT_TOPICS = {
-  billing: { label: 'Billing' },
-  calculators: { label: 'Calculators' },
-  bug: { label: 'Bug' },
-  other: { label: 'Other' },
+  billing: { label: 'Billing', hint: 'Tell us your plan and what happened. Leave out card numbers.' },
+  calculators: { label: 'Calculators', hint: 'Which calculator, which sizes, and what did you expect?' },
+  bug: { label: 'Bug', hint: 'What were you doing, and what went wrong?' },
+  other: { label: 'Other', hint: 'Questions and ideas are all welcome.' },
 };
 
 /** Every diagnostic that a support request can carry. */

@@ -1,1 +1,3 @@
-export const CHAT_ROUTES = {};
+import { ChatScreen } from './ChatScreen.jsx';
+
+export const CHAT_ROUTES = { Chat: ChatScreen };

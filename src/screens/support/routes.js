@@ -1,1 +1,3 @@
-export const SUPPORT_ROUTES = {};
+import { SupportScreen } from './SupportScreen.jsx';
+
+export const SUPPORT_ROUTES = { Support: SupportScreen };

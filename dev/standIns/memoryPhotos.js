@@ -5,8 +5,28 @@ import { decodePng } from '../../src/utils/image/transparency.js';
 import { PhotoError } from '../../src/utils/photos/photoError.js';
 
 const isJpeg = bytes => bytes[0] === 0xff;
+const isBmp = bytes => bytes[0] === 0x42;
+
+/** Reads an uncompressed 8-bit or 24-bit BMP. */
+function decodeBmp(bytes) {
+  const header = Buffer.from(bytes);
+  const [dataOffset, width, height] = [10, 18, 22].map(offset => header.readInt32LE(offset));
+  const channels = header.readUInt16LE(28) / 8;
+  const paletteOffset = 14 + header.readUInt32LE(14);
+  const stride = (bytes.length - dataOffset) / height;
+  const pixels = new Uint8Array(width * height * 4);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const offset = dataOffset + (height - 1 - y) * stride + x * channels;
+      const start = channels === 1 ? paletteOffset + 4 * bytes[offset] : offset;
+      pixels.set([bytes[start + 2], bytes[start + 1], bytes[start], 255], (y * width + x) * 4);
+    }
+  }
+  return { width, height, pixels };
+}
 
 function decodeRgba(bytes) {
+  if (isBmp(bytes)) return decodeBmp(bytes);
   if (!isJpeg(bytes)) return decodePng(bytes);
   const { width, height, data } = jpeg.decode(bytes);
   return { width, height, pixels: data };

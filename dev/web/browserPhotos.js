@@ -1,18 +1,9 @@
 import { JPEG_QUALITY, PICKED_PHOTO_EDGE } from '../../src/constants/photos.js';
 import { PhotoError } from '../../src/utils/photos/photoError.js';
+import { chooseFile } from './browserSharing.js';
 import { showCropDialog } from './CropDialog.jsx';
 
 const WHOLE_PHOTO = { left: 0, top: 0, right: 100, bottom: 100 };
-
-function chooseImageFile(source) {
-  const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*' });
-  if (source === 'camera') input.setAttribute('capture', 'environment');
-  return new Promise(resolve => {
-    input.onchange = () => resolve(input.files[0] ?? null);
-    input.oncancel = () => resolve(null);
-    input.click();
-  });
-}
 
 /** The bitmap is upright: createImageBitmap applies the EXIF orientation. */
 async function decodeBitmap(uri) {
@@ -45,7 +36,10 @@ async function renderPhoto(uri, { maxEdge, format }, edges = WHOLE_PHOTO) {
 export function createBrowserPhotos() {
   return {
     async pickPhoto(source) {
-      const file = await chooseImageFile(source);
+      const file = await chooseFile({
+        accept: 'image/*',
+        ...(source === 'camera' && { capture: 'environment' }),
+      });
       return file && { uri: URL.createObjectURL(file), mimeType: file.type };
     },
     async cropPhoto(uri) {

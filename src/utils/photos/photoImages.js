@@ -1,4 +1,5 @@
 import { PHOTO_EDGE } from '../../constants/photos.js';
+import { encodeBmp } from '../image/bmp.js';
 import { decodeJpeg } from '../image/jpeg.js';
 import { encodePng } from '../image/png.js';
 import { createPhotoFile, deletePhotos, getPhotoPath } from './photoFiles.js';
@@ -38,13 +39,15 @@ export function savePng(services, image) {
   return createPhotoFile(services, 'png', path => services.files.writeFile(path, encodePng(image)));
 }
 
-/** The resizer encodes the JPEG, since jpeg-js needs `Buffer` to. */
+/** The native resizer encodes the JPEG: jpeg-js takes a second on Hermes, and needs `Buffer`. */
 export async function saveJpeg(services, image) {
-  const pngName = await savePng(services, image);
+  const bmpName = await createPhotoFile(services, 'bmp', path =>
+    services.files.writeFile(path, encodeBmp(image)),
+  );
   try {
-    return await saveResizedCopy(services, pngName, PHOTO_EDGE);
+    return await saveResizedCopy(services, bmpName, PHOTO_EDGE);
   } finally {
-    await deletePhotos(services, [pngName]);
+    await deletePhotos(services, [bmpName]);
   }
 }
 

@@ -1,0 +1,100 @@
+import { CUT_TYPES } from '../../constants/fabrics.js';
+import { MAX_DIMENSION_IN, MAX_YARDAGE_IN } from '../../constants/limits.js';
+import { INCHES_PER_UNIT, SEWING_UNIT } from '../../constants/units.js';
+import { EPSILON } from '../measure/index.js';
+import { isPrecut } from '../stash/index.js';
+import { collectStatedSize } from './collectStatedSize.js';
+import { CsvError } from './CsvError.js';
+
+const FAT_CUT_TYPES = ['fat_quarter', 'fat_eighth'];
+const MIN_BOLT_WIDTH_IN = 35;
+// Beside the name of a pack, a count from this value up is of pieces. A smaller one may be of whole packs.
+const MIN_PACK_PIECE_COUNT = 10;
+// Allows for a spreadsheet that shows ⅛ as 0.13.
+const COUNT_TOLERANCE = 0.05;
+
+function createMismatchError(cutType) {
+  return new CsvError(
+    `The amount does not fit the cut, ${CUT_TYPES[cutType].label}. Give the number of pieces instead.`,
+  );
+}
+
+/** The number of fat quarters or eighths in `amountIn`, whether they were cut from yards or from meters. */
+function countFatCuts({ cutType, amountIn }) {
+  const count = [INCHES_PER_UNIT.yd, INCHES_PER_UNIT.m]
+    .map(unitIn => amountIn / unitIn / CUT_TYPES[cutType].yardsEach)
+    .find(value => value > COUNT_TOLERANCE && Math.abs(value - Math.round(value)) < COUNT_TOLERANCE);
+  if (!count || amountIn > MAX_YARDAGE_IN) throw createMismatchError(cutType);
+  return Math.round(count);
+}
+
+function completeFatCutSize(size) {
+  const { cutType, widthIn, lengthIn, amountIn } = size;
+  // A Width column that is filled in without a length gives the bolt, of which a fat cut is half.
+  const isBoltWidth = lengthIn === undefined && widthIn >= MIN_BOLT_WIDTH_IN;
+  return {
+    cutType,
+    widthIn: isBoltWidth ? widthIn / 2 : (widthIn ?? CUT_TYPES[cutType].widthIn),
+    lengthIn: lengthIn ?? CUT_TYPES[cutType].lengthIn,
+    quantity: size.quantity ?? (amountIn === undefined ? 1 : countFatCuts(size)),
+  };
+}
+
+/** Beside a square or a strip, an amount up to its standard length is its own size, such as 5 in. */
+function completeSmallPrecutSize({ cutType, widthIn, lengthIn, amountIn, quantity }) {
+  const standard = CUT_TYPES[cutType];
+  if (amountIn > standard.lengthIn && quantity === undefined) throw createMismatchError(cutType);
+  const sideIn = Math.min(amountIn ?? Infinity, standard.lengthIn);
+  const isSquare = standard.widthIn === standard.lengthIn;
+  return {
+    cutType,
+    widthIn: widthIn ?? (isSquare ? sideIn : standard.widthIn),
+    lengthIn: lengthIn ?? sideIn,
+    quantity: quantity ?? 1,
+  };
+}
+
+function completeYardageSize({ widthIn, lengthIn, amountIn, quantity = 1 }, measure) {
+  if (lengthIn === undefined && amountIn === undefined)
+    throw new CsvError('There is no amount. Add one, like FQ or 1 1/2 yd.');
+  const matchesAmount = inches => Math.abs(inches / amountIn - 1) < COUNT_TOLERANCE;
+  if (lengthIn && amountIn && !matchesAmount(lengthIn) && !matchesAmount(lengthIn * quantity))
+    throw new CsvError('The amount and the length disagree. Keep one of them.');
+  return {
+    cutType: 'yardage',
+    widthIn: widthIn ?? measure.usableWidthIn,
+    lengthIn: lengthIn ?? amountIn,
+    quantity,
+  };
+}
+
+function completeSize(size, measure) {
+  const cutType = size.cutType ?? (size.isBoltLength === false ? 'scrap' : 'yardage');
+  if (size.isPack && (size.quantity ?? 1) < MIN_PACK_PIECE_COUNT)
+    throw new CsvError('Packs vary in size. Write the number of pieces, like 40 strips or 42 charms.');
+  if (FAT_CUT_TYPES.includes(cutType)) return completeFatCutSize(size);
+  if (isPrecut(cutType)) return completeSmallPrecutSize(size);
+  // A remnant that is given only in yards or meters is the end of a bolt.
+  if (cutType === 'yardage' || (size.lengthIn === undefined && size.isBoltLength))
+    return completeYardageSize(size, measure);
+  if (size.widthIn === undefined || size.lengthIn === undefined)
+    throw new CsvError('A scrap needs its width and length, like 9 x 12 in.');
+  return { cutType, widthIn: size.widthIn, lengthIn: size.lengthIn, quantity: size.quantity ?? 1 };
+}
+
+/** Returns a row's `{ cutType, widthIn, lengthIn, quantity }`, or throws a CsvError. `cells` is keyed by field. */
+export function parseFabricSize(cells, { measure, bareLengthUnit }) {
+  const size = completeSize(
+    collectStatedSize(cells, { sewingUnit: SEWING_UNIT[measure.units], bareLengthUnit }),
+    measure,
+  );
+  if (size.widthIn <= 0 || size.widthIn > MAX_DIMENSION_IN + EPSILON)
+    throw new CsvError(
+      `The width must be more than 0 and at most ${measure.formatLength(MAX_DIMENSION_IN)}.`,
+    );
+  if (size.lengthIn <= 0 || size.lengthIn > MAX_YARDAGE_IN + EPSILON)
+    throw new CsvError(
+      `The length must be more than 0 and at most ${measure.formatYardage(MAX_YARDAGE_IN)}.`,
+    );
+  return size;
+}

@@ -30,7 +30,6 @@ async function writeUndoCopy({ services, recordStore }, path, monitor) {
 /**
  * Replaces the portable collections with those of `backup`, the result of `openBackup`. Until the single commit at
  * the end, it only adds files, so a failure or a crash at any point leaves the current data whole.
- * Resolves to the path of the undo copy.
  */
 export function restoreBackup(app, backup, { onProgress, signal } = {}) {
   const { files, clock } = app.services;
@@ -53,7 +52,6 @@ export function restoreBackup(app, backup, { onProgress, signal } = {}) {
         monitorHalf(1),
       );
       await commitTransaction(transaction => listReplacementChanges(transaction, backup));
-      return undoCopyPath;
     } catch (error) {
       // A file that cannot be deleted only wastes space, and must not hide `error`.
       for (const path of [undoCopyPath, ...newNames.map(getPhotoPath)])

@@ -1,1 +1,3 @@
-export const VALUE_CHECK_ROUTES = {};
+import { ValueCheckScreen } from './ValueCheckScreen.jsx';
+
+export const VALUE_CHECK_ROUTES = { ValueCheck: ValueCheckScreen };

@@ -33,3 +33,5 @@ export function measureSpread({ grayImage, histogram }) {
   const spreadScore = (100 * (high - low)) / MAX_LUMINANCE;
   return { spreadScore, verdict: spreadScore < CONTRAST_SCORE ? 'blends' : 'contrasts' };
 }
+
+export const describeWholePhoto = ({ verdict }) => `Whole photo: ${verdict}`;

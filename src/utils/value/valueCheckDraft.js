@@ -144,7 +144,12 @@ export function createValueCheckDraft({ services, records, savedCheck = null, wa
     /** Deletes every file of this draft that was not saved. */
     discardFiles: () => enqueueTask(discardFiles),
 
-    addPin: position => changePins((image, pins) => addPin(image, pins, position)),
+    /** Returns the last pin. Without a `position`, the pin goes on a free spot. */
+    addPin(position) {
+      changePins((image, pins) => addPin(image, pins, position));
+      const { pins } = getCheck();
+      return pins[pins.length - 1];
+    },
     updatePin: (number, changes) => changePins((image, pins) => updatePin(image, pins, number, changes)),
     removePin: number => changePins((_, pins) => pins.filter(pin => pin.number !== number)),
   };

@@ -5,8 +5,8 @@ import path from 'node:path';
 import { build } from 'vite';
 
 const BINARY_DIRECTORIES = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' };
-const HERMES_PATH = `node_modules/hermes-engine-cli/${BINARY_DIRECTORIES[process.platform]}/hermes`;
-const OUTPUT_DIRECTORY = 'build/hermes';
+export const HERMES_PATH = `node_modules/hermes-engine-cli/${BINARY_DIRECTORIES[process.platform]}/hermes`;
+export const OUTPUT_DIRECTORY = 'build/hermes';
 const RESULT_PREFIX = 'RESULT ';
 
 // Globals that React Native's start-up code defines and the bare VM does not.

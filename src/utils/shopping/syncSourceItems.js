@@ -1,7 +1,13 @@
 import { INCHES_PER_YARD } from '../../constants/units.js';
-import { getBuyLengthIn } from '../needs/fabricNeed.js';
 import { getSettings } from '../settings/settingsRecord.js';
-import { createId, deleteRecord, putRecord } from '../storage/changes.js';
+import { putRecord } from '../storage/changes.js';
+import { createDemand } from './allocateSupply.js';
+import { buildCoverageChanges, getOpenDemand, listChosenFabricIds, resolveItems } from './coverage.js';
+import { createItem } from './itemChanges.js';
+
+// An entry is `{ need, description?, colorFamily?, value?, designerLine?, stashFabricIds?, chosenFabricIds? }`.
+// `stashFabricIds` are reserved in order, and only the shortfall is listed to buy. They replace those of the
+// last sync, whereas `chosenFabricIds` stay reserved like fabrics that were chosen on the list.
 
 /** `records` is the record store or a transaction, and `source` is `{ type, id }`. */
 export function listSourceItems(records, source) {
@@ -10,29 +16,63 @@ export function listSourceItems(records, source) {
     .filter(item => item.source?.type === source.type && item.source.id === source.id);
 }
 
-/**
- * Makes the items of `source` match `entries`, each `{ need, description?, colorFamily?, designerLine? }`.
- * An item is updated by role, and removed when its role is gone. Bought items are not changed.
- */
-export function syncSourceItems(transaction, { source, projectId, entries }) {
-  const settings = getSettings(transaction);
-  const openItems = listSourceItems(transaction, source).filter(item => item.status !== 'bought');
+const isObsolete = (item, entries) => !entries.some(({ need }) => need.role === item.source.role);
 
-  const updates = entries.map(({ need, description = need.role, ...details }) =>
-    putRecord('shoppingItems', {
-      id: createId(),
-      createdAt: transaction.now,
-      cutType: 'yardage',
-      status: 'to_buy',
-      ...openItems.find(item => item.source.role === need.role),
-      ...details,
-      projectId,
-      description,
-      need,
-      amountYards: getBuyLengthIn(need, settings) / INCHES_PER_YARD,
-      source: { ...source, role: need.role },
-    }),
+/** The update for resolveItems, with one request for each entry. */
+export function createSourceUpdate(records, { source, projectId = null, entries }) {
+  const items = listSourceItems(records, source);
+  const requests = entries.map(
+    ({ need, description, stashFabricIds = [], chosenFabricIds = [], ...details }) => {
+      const existing =
+        items.find(item => item.source.role === need.role) ?? createItem({ createdAt: records.now });
+      const userFabricIds = listChosenFabricIds(existing).filter(
+        id => !existing.sourceFabricIds.includes(id),
+      );
+      const item = {
+        ...existing,
+        ...details,
+        ...createDemand(need, getSettings(records)),
+        projectId,
+        description: description ?? existing.description ?? need.role,
+        source: { ...source, role: need.role },
+        sourceFabricIds: stashFabricIds,
+      };
+      return { item, fabricIds: [...stashFabricIds, ...userFabricIds, ...chosenFabricIds] };
+    },
   );
-  const obsoleteItems = openItems.filter(item => !entries.some(({ need }) => need.role === item.source.role));
-  return [...updates, ...obsoleteItems.map(item => deleteRecord('shoppingItems', item.id))];
+  const deletedItems = items.filter(item => isObsolete(item, entries) && item.purchases.length === 0);
+  return { requests, deletedItemIds: deletedItems.map(item => item.id) };
+}
+
+/**
+ * Makes the items of `request.source` match `request.entries`. An item is updated by role, keeps the fabrics that
+ * cover it, and is removed when its role is gone. A bought item stays bought unless its need outgrows the purchase,
+ * and then only the difference is listed.
+ */
+export function syncSourceItems(transaction, request) {
+  const partlyBoughtItems = listSourceItems(transaction, request.source).filter(
+    item => isObsolete(item, request.entries) && item.status === 'to_buy' && item.purchases.length > 0,
+  );
+  return [
+    ...buildCoverageChanges(transaction, createSourceUpdate(transaction, request)),
+    ...partlyBoughtItems.map(item =>
+      putRecord('shoppingItems', { ...item, status: 'bought', shortfall: null }),
+    ),
+  ];
+}
+
+/**
+ * Returns what syncSourceItems would make of each entry, without writing:
+ * `{ status, reservations, remainingNeed, buyLengthIn }`. `records` must be fully loaded.
+ */
+export function previewCoverage(records, request) {
+  return resolveItems(records, createSourceUpdate(records, request)).map(item => {
+    const demand = item.status === 'to_buy' ? getOpenDemand(item) : { need: null, amountYards: 0 };
+    return {
+      status: item.status,
+      reservations: item.reservations,
+      remainingNeed: demand.need,
+      buyLengthIn: demand.amountYards * INCHES_PER_YARD,
+    };
+  });
 }

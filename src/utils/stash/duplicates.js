@@ -1,20 +1,16 @@
-import { EPSILON } from '../measure/index.js';
-import { MAX_FABRIC_QUANTITY } from '../../constants/fabrics.js';
 import { createTextKey, getFabricKeys } from './fabricKeys.js';
-
-/** Whether `candidate` is more copies of the same cut as `fabric`. Lengths that differ cannot be added up. */
-export function canMergeFabrics(fabric, candidate) {
-  return (
-    fabric.cutType === candidate.cutType &&
-    Math.abs(fabric.widthIn - candidate.widthIn) < EPSILON &&
-    Math.abs(fabric.lengthIn - candidate.lengthIn) < EPSILON &&
-    fabric.quantity + candidate.quantity <= MAX_FABRIC_QUANTITY
-  );
-}
+import { canMergeFabrics } from './mergeFabric.js';
 
 /** The index keys of a fabric, the strongest match first. */
 function listMatchKeys({ colorFamily, cutType }, { nameKey, lineKey }) {
   return lineKey ? [`name:${nameKey}`, `line:${colorFamily}:${cutType}:${lineKey}`] : [`name:${nameKey}`];
+}
+
+function listCandidateKeys(candidate) {
+  return listMatchKeys(candidate, {
+    nameKey: createTextKey(candidate.name),
+    lineKey: createTextKey(candidate.designerLine),
+  });
 }
 
 /** Indexes fabric records by name, and by color family, designer line and cut type. Each operation is O(1) in their count. */
@@ -33,18 +29,26 @@ export function createDuplicateIndex(fabrics = []) {
   }
 
   /**
-   * Returns the fabric that `candidate`, `{ name, colorFamily?, designerLine?, cutType? }`, duplicates, or null.
+   * Returns another fabric that `candidate`, `{ name, id?, colorFamily?, designerLine?, cutType? }`, duplicates, or null.
    * Among equal matches, one that `candidate` can be merged into is preferred.
    */
   function findDuplicate(candidate) {
-    const keys = { nameKey: createTextKey(candidate.name), lineKey: createTextKey(candidate.designerLine) };
-    for (const key of listMatchKeys(candidate, keys)) {
-      const matches = [...(fabricsByKey.get(key) ?? [])];
+    for (const key of listCandidateKeys(candidate)) {
+      const matches = [...(fabricsByKey.get(key) ?? [])].filter(
+        fabric => !candidate.id || fabric.id !== candidate.id,
+      );
       if (matches.length > 0) return matches.find(match => canMergeFabrics(match, candidate)) ?? matches[0];
     }
     return null;
   }
 
+  /** Like findDuplicate, but returns null when `previous`, the values before an edit, had the same match. */
+  function findNewDuplicate(candidate, previous) {
+    const match = findDuplicate(candidate);
+    if (!match || !previous) return match;
+    return listCandidateKeys(previous).some(key => fabricsByKey.get(key)?.has(match)) ? null : match;
+  }
+
   fabrics.forEach(addFabric);
-  return { addFabric, removeFabric, findDuplicate };
+  return { addFabric, removeFabric, findDuplicate, findNewDuplicate };
 }

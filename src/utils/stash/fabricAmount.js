@@ -1,6 +1,7 @@
 import { CUT_TYPES, SQ_IN_PER_YARD } from '../../constants/fabrics.js';
 import { INCHES_PER_YARD } from '../../constants/units.js';
-import { floorCount, formatCount } from '../measure/index.js';
+import { floorCount, formatCount, roundPurchase } from '../measure/index.js';
+import { sumValues } from '../shopping/supply.js';
 
 const EIGHTH_YARD_IN = INCHES_PER_YARD / 8;
 
@@ -26,16 +27,44 @@ export function formatFabricAmount({ cutType, widthIn, lengthIn, quantity }, mea
   return cutType === 'scrap' ? `${count}, ${measure.formatSize(widthIn, lengthIn)}` : count;
 }
 
-function getEquivalentLengthIn({ cutType, widthIn, lengthIn }) {
-  if (cutType === 'yardage') return lengthIn;
+/** The length off the bolt that a fabric amounts to, in which four fat quarters are one yard. */
+export function getEquivalentLengthIn({ cutType, widthIn, lengthIn, quantity }) {
+  if (cutType === 'yardage') return quantity * lengthIn;
   const standard = CUT_TYPES[cutType];
   const sqInPerYard = isPrecut(cutType)
     ? (standard.widthIn * standard.lengthIn) / standard.yardsEach
     : SQ_IN_PER_YARD;
-  return ((widthIn * lengthIn) / sqInPerYard) * INCHES_PER_YARD;
+  return ((quantity * widthIn * lengthIn) / sqInPerYard) * INCHES_PER_YARD;
 }
 
-/** The total length of `fabrics` off the bolt, in which four fat quarters are one yard. */
 export function getTotalLengthIn(fabrics) {
-  return fabrics.reduce((total, fabric) => total + fabric.quantity * getEquivalentLengthIn(fabric), 0);
+  return fabrics.reduce((total, fabric) => total + getEquivalentLengthIn(fabric), 0);
+}
+
+/** Formats what `reservations` take of `fabric`: a length of yardage, or the number of copies that are cut into. */
+export function formatReservedAmount(fabric, reservations, measure) {
+  if (fabric.cutType !== 'yardage') return formatCutCount(countReservedCopies(reservations), fabric.cutType);
+  const reservedIn = sumValues(reservations.flatMap(({ lengthsIn }) => lengthsIn));
+  return formatOwnedLength(
+    Math.min(roundPurchase(reservedIn, measure.buyingUnits), getEquivalentLengthIn(fabric)),
+    measure,
+  );
+}
+
+function countReservedCopies(reservations) {
+  const copyIndexes = reservations.flatMap(({ lengthsIn }) =>
+    lengthsIn.flatMap((lengthIn, copyIndex) => (lengthIn > 0 ? [copyIndex] : [])),
+  );
+  return new Set(copyIndexes).size;
+}
+
+/** Formats the amount of `fabric` with its reserved part, such as "¾ yd · ⅝ yd reserved". */
+export function formatStockAmount(fabric, reservations, measure) {
+  const amount = formatFabricAmount(fabric, measure);
+  if (reservations.length === 0) return amount;
+  const reserved =
+    fabric.cutType === 'yardage'
+      ? formatReservedAmount(fabric, reservations, measure)
+      : countReservedCopies(reservations);
+  return `${amount} · ${reserved} reserved`;
 }

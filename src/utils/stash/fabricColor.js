@@ -1,4 +1,5 @@
 import { COLOR_FAMILIES, FABRIC_VALUE_LABELS } from '../../constants/fabrics.js';
+import { classifyLightness, getHexLightness } from '../value/lightness.js';
 
 /** The photo's mean color, or the swatch color of the fabric's family and value, as #rrggbb. */
 export function getFabricColor({ averageColor, colorFamily, value }) {
@@ -7,4 +8,12 @@ export function getFabricColor({ averageColor, colorFamily, value }) {
 
 export function formatFabricColor({ colorFamily, value }) {
   return `${COLOR_FAMILIES[colorFamily].label} · ${FABRIC_VALUE_LABELS[value]}`;
+}
+
+/** The L* of the fabric's photo, or that of its swatch color when it has no photo or its value was set otherwise. */
+export function getFabricLightness(fabric) {
+  const lightness = getHexLightness(getFabricColor(fabric));
+  return classifyLightness(lightness) === fabric.value
+    ? lightness
+    : getHexLightness(COLOR_FAMILIES[fabric.colorFamily][fabric.value]);
 }

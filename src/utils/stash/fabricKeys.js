@@ -1,19 +1,21 @@
 import { COLOR_FAMILIES, CUT_TYPES } from '../../constants/fabrics.js';
 import { normalizeText } from '../text/normalizeText.js';
+import { getFabricLightness } from './fabricColor.js';
 
 // Records are immutable, so the keys of one are computed once.
 const keysByFabric = new WeakMap();
 
 const removeSpaces = text => text.replace(/ /g, '');
 
-/** Two texts have the same key when they differ only in case, accents, spacing or the style of apostrophe. */
+/** Two texts have the same key when they differ only in case, accents, spacing, the style of apostrophe or the spelling of gray. */
 export const createTextKey = text => removeSpaces(normalizeSearchText(text ?? ''));
 
 export function normalizeSearchText(text) {
-  return normalizeText(text).replace(/[‘’]/g, "'");
+  return normalizeText(text).replace(/[‘’]/g, "'").replace(/grey/g, 'gray');
 }
 
-function createFabricKeys({ name, designerLine, colorFamily, value, cutType, fiber, notes }) {
+function createFabricKeys(fabric) {
+  const { name, designerLine, colorFamily, value, cutType, fiber, notes } = fabric;
   const sortName = normalizeSearchText(name);
   const line = designerLine ? normalizeSearchText(designerLine) : '';
   const details = [COLOR_FAMILIES[colorFamily].label, value, CUT_TYPES[cutType].label, fiber, notes].join(
@@ -21,13 +23,14 @@ function createFabricKeys({ name, designerLine, colorFamily, value, cutType, fib
   );
   return {
     sortName,
+    lightness: getFabricLightness(fabric),
     nameKey: removeSpaces(sortName),
     lineKey: removeSpaces(line),
     searchText: `${sortName} ${line} ${normalizeSearchText(details)}`,
   };
 }
 
-/** Returns the normalized `{ sortName, nameKey, lineKey, searchText }` of `fabric`. */
+/** Returns what `fabric` is sorted, matched and searched by: `{ sortName, lightness, nameKey, lineKey, searchText }`. */
 export function getFabricKeys(fabric) {
   let keys = keysByFabric.get(fabric);
   if (!keys) {

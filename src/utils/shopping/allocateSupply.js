@@ -1,0 +1,117 @@
+import { CUT_TYPES, SQ_IN_PER_YARD } from '../../constants/fabrics.js';
+import { INCHES_PER_YARD } from '../../constants/units.js';
+import { fitPieces } from '../cutting/index.js';
+import { isAtMost } from '../measure/index.js';
+import { createPiecesNeed, getBuyLengthIn } from '../needs/fabricNeed.js';
+import { isPrecut } from '../stash/fabricAmount.js';
+import { sumValues } from './supply.js';
+
+// A demand is `{ amountYards, need }`: a shopping item, or its shortfall.
+
+export const isBatting = ({ need }) => need?.kind === 'batting';
+
+export function createDemand(need, settings) {
+  return { need, amountYards: getBuyLengthIn(need, settings) / INCHES_PER_YARD };
+}
+
+/** The pieces that must fit by shape. A back always has some, so it is never matched by area. */
+export function listPieces(need) {
+  if (need?.kind !== 'panels' || need.pieces.length > 0) return need?.pieces ?? [];
+  return [
+    { widthIn: need.fabricWidthIn, lengthIn: need.lengthIn / need.lengthCount, count: need.lengthCount },
+  ];
+}
+
+/** Takes the need's own layout from the shortest copy that holds it whole. Returns null when none does. */
+function allocateWholeLength(need, supply) {
+  if (!isAtMost(need.fabricWidthIn, supply.widthIn)) return null;
+  const longEnoughIn = supply.lengthsIn.filter(freeIn => isAtMost(need.lengthIn, freeIn));
+  if (longEnoughIn.length === 0) return null;
+  const chosenIndex = supply.lengthsIn.indexOf(Math.min(...longEnoughIn));
+  const lengthsIn = supply.lengthsIn.map((_, copyIndex) => (copyIndex === chosenIndex ? need.lengthIn : 0));
+  return { lengthsIn, shortfall: null };
+}
+
+/** Groups copies of equal free length into the `cuts` of fitPieces, shortest first so that remnants are used up. */
+function groupIntoCuts({ widthIn, lengthsIn }) {
+  const indexesByLength = new Map();
+  lengthsIn.forEach((lengthIn, copyIndex) => {
+    if (lengthIn === 0) return;
+    if (!indexesByLength.has(lengthIn)) indexesByLength.set(lengthIn, []);
+    indexesByLength.get(lengthIn).push(copyIndex);
+  });
+  return [...indexesByLength]
+    .map(([lengthIn, copyIndexes]) => ({ widthIn, lengthIn, count: copyIndexes.length, copyIndexes }))
+    .sort((a, b) => a.lengthIn - b.lengthIn);
+}
+
+/** The need for `pieces`, a part of the pieces of `need`. The layout of the whole need is the upper bound. */
+function createRemainingNeed(need, pieces) {
+  if (need.kind === 'panels') {
+    const lengthIn = sumValues(pieces.map(piece => piece.count * piece.lengthIn));
+    const lengthCount = sumValues(pieces.map(piece => piece.count));
+    return lengthIn < need.lengthIn ? { ...need, pieces, lengthIn, lengthCount } : { ...need, pieces };
+  }
+  const planned = createPiecesNeed({ ...need, pieces });
+  return {
+    ...need,
+    pieces,
+    lengthIn: planned.error ? need.lengthIn : Math.min(planned.lengthIn, need.lengthIn),
+  };
+}
+
+function allocatePieces(need, supply, settings) {
+  const wholeLength = allocateWholeLength(need, supply);
+  if (wholeLength && isAtMost(supply.widthIn, need.fabricWidthIn)) return wholeLength;
+
+  const cuts = groupIntoCuts(supply);
+  const fit = fitPieces({ pieces: listPieces(need), cuts, directional: need.directional });
+  const lengthsIn = supply.lengthsIn.map(() => 0);
+  fit.usage.forEach((usedLengthsIn, cutIndex) => {
+    usedLengthsIn.forEach((usedIn, index) => {
+      lengthsIn[cuts[cutIndex].copyIndexes[index]] = usedIn;
+    });
+  });
+
+  const usedIn = sumValues(lengthsIn);
+  if (wholeLength && !(fit.fits && usedIn < need.lengthIn)) return wholeLength;
+  if (usedIn === 0) return null;
+  const shortfall = fit.fits ? null : createDemand(createRemainingNeed(need, fit.remainingPieces), settings);
+  return { lengthsIn, shortfall };
+}
+
+function allocateArea({ need, amountYards }, cutType, supply, settings) {
+  const sqInPerYard = isPrecut(cutType) ? SQ_IN_PER_YARD : INCHES_PER_YARD * settings.usableWidthIn;
+  // A precut stands in whole for one precut of the same type.
+  const unitSqIn =
+    isPrecut(cutType) && supply.cutType === cutType
+      ? CUT_TYPES[cutType].yardsEach * SQ_IN_PER_YARD
+      : Infinity;
+  let missingSqIn = need ? need.lengthIn * need.fabricWidthIn : amountYards * sqInPerYard;
+
+  const lengthsIn = supply.lengthsIn.map(freeIn => {
+    if (isAtMost(missingSqIn, 0)) return 0;
+    const takenSqIn = Math.min(freeIn * supply.widthIn, unitSqIn, missingSqIn);
+    missingSqIn -= takenSqIn;
+    return isAtMost(unitSqIn, takenSqIn) ? freeIn : takenSqIn / supply.widthIn;
+  });
+
+  if (isAtMost(missingSqIn, 0)) return { lengthsIn, shortfall: null };
+  const shortfall = need
+    ? createDemand({ ...need, lengthIn: missingSqIn / need.fabricWidthIn }, settings)
+    : { need: null, amountYards: missingSqIn / sqInPerYard };
+  return { lengthsIn, shortfall };
+}
+
+/**
+ * Takes as much of `demand` as `supply` holds. `cutType` is that of the shopping item.
+ * Returns `{ lengthsIn, shortfall }`, the length taken from each copy and the demand that is left (null when it is
+ * met), or null when the supply yields nothing.
+ */
+export function allocateSupply({ demand, cutType, supply, settings }) {
+  if (supply.lengthsIn.every(freeIn => freeIn === 0)) return null;
+  if (isBatting(demand)) return allocateWholeLength(demand.need, supply);
+  return listPieces(demand.need).length > 0
+    ? allocatePieces(demand.need, supply, settings)
+    : allocateArea(demand, cutType, supply, settings);
+}

@@ -1,0 +1,126 @@
+import { getSettings } from '../settings/settingsRecord.js';
+import { deleteRecord, putRecord } from '../storage/changes.js';
+import { sortAscending } from '../storage/sortRecords.js';
+import { allocateSupply, isBatting } from './allocateSupply.js';
+import { createFabricSupply, getFreeLengths, groupReservationsByFabric } from './supply.js';
+
+const SIZE_PROPERTIES = ['cutType', 'widthIn', 'lengthIn', 'quantity'];
+
+/** The demand that is still to be bought, for an item whose status is `to_buy`. */
+export const getOpenDemand = item => item.shortfall ?? { amountYards: item.amountYards, need: item.need };
+
+/** The fabrics that were chosen to cover `item`, in order, without those that its own purchases became. */
+export function listChosenFabricIds({ reservations, purchases }) {
+  return reservations
+    .map(({ fabricId }) => fabricId)
+    .filter(fabricId => !purchases.some(purchase => purchase.fabricId === fabricId));
+}
+
+export function dependsOnFabric(item, fabricId) {
+  return [...item.reservations, ...item.purchases].some(entry => entry.fabricId === fabricId);
+}
+
+function trimTrailingZeros(values) {
+  let length = values.length;
+  while (values[length - 1] === 0) length -= 1;
+  return values.slice(0, length);
+}
+
+/**
+ * Lists what supplies `item`, each `{ fabric }` or `{ purchase }`. A purchase that was made for a quilt and moved
+ * to the stash is listed as its fabric, so that it stays reserved.
+ */
+function listProviders(item, fabricIds, getFabric) {
+  const isForQuilt = item.need !== null || item.projectId !== null;
+  const providers = [
+    ...(isBatting(item) ? [] : fabricIds)
+      .map(getFabric)
+      .filter(Boolean)
+      .map(fabric => ({ fabric })),
+    ...item.purchases.map(purchase => {
+      const fabric = isForQuilt ? getFabric(purchase.fabricId) : null;
+      return fabric ? { fabric } : { purchase };
+    }),
+  ];
+  return providers.filter(
+    ({ fabric }, index) => !fabric || providers.findIndex(other => other.fabric === fabric) === index,
+  );
+}
+
+/** Returns `item` with its reservations, shortfall and status computed from `fabricIds` and its purchases. */
+function resolveItem({ item, fabricIds }, { getFabric, listReservations, settings }) {
+  const { amountYards, need, cutType } = item;
+  const wholeDemand = { amountYards, need };
+  const reservations = [];
+  let demand = wholeDemand;
+
+  for (const { fabric, purchase } of listProviders(item, fabricIds, getFabric)) {
+    const supply = fabric
+      ? createFabricSupply(fabric, listReservations(fabric.id), need, settings)
+      : { cutType, widthIn: purchase.widthIn, lengthsIn: getFreeLengths(purchase, []) };
+    const allocation = allocateSupply({ demand, cutType, supply, settings });
+    if (!allocation) continue;
+    if (fabric)
+      reservations.push({ fabricId: fabric.id, lengthsIn: trimTrailingZeros(allocation.lengthsIn) });
+    demand = allocation.shortfall;
+    if (!demand) break;
+  }
+
+  const metStatus = item.purchases.length > 0 ? 'bought' : 'covered';
+  return {
+    ...item,
+    reservations,
+    coveredByStashId: reservations[0]?.fabricId ?? null,
+    shortfall: demand === wholeDemand ? null : demand,
+    status: demand ? 'to_buy' : metStatus,
+  };
+}
+
+/**
+ * Resolves `requests`, each `{ item, fabricIds }`, in order. Then resolves, oldest first, every other item that
+ * depends on a fabric that `fabricChanges` resize or delete. Returns the resolved items in that order.
+ * `records` is the fully loaded record store or a transaction.
+ */
+export function resolveItems(records, { requests = [], fabricChanges = [], deletedItemIds = [] }) {
+  const pendingFabrics = new Map(fabricChanges.map(({ id, record }) => [id, record]));
+  const getFabric = id =>
+    pendingFabrics.has(id) ? pendingFabrics.get(id) : records.getRecord('fabrics', id);
+  const resizedIds = [...pendingFabrics.keys()].filter(id =>
+    SIZE_PROPERTIES.some(
+      property => getFabric(id)?.[property] !== records.getRecord('fabrics', id)?.[property],
+    ),
+  );
+
+  const releasedIds = new Set([...deletedItemIds, ...requests.map(({ item }) => item.id)]);
+  const otherItems = records.listRecords('shoppingItems').filter(item => !releasedIds.has(item.id));
+  const dependentItems = otherItems.filter(item => resizedIds.some(id => dependsOnFabric(item, id)));
+  const reservationsByFabric = groupReservationsByFabric(otherItems);
+  resizedIds.forEach(id => reservationsByFabric.delete(id));
+
+  const settings = getSettings(records);
+  return [...requests, ...sortAscending(dependentItems, 'createdAt').map(item => createRequest(item))].map(
+    request => {
+      const listReservations = fabricId =>
+        (reservationsByFabric.get(fabricId) ?? []).filter(({ item }) => item.id !== request.item.id);
+      const item = resolveItem(request, { getFabric, listReservations, settings });
+      for (const { fabricId, lengthsIn } of item.reservations) {
+        reservationsByFabric.set(fabricId, [...listReservations(fabricId), { item, lengthsIn }]);
+      }
+      return item;
+    },
+  );
+}
+
+/** A request of resolveItems that keeps the fabrics chosen for `item`, and adds `addedFabricIds` after them. */
+export function createRequest(item, addedFabricIds = []) {
+  return { item, fabricIds: [...listChosenFabricIds(item), ...addedFabricIds] };
+}
+
+/** Returns the changes that write `update` (see resolveItems) with every reservation re-checked. */
+export function buildCoverageChanges(transaction, update) {
+  return [
+    ...(update.fabricChanges ?? []),
+    ...resolveItems(transaction, update).map(item => putRecord('shoppingItems', item)),
+    ...(update.deletedItemIds ?? []).map(id => deleteRecord('shoppingItems', id)),
+  ];
+}

@@ -1,0 +1,45 @@
+import { formatCount, isAtMost } from '../measure/index.js';
+import { formatReservedAmount } from '../stash/fabricAmount.js';
+import { listPieces } from './allocateSupply.js';
+import { getOpenDemand } from './coverage.js';
+import { formatItemAmount } from './describeItems.js';
+import { sumValues } from './supply.js';
+
+const countPieces = pieces => sumValues(pieces.map(piece => piece.count));
+const getPiecesArea = pieces => sumValues(pieces.map(piece => piece.count * piece.widthIn * piece.lengthIn));
+
+function getPieceNoun(need) {
+  if (need.kind === 'panels') return 'panel';
+  if (need.pieces.every(piece => piece.joinable)) return 'strip';
+  return need.pieces.every(piece => piece.widthIn === piece.lengthIn) ? 'square' : 'piece';
+}
+
+/** What must be cut for `need`, such as "54 squares of 4⅞ in". Returns null when only an amount is known. */
+export function describePieces(need, measure) {
+  const pieces = listPieces(need);
+  if (pieces.length === 0) return null;
+  const noun = getPieceNoun(need);
+  const count = formatCount(countPieces(pieces), noun);
+  if (pieces.length > 1) return `${count} in ${pieces.length} sizes`;
+  const [piece] = pieces;
+  if (piece.joinable)
+    return `${measure.formatLength(piece.count * piece.lengthIn)} of ${measure.formatLength(piece.widthIn)} strips`;
+  return `${count} of ${noun === 'square' ? measure.formatLength(piece.widthIn) : measure.formatSize(piece.widthIn, piece.lengthIn)}`;
+}
+
+function describeYield(need, { shortfall, freeSqIn }) {
+  const pieces = listPieces(need);
+  if (pieces.length === 0 || pieces.some(piece => piece.joinable)) return 'Covers part of it.';
+  const neededCount = formatCount(countPieces(pieces), getPieceNoun(need));
+  const yieldCount = countPieces(pieces) - countPieces(shortfall.need.pieces);
+  return isAtMost(getPiecesArea(pieces), freeSqIn)
+    ? `Has the area for ${neededCount}, but yields ${yieldCount}.`
+    : `Yields ${yieldCount} of the ${neededCount}.`;
+}
+
+/** Says what a match of findStashMatches does for `item`. */
+export function describeMatch(item, match, measure) {
+  if (!match.shortfall) return `Covers it with ${formatReservedAmount(match.fabric, [match], measure)}.`;
+  const remainingAmount = formatItemAmount({ ...item, shortfall: match.shortfall }, measure);
+  return `${describeYield(getOpenDemand(item).need, match)} Buy ${remainingAmount} for the rest.`;
+}

@@ -1,0 +1,109 @@
+import { CUT_TYPES } from '../../constants/fabrics.js';
+import { MAX_NAME_LENGTH, MAX_YARDAGE_IN } from '../../constants/limits.js';
+import { INCHES_PER_YARD } from '../../constants/units.js';
+import { ceilCount, roundPurchase } from '../measure/index.js';
+import { getSettings } from '../settings/settingsRecord.js';
+import { isPrecut } from '../stash/fabricAmount.js';
+import { mergeFabric } from '../stash/mergeFabric.js';
+import { createId, putRecord } from '../storage/changes.js';
+import { isBatting } from './allocateSupply.js';
+import { buildCoverageChanges, createRequest, getOpenDemand, listChosenFabricIds } from './coverage.js';
+import { updateItem } from './itemChanges.js';
+
+/** The purchase that meets the open demand of `item`: whole precuts, a pack, or a length rounded up to the shop's step. */
+export function planPurchase(item, settings) {
+  const { amountYards, need } = getOpenDemand(item);
+  if (isPrecut(item.cutType)) {
+    const { widthIn, lengthIn, yardsEach } = CUT_TYPES[item.cutType];
+    return {
+      widthIn,
+      lengthIn,
+      quantity: Math.max(1, ceilCount(amountYards / yardsEach)),
+      pack: null,
+      fabricId: null,
+    };
+  }
+  const exactIn = amountYards * INCHES_PER_YARD;
+  return {
+    widthIn: need?.fabricWidthIn ?? settings.usableWidthIn,
+    lengthIn: need?.pack ? exactIn : roundPurchase(exactIn, settings.buyingUnits),
+    quantity: 1,
+    pack: need?.pack ?? null,
+    fabricId: null,
+  };
+}
+
+export function markItemBought(transaction, itemId) {
+  if (transaction.getRecord('shoppingItems', itemId)?.status !== 'to_buy') return [];
+  return updateItem(transaction, itemId, item =>
+    createRequest({ ...item, purchases: [...item.purchases, planPurchase(item, getSettings(transaction))] }),
+  );
+}
+
+/** Whether the item's last purchase is a fabric in the stash, in which case it cannot be taken back. */
+export function isPurchaseInStash(records, { purchases }) {
+  return records.getRecord('fabrics', purchases[purchases.length - 1]?.fabricId) !== null;
+}
+
+/** Takes back the item's last purchase. */
+export function unmarkItemBought(transaction, itemId) {
+  const item = transaction.getRecord('shoppingItems', itemId);
+  if (item?.status !== 'bought' || isPurchaseInStash(transaction, item)) return [];
+  return updateItem(transaction, itemId, () =>
+    createRequest({ ...item, purchases: item.purchases.slice(0, -1) }),
+  );
+}
+
+/** The first purchase of `item` that can still become a stash fabric, or undefined. */
+export function findUnstashedPurchase(item) {
+  return isBatting(item) ? undefined : item.purchases.find(purchase => purchase.fabricId === null);
+}
+
+/** The name that `item` has in the stash. A bare role, such as "Backing", is qualified with its project. */
+export function getStashName(records, { description, need, projectId }) {
+  const project = records.getRecord('projects', projectId);
+  const name = project && description === need?.role ? `${description} for ${project.name}` : description;
+  return name.slice(0, MAX_NAME_LENGTH).replace(/[\ud800-\udbff]$/, '');
+}
+
+/** The fabric values of the item's first unstashed purchase. `colorFamily` is null when the item has none. */
+export function createPurchasedFabric(records, item) {
+  const { widthIn, lengthIn, quantity } = findUnstashedPurchase(item);
+  const boltCount = ceilCount(lengthIn / MAX_YARDAGE_IN);
+  return {
+    name: getStashName(records, item),
+    colorFamily: item.colorFamily,
+    value: item.value ?? 'medium',
+    designerLine: item.designerLine,
+    cutType: item.cutType,
+    widthIn,
+    lengthIn: Math.min(lengthIn, MAX_YARDAGE_IN),
+    quantity: quantity * boltCount,
+    projectIds: item.projectId ? [item.projectId] : [],
+  };
+}
+
+/**
+ * Turns the item's first unstashed purchase into a fabric, once. `values` override those of the fabric, and
+ * `mergeIntoId` names a fabric whose quantity grows instead.
+ */
+export function movePurchaseToStash(transaction, itemId, { values, mergeIntoId } = {}) {
+  const item = transaction.getRecord('shoppingItems', itemId);
+  const purchase = item && findUnstashedPurchase(item);
+  if (!purchase) return [];
+  const purchased = {
+    id: createId(),
+    createdAt: transaction.now,
+    ...createPurchasedFabric(transaction, item),
+    ...values,
+  };
+  const target = transaction.getRecord('fabrics', mergeIntoId);
+  const fabric = target ? mergeFabric(target, purchased) : purchased;
+  const purchases = item.purchases.map(entry =>
+    entry === purchase ? { ...entry, fabricId: fabric.id } : entry,
+  );
+  return buildCoverageChanges(transaction, {
+    fabricChanges: [putRecord('fabrics', fabric)],
+    requests: [{ item: { ...item, purchases }, fabricIds: listChosenFabricIds(item) }],
+  });
+}

@@ -1,0 +1,76 @@
+import { COLOR_FAMILIES, NEIGHBORING_COLORS } from '../../constants/fabrics.js';
+import { createTextKey, getFabricKeys, normalizeSearchText } from '../stash/fabricKeys.js';
+import { allocateSupply, isBatting } from './allocateSupply.js';
+import { dependsOnFabric, getOpenDemand } from './coverage.js';
+import { createFabricSupply, sumValues } from './supply.js';
+
+/** The item's color family, or else the first one that its description names, or null. */
+export function inferColorFamily({ colorFamily, description }) {
+  const families = Object.keys(COLOR_FAMILIES);
+  return (
+    colorFamily ??
+    normalizeSearchText(description)
+      .split(/[^a-z]+/)
+      .find(word => families.includes(word)) ??
+    null
+  );
+}
+
+/** Returns a function that scores a fabric for `item`. Each criterion outweighs all of those after it. */
+function createScorer(item) {
+  const colorFamily = inferColorFamily(item);
+  const nameKey = createTextKey(item.description);
+  const lineKey = createTextKey(item.designerLine);
+  return fabric => {
+    const keys = getFabricKeys(fabric);
+    const criteria = [
+      fabric.colorFamily === colorFamily,
+      keys.nameKey === nameKey,
+      colorFamily !== null && NEIGHBORING_COLORS[colorFamily].includes(fabric.colorFamily),
+      fabric.value === item.value,
+      lineKey !== '' && keys.lineKey === lineKey,
+      fabric.projectIds.includes(item.projectId),
+      fabric.cutType === item.cutType,
+    ];
+    return criteria.reduce((score, isMet) => 2 * score + Number(isMet), 0);
+  };
+}
+
+/**
+ * A sliced task that finds the fabrics that yield some of the open demand of `item`. It returns
+ * `{ complete, partial }`, best color first. A match is `{ fabric, lengthsIn, shortfall, freeSqIn }`.
+ * `reservationsByFabric` comes from groupReservationsByFabric.
+ */
+export function* findStashMatches({ item, fabrics, reservationsByFabric, settings }) {
+  if (item.status !== 'to_buy' || isBatting(item)) return { complete: [], partial: [] };
+  const demand = getOpenDemand(item);
+  const scoreFabric = createScorer(item);
+
+  function allocateFabric(fabric) {
+    const supply = createFabricSupply(fabric, reservationsByFabric.get(fabric.id) ?? [], item.need, settings);
+    const allocation = allocateSupply({ demand, cutType: item.cutType, supply, settings });
+    return allocation && { ...allocation, freeSqIn: supply.widthIn * sumValues(supply.lengthsIn) };
+  }
+
+  // Most of a stash comes in a few sizes, and unreserved fabrics of one size yield the same.
+  const allocationsBySize = new Map();
+  const matches = [];
+  for (const fabric of fabrics) {
+    if (dependsOnFabric(item, fabric.id)) continue;
+    const { id, cutType, widthIn, lengthIn, quantity } = fabric;
+    const sizeKey = reservationsByFabric.has(id) ? id : `${cutType}:${widthIn}:${lengthIn}:${quantity}`;
+    if (!allocationsBySize.has(sizeKey)) allocationsBySize.set(sizeKey, allocateFabric(fabric));
+    const allocation = allocationsBySize.get(sizeKey);
+    if (allocation) matches.push({ fabric, score: scoreFabric(fabric), ...allocation });
+    yield;
+  }
+
+  const complete = matches
+    .filter(match => !match.shortfall)
+    .sort((a, b) => b.score - a.score || a.freeSqIn - b.freeSqIn);
+  yield;
+  const partial = matches
+    .filter(match => match.shortfall)
+    .sort((a, b) => b.score - a.score || a.shortfall.amountYards - b.shortfall.amountYards);
+  return { complete, partial };
+}

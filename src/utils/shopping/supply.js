@@ -1,0 +1,49 @@
+import { MIN_REMNANT_LENGTH_IN } from '../../constants/fabrics.js';
+import { isAtMost } from '../measure/index.js';
+
+// A supply is fabric that can be cut: `{ cutType, widthIn, lengthsIn }`, with one free length for each copy.
+
+/** Quilting cotton is sold up to this wide, selvages included. */
+const MAX_BOLT_WIDTH_IN = 45;
+
+export const sumValues = values => values.reduce((total, value) => total + value, 0);
+
+/** Yardage entered at its bolt width, such as 44 in, counts only for the usable width that `need` or `settings` assume. */
+export function getUsableWidthIn({ cutType, widthIn }, need, settings) {
+  if (cutType !== 'yardage' || !isAtMost(widthIn, MAX_BOLT_WIDTH_IN)) return widthIn;
+  const needWidthIn = need && isAtMost(need.fabricWidthIn, MAX_BOLT_WIDTH_IN) ? need.fabricWidthIn : 0;
+  return Math.min(widthIn, Math.max(settings.usableWidthIn, needWidthIn));
+}
+
+/** The length left in each copy of `fabric` after `reservations`. A remnant too short to use is 0. */
+export function getFreeLengths({ lengthIn, quantity }, reservations) {
+  const freeLengthsIn = new Array(quantity).fill(lengthIn);
+  for (const { lengthsIn } of reservations) {
+    lengthsIn.slice(0, quantity).forEach((reservedIn, copyIndex) => {
+      freeLengthsIn[copyIndex] -= reservedIn;
+    });
+  }
+  return freeLengthsIn.map(freeIn =>
+    freeIn === lengthIn || isAtMost(MIN_REMNANT_LENGTH_IN, freeIn) ? freeIn : 0,
+  );
+}
+
+/** Maps each fabric id to the reservations on it, each `{ item, lengthsIn }`. */
+export function groupReservationsByFabric(items) {
+  const groups = new Map();
+  for (const item of items) {
+    for (const { fabricId, lengthsIn } of item.reservations) {
+      groups.set(fabricId, [...(groups.get(fabricId) ?? []), { item, lengthsIn }]);
+    }
+  }
+  return groups;
+}
+
+/** The part of `fabric` that `reservations` leave free for `need`. */
+export function createFabricSupply(fabric, reservations, need, settings) {
+  return {
+    cutType: fabric.cutType,
+    widthIn: getUsableWidthIn(fabric, need, settings),
+    lengthsIn: getFreeLengths(fabric, reservations),
+  };
+}

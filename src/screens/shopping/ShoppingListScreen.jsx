@@ -1,71 +1,155 @@
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListCard } from '../../components/Card.jsx';
-import { EmptyState } from '../../components/EmptyState.jsx';
-import { CheckRow } from '../../components/fields/CheckRow.jsx';
+import { Chip } from '../../components/Chip.jsx';
+import { EmptyState, LoadingState } from '../../components/EmptyState.jsx';
+import { AnswerCard } from '../../components/results/AnswerCard.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { ScreenList } from '../../components/ScreenList.jsx';
-import { Heading, Text } from '../../components/Text.jsx';
+import { Section } from '../../components/Section.jsx';
+import { ChipScroller } from '../../components/stash/FilterChip.jsx';
+import { Text } from '../../components/Text.jsx';
 import { SPACING } from '../../constants/theme.js';
-import { INCHES_PER_YARD } from '../../constants/units.js';
-import { useRecord, useRecords } from '../../hooks/useRecords.js';
+import { useFabrics } from '../../hooks/useFabrics.js';
+import { useFeedback } from '../../hooks/useFeedback.js';
+import { useProjects, useRecords, useRecordStore } from '../../hooks/useRecords.js';
+import { useServices } from '../../hooks/useServices.js';
 import { useMeasure } from '../../hooks/useSettings.js';
-import { useTransaction } from '../../hooks/useTransaction.js';
-import { putRecord } from '../../utils/storage/changes.js';
-import { sortAscending } from '../../utils/storage/sortRecords.js';
+import { useUndoableChange } from '../../hooks/useUndoableChange.js';
+import { formatCount } from '../../utils/measure/index.js';
+import { formatListText, groupItems, listTotals } from '../../utils/shopping/describeItems.js';
+import { deleteItems } from '../../utils/shopping/itemChanges.js';
+import { ShoppingItemCard } from './ShoppingItemCard.jsx';
 
-function ShoppingItemRow({ item }) {
-  const { formatPurchase } = useMeasure();
-  const project = useRecord('projects', item.projectId);
-  const runTransaction = useTransaction();
-  const setBought = isBought =>
-    runTransaction(() => [putRecord('shoppingItems', { ...item, status: isBought ? 'bought' : 'to_buy' })]);
+function ListTotal({ items }) {
+  const openItems = items.filter(item => item.status === 'to_buy');
+  const [mainTotal, ...otherTotals] = listTotals(openItems, useMeasure());
+  if (!mainTotal)
+    return <AnswerCard testID="list-total" headline="All set" detail="There is nothing left to buy." />;
+  const detail =
+    otherTotals.length > 0 ? `plus ${otherTotals.join(', ')}` : formatCount(openItems.length, 'item');
+  return <AnswerCard testID="list-total" headline={`Buy ${mainTotal}`} detail={detail} />;
+}
+
+function ProjectFilter({ projects, value, onChange }) {
   return (
-    <ListCard>
-      <CheckRow isChecked={item.status === 'bought'} onChange={setBought}>
-        <Text variant="large">
-          {formatPurchase(item.amountYards * INCHES_PER_YARD)} · {item.description}
-        </Text>
-        {project && <Text color="textMuted">{project.name}</Text>}
-      </CheckRow>
-    </ListCard>
+    <ChipScroller role="radiogroup" aria-label="Project">
+      {[{ id: null, name: 'Everything' }, ...projects].map(({ id, name }) => (
+        <Chip
+          key={String(id)}
+          role="radio"
+          label={name}
+          isSelected={id === value}
+          onPress={() => onChange(id)}
+        />
+      ))}
+    </ChipScroller>
   );
 }
 
-export function ShoppingListScreen({ navigation }) {
-  const items = sortAscending(useRecords('shoppingItems'), 'createdAt');
-  const createGroup = (heading, groupItems) =>
-    groupItems.length > 0 ? [{ id: heading, heading }, ...groupItems] : [];
-  const rows = [
-    ...createGroup(
-      'To buy',
-      items.filter(item => item.status !== 'bought'),
-    ),
-    ...createGroup(
-      'Bought',
-      items.filter(item => item.status === 'bought'),
-    ),
-  ];
+function GroupHeading({ group: { status, title, items } }) {
+  const measure = useMeasure();
+  const runUndoableChange = useUndoableChange();
+  if (status !== 'bought') return <Section title={title} />;
+
+  const clearItems = () =>
+    runUndoableChange(`${formatCount(items.length, 'item')} cleared.`, transaction =>
+      deleteItems(
+        transaction,
+        items.map(item => item.id),
+      ),
+    );
   return (
-    <Screen title="Shopping List" isScrollable={false}>
-      <ScreenList
-        data={rows}
-        keyExtractor={row => row.id}
-        getItemType={row => (row.heading ? 'heading' : 'item')}
-        renderItem={({ item: row }) => (
-          <View style={styles.row}>
-            {row.heading ? <Heading>{row.heading}</Heading> : <ShoppingItemRow item={row} />}
-          </View>
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            title="Nothing to buy"
-            message="Work out a back or a binding, then add it here."
-            actions={[{ label: 'Open the calculators', onPress: () => navigation.navigate('Calculators') }]}
-          />
-        }
+    <>
+      <Section
+        title={title}
+        action={{ label: 'Clear', 'aria-label': 'Clear bought items', onPress: clearItems }}
       />
+      <Text color="textMuted">{listTotals(items, measure).join(' · ')}</Text>
+    </>
+  );
+}
+
+const renderRow = ({ item: row }) => (
+  <View style={styles.row}>{row.items ? <GroupHeading group={row} /> : <ShoppingItemCard item={row} />}</View>
+);
+
+/** Route parameters: optionally `projectId`, the project to show first. */
+export function ShoppingListScreen({ navigation, route }) {
+  const { sharing } = useServices();
+  const { showToast } = useFeedback();
+  const store = useRecordStore();
+  const measure = useMeasure();
+  const isLoaded = useFabrics() !== null;
+  const allItems = useRecords('shoppingItems');
+  const [selectedProjectId, setSelectedProjectId] = useState(route.params?.projectId);
+
+  const listedProjectIds = new Set(allItems.map(item => item.projectId));
+  const projects = useProjects().filter(project => listedProjectIds.has(project.id));
+  const projectId = listedProjectIds.has(selectedProjectId) ? selectedProjectId : null;
+  const items = useMemo(
+    () => allItems.filter(item => !projectId || item.projectId === projectId),
+    [allItems, projectId],
+  );
+  const rows = useMemo(
+    () => groupItems(items).flatMap(group => [{ ...group, id: group.status }, ...group.items]),
+    [items],
+  );
+  const isListVisible = isLoaded && items.length > 0;
+
+  async function shareList() {
+    try {
+      await sharing.shareText({ title: 'Shopping list', text: formatListText(store, items, measure) });
+    } catch (error) {
+      console.warn('Failed to share the shopping list', error);
+      showToast('The list could not be shared. Try again.');
+    }
+  }
+
+  const addItem = () => navigation.navigate('ShoppingItemEditor', projectId ? { projectId } : undefined);
+  return (
+    <Screen
+      title="Shopping List"
+      isScrollable={!isListVisible}
+      headerActions={
+        isListVisible ? [{ icon: 'share-variant-outline', label: 'Share list', onPress: shareList }] : []
+      }
+      footerActions={[{ icon: 'plus', label: 'Add item', onPress: addItem }]}
+    >
+      {items.length === 0 && (
+        <EmptyState
+          title="Nothing to buy"
+          message="Work out a back or a binding and add it here, or add an item yourself."
+          actions={[
+            {
+              variant: 'outline',
+              label: 'Open the calculators',
+              onPress: () => navigation.navigate('Calculators'),
+            },
+          ]}
+        />
+      )}
+      {items.length > 0 && !isLoaded && <LoadingState label="Opening your list" />}
+      {isListVisible && (
+        <ScreenList
+          data={rows}
+          keyExtractor={row => row.id}
+          getItemType={row => (row.items ? 'heading' : 'item')}
+          renderItem={renderRow}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              {listedProjectIds.size > 1 && (
+                <ProjectFilter projects={projects} value={projectId} onChange={setSelectedProjectId} />
+              )}
+              <ListTotal items={items} />
+            </View>
+          }
+        />
+      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md, paddingBottom: SPACING.md },
+  row: { paddingBottom: SPACING.md },
+});

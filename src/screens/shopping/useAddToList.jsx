@@ -2,25 +2,54 @@ import { useNavigation } from '@react-navigation/native';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useRecordStore } from '../../hooks/useRecords.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
-import { listSourceItems, syncSourceItems } from '../../utils/shopping/syncSourceItems.js';
+import { applyPendingChanges } from '../../utils/shopping/applyPendingChanges.js';
+import {
+  createSourceUpdate,
+  listSourceItems,
+  syncSourceItems,
+} from '../../utils/shopping/syncSourceItems.js';
+import { useItemDuplicateCheck } from './useItemDuplicateCheck.js';
 
 /**
  * Returns `addToList({ source, projectId, entries, buildExtraChanges? })`, the one way that a calculator or
  * planner writes to the shopping list (see syncSourceItems). `buildExtraChanges(transaction)` joins the same
- * atomic write. Resolves to whether the list was written.
+ * atomic write. Each entry without `stashFabricIds` is checked for a duplicate first.
+ * Resolves to whether the list was written.
  */
 export function useAddToList() {
   const navigation = useNavigation();
   const store = useRecordStore();
   const runTransaction = useTransaction();
+  const checkItem = useItemDuplicateCheck();
   const { showToast } = useFeedback();
+
+  /** Resolves to the entries with the fabrics that the user chose to reserve, or to null when the user cancels. */
+  async function checkEntries(request) {
+    const { requests } = createSourceUpdate(store, request);
+    const entries = [];
+    for (const [index, entry] of request.entries.entries()) {
+      const { item } = requests[index];
+      const chosenFabricIds =
+        entry.stashFabricIds?.length > 0
+          ? []
+          : await checkItem(item, store.getRecord('shoppingItems', item.id));
+      if (!chosenFabricIds) return null;
+      entries.push({ ...entry, chosenFabricIds });
+    }
+    return entries;
+  }
 
   return async function addToList({ buildExtraChanges = () => [], ...request }) {
     const isUpdate = listSourceItems(store, request.source).length > 0;
-    const commit = await runTransaction(transaction => [
-      ...buildExtraChanges(transaction),
-      ...syncSourceItems(transaction, request),
-    ]);
+    const entries = await checkEntries(request);
+    if (!entries) return false;
+    const commit = await runTransaction(transaction => {
+      const extraChanges = buildExtraChanges(transaction);
+      return [
+        ...extraChanges,
+        ...syncSourceItems(applyPendingChanges(transaction, extraChanges), { ...request, entries }),
+      ];
+    });
     if (!commit) return false;
     showToast(isUpdate ? 'Shopping list updated.' : 'Added to your shopping list.', {
       label: 'View',

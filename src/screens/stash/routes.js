@@ -1,1 +1,5 @@
-export const STASH_ROUTES = {};
+import { FabricEditorScreen } from './FabricEditorScreen.jsx';
+import { FabricScreen } from './FabricScreen.jsx';
+import { StashScreen } from './StashScreen.jsx';
+
+export const STASH_ROUTES = { Stash: StashScreen, Fabric: FabricScreen, FabricEditor: FabricEditorScreen };

@@ -1,0 +1,26 @@
+import { useEffect, useMemo } from 'react';
+import { groupReservationsByFabric } from '../utils/shopping/supply.js';
+import { loadDuplicateIndex } from '../utils/stash/loadDuplicateIndex.js';
+import { listDesignerLines } from '../utils/stash/queryFabrics.js';
+import { useRecords, useRecordStore, useRecordStoreState } from './useRecords.js';
+
+/** Every fabric, or null until the whole stash has loaded. */
+export function useFabrics() {
+  const store = useRecordStore();
+  useEffect(() => {
+    // Building the index in slices also computes every search key ahead of the first keystroke.
+    loadDuplicateIndex(store);
+  }, [store]);
+  return useRecordStoreState(({ isFullyLoaded }) => (isFullyLoaded ? store.listRecords('fabrics') : null));
+}
+
+export function useDesignerLines() {
+  const fabrics = useFabrics();
+  return useMemo(() => listDesignerLines(fabrics ?? []), [fabrics]);
+}
+
+/** A Map from fabric id to the reservations on it, each `{ item, lengthsIn }`. */
+export function useReservationsByFabric() {
+  const items = useRecords('shoppingItems');
+  return useMemo(() => groupReservationsByFabric(items), [items]);
+}

@@ -1,0 +1,134 @@
+import { useNavigation } from '@react-navigation/native';
+import { Button } from '../../components/Button.jsx';
+import { DeclaredFields } from '../../components/fields/DeclaredFields.jsx';
+import { FieldRow } from '../../components/fields/FieldFrame.jsx';
+import { SelectField } from '../../components/fields/SelectField.jsx';
+import { TextField } from '../../components/fields/TextField.jsx';
+import { PerleNote } from '../../components/perle/PerleNote.jsx';
+import { ProjectSelectField } from '../../components/projects/ProjectPicker.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { ColorFamilyField } from '../../components/stash/ColorFamilyField.jsx';
+import { DesignerLineField } from '../../components/stash/SuggestionField.jsx';
+import { CUT_TYPES } from '../../constants/fabrics.js';
+import { useFormValues } from '../../hooks/useFormValues.js';
+import { useRecord } from '../../hooks/useRecords.js';
+import { useMeasure } from '../../hooks/useSettings.js';
+import { useTransaction } from '../../hooks/useTransaction.js';
+import { useUndoableChange } from '../../hooks/useUndoableChange.js';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
+import { createOptions } from '../../utils/fields/options.js';
+import { isBatting } from '../../utils/shopping/allocateSupply.js';
+import { describePieces } from '../../utils/shopping/describeMatch.js';
+import { createItem, deleteItems, saveItem } from '../../utils/shopping/itemChanges.js';
+import {
+  changeItemCutType,
+  convertValuesToItem,
+  createItemValues,
+  getAmountField,
+  validateItemValues,
+} from '../../utils/shopping/itemForm.js';
+import { MissingItemScreen } from './MissingItemScreen.jsx';
+import { useItemDuplicateCheck } from './useItemDuplicateCheck.js';
+
+const CUT_OPTIONS = createOptions(CUT_TYPES).filter(option => option.value !== 'scrap');
+
+function ItemFields({ item, form, measure }) {
+  const { values, errors, updateValues } = form;
+  const amountField = getAmountField(item, values.cutType, measure);
+  const pieces = item?.need && !isBatting(item) ? describePieces(item.need, measure) : null;
+  return (
+    <>
+      <TextField
+        label="What to buy"
+        value={values.description}
+        error={errors.description}
+        onChangeText={description => updateValues({ description })}
+      />
+      {amountField && (
+        <FieldRow>
+          <DeclaredFields
+            fields={[amountField]}
+            values={values}
+            errors={errors}
+            measure={measure}
+            onChange={(name, value) => updateValues({ [name]: value })}
+          />
+          {!item?.need && (
+            <SelectField
+              label="Cut"
+              options={CUT_OPTIONS}
+              value={values.cutType}
+              onChange={cutType => updateValues(changeItemCutType(values, cutType))}
+            />
+          )}
+        </FieldRow>
+      )}
+      {pieces && <PerleNote>This is for {pieces}.</PerleNote>}
+      <DesignerLineField
+        value={values.designerLine}
+        error={errors.designerLine}
+        onChangeText={designerLine => updateValues({ designerLine })}
+      />
+      <ColorFamilyField
+        isOptional
+        value={values.colorFamily}
+        onChange={colorFamily => updateValues({ colorFamily })}
+      />
+      <ProjectSelectField value={values.projectId} onChange={projectId => updateValues({ projectId })} />
+    </>
+  );
+}
+
+function ShoppingItemEditor({ item, projectId }) {
+  const navigation = useNavigation();
+  const measure = useMeasure();
+  const runTransaction = useTransaction();
+  const runUndoableChange = useUndoableChange();
+  const checkItem = useItemDuplicateCheck();
+  const form = useFormValues(
+    () => ({ ...createItemValues(item, measure), ...(projectId && { projectId }) }),
+    values => validateItemValues(item, values, measure),
+  );
+  const disableGuard = useUnsavedChangesGuard(form.hasChanges);
+
+  function closeEditor() {
+    disableGuard();
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  async function submitForm() {
+    if (form.validateForm().length > 0) return;
+    const values = convertValuesToItem(item, form.values, measure);
+    const candidate = createItem({ ...item, ...values });
+    const fabricIds = await checkItem(candidate, item);
+    if (!fabricIds) return;
+    if (
+      await runTransaction(transaction => saveItem(transaction, { ...values, id: candidate.id }, fabricIds))
+    )
+      closeEditor();
+  }
+
+  async function deleteItem() {
+    if (await runUndoableChange('Item deleted.', transaction => deleteItems(transaction, [item.id])))
+      closeEditor();
+  }
+
+  return (
+    <Screen
+      title={item ? 'Edit item' : 'Add item'}
+      footerActions={[{ label: item ? 'Save' : 'Add to list', onPress: submitForm }]}
+    >
+      <ItemFields item={item} form={form} measure={measure} />
+      {item && (
+        <Button variant="dangerText" icon="trash-can-outline" label="Delete item" onPress={deleteItem} />
+      )}
+    </Screen>
+  );
+}
+
+/** Route parameters: `itemId` to edit, or optionally `projectId` for a new item. */
+export function ShoppingItemEditorScreen({ route }) {
+  const { itemId, projectId } = route.params ?? {};
+  const item = useRecord('shoppingItems', itemId);
+  return itemId && !item ? <MissingItemScreen /> : <ShoppingItemEditor item={item} projectId={projectId} />;
+}

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { EmptyState, LoadingState } from '../../components/EmptyState.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { useRecord, useRecordStoreState } from '../../hooks/useRecords.js';
+
+/** Renders `children(fabric)` once the fabric has loaded, and otherwise a screen that says why it cannot. */
+export function FabricLoader({ fabricId, children }) {
+  const navigation = useNavigation();
+  const isFullyLoaded = useRecordStoreState(state => state.isFullyLoaded);
+  const fabric = useRecord('fabrics', fabricId);
+  if (fabric) return children(fabric);
+  return (
+    <Screen title="Fabric">
+      {isFullyLoaded ? (
+        <EmptyState
+          mood="thinking"
+          title="This fabric is gone"
+          message="It has been used up or deleted."
+          actions={[{ label: 'Open your stash', onPress: () => navigation.popTo('Stash') }]}
+        />
+      ) : (
+        <LoadingState label="Opening your stash" />
+      )}
+    </Screen>
+  );
+}

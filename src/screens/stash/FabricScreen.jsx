@@ -1,0 +1,123 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Button } from '../../components/Button.jsx';
+import { ListCard } from '../../components/Card.jsx';
+import { ListRow } from '../../components/ListRow.jsx';
+import { Screen } from '../../components/Screen.jsx';
+import { Section } from '../../components/Section.jsx';
+import { useReservationsByFabric } from '../../hooks/useFabrics.js';
+import { useRecord, useRecordStore } from '../../hooks/useRecords.js';
+import { useMeasure } from '../../hooks/useSettings.js';
+import { useTransaction } from '../../hooks/useTransaction.js';
+import { useUndoableChange } from '../../hooks/useUndoableChange.js';
+import { formatReservedAmount } from '../../utils/stash/fabricAmount.js';
+import { deleteFabric, setProjectLink } from '../../utils/stash/fabricChanges.js';
+import { recordFabricUse, recordItemUse } from '../../utils/stash/usageChanges.js';
+import { FabricLoader } from './FabricLoader.jsx';
+import { FabricSummary } from './FabricSummary.jsx';
+import { ProjectLinks } from './ProjectLinks.jsx';
+import { RecordUseDialog } from './RecordUseDialog.jsx';
+
+function ReservationRow({ fabric, reservation, onUse }) {
+  const measure = useMeasure();
+  const { item } = reservation;
+  const project = useRecord('projects', item.projectId);
+  return (
+    <ListRow
+      title={item.description}
+      subtitle={[formatReservedAmount(fabric, [reservation], measure), project?.name]
+        .filter(Boolean)
+        .join(' · ')}
+      trailing={
+        item.status !== 'to_buy' && (
+          <Button
+            variant="outline"
+            label="Used"
+            aria-label={`Used for ${item.description}`}
+            onPress={onUse}
+          />
+        )
+      }
+    />
+  );
+}
+
+function FabricDetails({ fabric }) {
+  const navigation = useNavigation();
+  const store = useRecordStore();
+  const runTransaction = useTransaction();
+  const runUndoableChange = useUndoableChange();
+  const reservations = useReservationsByFabric().get(fabric.id) ?? [];
+  const [isRecordingUse, setIsRecordingUse] = useState(false);
+
+  async function removeFromStash(message, buildChanges) {
+    if (!(await runUndoableChange(message, buildChanges))) return;
+    setIsRecordingUse(false);
+    if (!store.getRecord('fabrics', fabric.id) && navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <Screen
+      title={fabric.name}
+      footerActions={[
+        { label: 'Record use', variant: 'outline', onPress: () => setIsRecordingUse(true) },
+        { label: 'Edit', onPress: () => navigation.navigate('FabricEditor', { fabricId: fabric.id }) },
+      ]}
+    >
+      <FabricSummary fabric={fabric} reservations={reservations} />
+      {reservations.length > 0 && (
+        <Section title="Reserved for">
+          <ListCard>
+            {reservations.map(reservation => (
+              <ReservationRow
+                key={reservation.item.id}
+                fabric={fabric}
+                reservation={reservation}
+                onUse={() =>
+                  removeFromStash('Taken out of your stash.', transaction =>
+                    recordItemUse(transaction, reservation.item.id),
+                  )
+                }
+              />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+      <ProjectLinks
+        projectIds={fabric.projectIds}
+        onChange={(projectId, isLinked) =>
+          runTransaction(transaction => setProjectLink(transaction, fabric.id, projectId, isLinked))
+        }
+      />
+      <Button
+        variant="dangerText"
+        icon="trash-can-outline"
+        label="Delete fabric"
+        onPress={() =>
+          removeFromStash(`${fabric.name} deleted.`, transaction => deleteFabric(transaction, fabric.id))
+        }
+      />
+      {isRecordingUse && (
+        <RecordUseDialog
+          fabric={fabric}
+          reservations={reservations}
+          onRecord={lengthsIn =>
+            removeFromStash('Taken out of your stash.', transaction =>
+              recordFabricUse(transaction, fabric.id, lengthsIn),
+            )
+          }
+          onDismiss={() => setIsRecordingUse(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** Route parameters: `fabricId`. */
+export function FabricScreen({ route }) {
+  return (
+    <FabricLoader fabricId={route.params?.fabricId}>
+      {fabric => <FabricDetails fabric={fabric} />}
+    </FabricLoader>
+  );
+}

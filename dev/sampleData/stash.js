@@ -53,6 +53,7 @@ async function addSampleFabrics(store, services) {
       name,
       colorFamily,
       value,
+      quantity: 1,
       fiber: 'Cotton',
       ...getCutValues(cutType, DEFAULT_SETTINGS),
       ...(print && (await savePrint(services, print))),

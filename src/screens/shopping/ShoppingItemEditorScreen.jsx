@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Button } from '../../components/Button.jsx';
 import { DeclaredFields } from '../../components/fields/DeclaredFields.jsx';
 import { FieldRow } from '../../components/fields/FieldFrame.jsx';
@@ -11,6 +10,7 @@ import { ColorFamilyField } from '../../components/stash/ColorFamilyField.jsx';
 import { DesignerLineField } from '../../components/stash/SuggestionField.jsx';
 import { CUT_TYPES } from '../../constants/fabrics.js';
 import { useFormValues } from '../../hooks/useFormValues.js';
+import { useNavigateBack } from '../../hooks/useNavigateBack.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useMeasure } from '../../hooks/useSettings.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
@@ -80,7 +80,7 @@ function ItemFields({ item, form, measure }) {
 }
 
 function ShoppingItemEditor({ item, projectId }) {
-  const navigation = useNavigation();
+  const navigateBack = useNavigateBack();
   const measure = useMeasure();
   const runTransaction = useTransaction();
   const runUndoableChange = useUndoableChange();
@@ -93,7 +93,7 @@ function ShoppingItemEditor({ item, projectId }) {
 
   function closeEditor() {
     disableGuard();
-    if (navigation.isFocused()) navigation.goBack();
+    navigateBack();
   }
 
   async function submitForm() {

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { DeclaredFields } from '../../components/fields/DeclaredFields.jsx';
 import { FieldRow } from '../../components/fields/FieldFrame.jsx';
@@ -11,6 +10,7 @@ import { ValueField } from '../../components/stash/ValueField.jsx';
 import { COMMON_FIBERS, CUT_TYPES } from '../../constants/fabrics.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
+import { useNavigateBack } from '../../hooks/useNavigateBack.js';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
 import { createOptions } from '../../utils/fields/options.js';
 import { getCutValues, getSizeFields, NO_PHOTO, QUANTITY_FIELD } from '../../utils/stash/fabricForm.js';
@@ -69,7 +69,7 @@ function FabricFields({ form }) {
 }
 
 function FabricEditor({ fabric, initialValues }) {
-  const navigation = useNavigation();
+  const navigateBack = useNavigateBack();
   const { showToast } = useFeedback();
   const form = useFabricForm({ fabric, initialValues });
   const scrollRef = useRef(null);
@@ -87,7 +87,7 @@ function FabricEditor({ fabric, initialValues }) {
 
   function closeEditor() {
     disableGuard();
-    if (navigation.isFocused()) navigation.goBack();
+    navigateBack();
   }
 
   function addAnother() {

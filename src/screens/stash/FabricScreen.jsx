@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Section } from '../../components/Section.jsx';
 import { useReservationsByFabric } from '../../hooks/useFabrics.js';
+import { useNavigateBack } from '../../hooks/useNavigateBack.js';
 import { useRecord, useRecordStore } from '../../hooks/useRecords.js';
 import { useMeasure } from '../../hooks/useSettings.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
@@ -32,8 +33,8 @@ function ReservationRow({ fabric, reservation, onUse }) {
         item.status !== 'to_buy' && (
           <Button
             variant="outline"
-            label="Used"
-            aria-label={`Used for ${item.description}`}
+            label="Mark used"
+            aria-label={`Mark used for ${item.description}`}
             onPress={onUse}
           />
         )
@@ -44,6 +45,7 @@ function ReservationRow({ fabric, reservation, onUse }) {
 
 function FabricDetails({ fabric }) {
   const navigation = useNavigation();
+  const navigateBack = useNavigateBack();
   const store = useRecordStore();
   const runTransaction = useTransaction();
   const runUndoableChange = useUndoableChange();
@@ -53,7 +55,7 @@ function FabricDetails({ fabric }) {
   async function removeFromStash(message, buildChanges) {
     if (!(await runUndoableChange(message, buildChanges))) return;
     setIsRecordingUse(false);
-    if (!store.getRecord('fabrics', fabric.id) && navigation.isFocused()) navigation.goBack();
+    if (!store.getRecord('fabrics', fabric.id)) navigateBack();
   }
 
   return (

@@ -14,7 +14,9 @@ import { formatFabricColor } from '../../utils/stash/fabricColor.js';
 function listFacts(fabric, reservations, measure) {
   return [
     ['Reserved', reservations.length > 0 && formatReservedAmount(fabric, reservations, measure)],
-    ['Size', measure.formatSize(fabric.widthIn, fabric.lengthIn)],
+    fabric.cutType === 'yardage'
+      ? ['Width', measure.formatLength(fabric.widthIn)]
+      : ['Size', measure.formatSize(fabric.widthIn, fabric.lengthIn)],
     ['Color', formatFabricColor(fabric)],
     ['Line', fabric.designerLine],
     ['Fiber', fabric.fiber],

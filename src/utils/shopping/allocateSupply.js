@@ -1,12 +1,16 @@
 import { CUT_TYPES, SQ_IN_PER_YARD } from '../../constants/fabrics.js';
 import { INCHES_PER_YARD } from '../../constants/units.js';
 import { fitPieces } from '../cutting/index.js';
+import { getJoinLossIn } from '../cutting/joinedStrips.js';
 import { isAtMost } from '../measure/index.js';
 import { createPiecesNeed, getBuyLengthIn } from '../needs/fabricNeed.js';
 import { isPrecut } from '../stash/fabricAmount.js';
 import { sumValues } from './supply.js';
 
 // A demand is `{ amountYards, need }`: a shopping item, or its shortfall.
+
+/** A shorter part of a binding saves less than one strip off the bolt. */
+const MIN_PARTIAL_STRIP_IN = 40;
 
 export const isBatting = ({ need }) => need?.kind === 'batting';
 
@@ -60,12 +64,35 @@ function createRemainingNeed(need, pieces) {
   };
 }
 
+/** Fits the longest part of one joined strip, such as a binding, by bisection. The rest allows for one more join. */
+function fitPartOfStrip(strip, request) {
+  const fitLength = lengthIn => fitPieces({ ...request, pieces: [{ ...strip, lengthIn }] });
+  let fittingIn = 0;
+  let failingIn = Math.ceil(strip.lengthIn);
+  while (failingIn - fittingIn > 1) {
+    const middleIn = Math.floor((fittingIn + failingIn) / 2);
+    if (fitLength(middleIn).fits) fittingIn = middleIn;
+    else failingIn = middleIn;
+  }
+  if (fittingIn < MIN_PARTIAL_STRIP_IN) return null;
+  const rest = { ...strip, lengthIn: strip.lengthIn - fittingIn + getJoinLossIn(strip) };
+  return { fits: false, usage: fitLength(fittingIn).usage, remainingPieces: [rest] };
+}
+
+function fitNeed(need, cuts) {
+  const request = { pieces: listPieces(need), cuts, directional: need.directional };
+  const fit = fitPieces(request);
+  const [firstPiece] = request.pieces;
+  const isOneStrip = request.pieces.length === 1 && firstPiece.joinable && firstPiece.count === 1;
+  return !fit.fits && isOneStrip ? (fitPartOfStrip(firstPiece, request) ?? fit) : fit;
+}
+
 function allocatePieces(need, supply, settings) {
   const wholeLength = allocateWholeLength(need, supply);
   if (wholeLength && isAtMost(supply.widthIn, need.fabricWidthIn)) return wholeLength;
 
   const cuts = groupIntoCuts(supply);
-  const fit = fitPieces({ pieces: listPieces(need), cuts, directional: need.directional });
+  const fit = fitNeed(need, cuts);
   const lengthsIn = supply.lengthsIn.map(() => 0);
   fit.usage.forEach((usedLengthsIn, cutIndex) => {
     usedLengthsIn.forEach((usedIn, index) => {

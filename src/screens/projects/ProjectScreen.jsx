@@ -14,6 +14,8 @@ import { useMeasure } from '../../hooks/useSettings.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
 import { createOptions } from '../../utils/fields/options.js';
 import { deleteProject, updateProject } from '../../utils/projects/projectChanges.js';
+import { ProjectFabrics } from '../stash/ProjectFabrics.jsx';
+import { ProjectValueChecks } from '../valueCheck/ProjectValueChecks.jsx';
 import { ProjectCalculations } from './ProjectCalculations.jsx';
 
 function ProjectSummary({ project }) {
@@ -81,6 +83,8 @@ export function ProjectScreen({ navigation, route }) {
       ]}
     >
       <ProjectSummary project={project} />
+      <ProjectFabrics projectId={projectId} />
+      <ProjectValueChecks projectId={projectId} />
       <ProjectCalculations projectId={projectId} />
       <Button
         variant="dangerText"

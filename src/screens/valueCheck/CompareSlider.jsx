@@ -119,12 +119,12 @@ const styles = StyleSheet.create({
   picture: { alignSelf: 'center' },
   clip: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, overflow: 'hidden' },
   divider: { position: 'absolute', top: 0, bottom: 0, width: 2, backgroundColor: PALETTE.white },
+  // Low on the divider, clear of the pins of fabrics laid in a row.
   handle: {
     position: 'absolute',
-    top: '50%',
+    bottom: SPACING.sm,
     left: -TOUCH_TARGET / 2,
     width: TOUCH_TARGET,
-    marginTop: -TOUCH_TARGET / 2,
     alignItems: 'center',
     borderRadius: TOUCH_TARGET / 2,
     cursor: 'pointer',

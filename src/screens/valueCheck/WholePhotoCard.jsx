@@ -14,7 +14,7 @@ export function WholePhotoCard({ check, isLeading = false }) {
   const headline = describeWholePhoto(check);
   return (
     <Card>
-      <View style={styles.header}>
+      <View style={!isLeading && styles.compactHeader}>
         {isLeading ? <AnswerHeading text={headline} /> : <Heading variant="strong">{headline}</Heading>}
         <Text variant="caption" color="textMuted">
           {/* Rounded down, so that a photo that blends never shows the threshold itself. */}
@@ -35,7 +35,7 @@ export function WholePhotoCard({ check, isLeading = false }) {
 }
 
 const styles = StyleSheet.create({
-  header: {
+  compactHeader: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

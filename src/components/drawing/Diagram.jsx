@@ -5,7 +5,8 @@ import { StitchLine } from '../StitchLine.jsx';
 import { Text } from '../Text.jsx';
 import { Patch } from './Patch.jsx';
 
-const CARD_INSET = 30;
+/** The horizontal padding and border of a Card. */
+export const CARD_INSET = 30;
 const SIDE_LABEL_WIDTH = 58;
 const LABEL_FONT = { fontSize: 14, lineHeight: 17 };
 const LABEL_CHARACTER_WIDTH = 6.8;
@@ -92,7 +93,7 @@ export function Diagram({ diagram, maxHeight = 190, maxWidth }) {
 }
 
 const styles = StyleSheet.create({
-  diagram: { alignItems: 'center', gap: SPACING.xs },
+  diagram: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center' },
   leftLabel: { width: SIDE_LABEL_WIDTH, paddingRight: SPACING.sm },
   rightLabel: { width: SIDE_LABEL_WIDTH, paddingLeft: SPACING.sm },

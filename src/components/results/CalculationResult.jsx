@@ -2,27 +2,43 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { ListCard } from '../Card.jsx';
-import { Diagram } from '../drawing/Diagram.jsx';
+import { CutPlanDiagram } from '../cutting/CutPlanDiagram.jsx';
+import { DiagramSequence } from '../drawing/DiagramSequence.jsx';
 import { PerleNote } from '../perle/PerleNote.jsx';
 import { AnswerCard } from './AnswerCard.jsx';
+import { FabricList } from './FabricList.jsx';
+import { ReferenceTable } from './ReferenceTable.jsx';
 import { Steps } from './Steps.jsx';
 
-/** A successful result of `calculate`: the answer, diagrams, steps and Perle's tip. */
-export const CalculationResult = memo(function CalculationResult({ result, testID }) {
+/** Everything in a successful result of `calculate` below the answer. `measure` is needed for its fabrics. */
+export const CalculationDetails = memo(function CalculationDetails({ result, measure }) {
+  const { diagrams, cutPlan, steps, needs, fabrics = [], table, tip } = result;
   return (
     <>
-      <AnswerCard headline={result.headline} detail={result.detail} testID={testID} />
       <ListCard>
-        {result.diagrams.map((diagram, index) => (
-          <View key={index} style={styles.diagram}>
-            <Diagram diagram={diagram} />
+        {diagrams.length > 0 && <DiagramSequence diagrams={diagrams} />}
+        {cutPlan && (
+          <View style={styles.cutPlan}>
+            <CutPlanDiagram {...cutPlan} />
           </View>
-        ))}
-        <Steps steps={result.steps} />
+        )}
+        <Steps steps={steps} />
       </ListCard>
-      {result.tip ? <PerleNote>{result.tip}</PerleNote> : null}
+      {fabrics.length > 0 && <FabricList fabrics={fabrics} needs={needs} measure={measure} />}
+      {tip ? <PerleNote>{tip}</PerleNote> : null}
+      {table && <ReferenceTable {...table} />}
     </>
   );
 });
 
-const styles = StyleSheet.create({ diagram: { paddingVertical: SPACING.md } });
+/** A successful result of `calculate`: the answer, then its details. */
+export function CalculationResult({ result, measure, testID }) {
+  return (
+    <>
+      <AnswerCard headline={result.headline} detail={result.detail} testID={testID} />
+      <CalculationDetails result={result} measure={measure} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ cutPlan: { paddingVertical: SPACING.md } });

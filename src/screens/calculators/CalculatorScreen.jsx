@@ -1,37 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { EmptyState } from '../../components/EmptyState.jsx';
-import { DeclaredFields } from '../../components/fields/DeclaredFields.jsx';
-import { PerleNote } from '../../components/perle/PerleNote.jsx';
 import { ProjectPickerDialog, ProjectSelectField } from '../../components/projects/ProjectPicker.jsx';
-import { CalculationResult } from '../../components/results/CalculationResult.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { findCalculator } from '../../utils/calculators/index.js';
 import { getVisibleFields } from '../../utils/fields/validateFields.js';
-import { CalculatorOptions } from './CalculatorOptions.jsx';
+import { MainFields, MoreOptions } from './CalculatorFields.jsx';
+import { LiveResult, PENDING_HEADLINE } from './LiveResult.jsx';
 import { useCalculatorForm } from './useCalculatorForm.js';
 import { useSavedCalculation } from './useSavedCalculation.js';
 
+/** The size to prefill a new project with: the one that the result arrives at, or else the one typed. */
+function getNewProjectValues(calculator, { inputs, measure, result }) {
+  if (result?.quiltSize) {
+    return { finishedWidthIn: result.quiltSize.widthIn, finishedLengthIn: result.quiltSize.lengthIn };
+  }
+  const sizeFields = getVisibleFields(calculator.fields, inputs, measure).filter(
+    field => field.projectProperty,
+  );
+  return Object.fromEntries(sizeFields.map(field => [field.projectProperty, inputs[field.name]]));
+}
+
 function Calculator({ calculator, params }) {
+  const navigation = useNavigation();
   const form = useCalculatorForm(calculator, params);
   const calculation = useSavedCalculation(calculator, form, params.calculationId);
   const [isPickingProject, setIsPickingProject] = useState(false);
-  const { inputs, result, projectId } = form;
-  const fields = getVisibleFields(calculator.fields, inputs);
-  const sizeFields = fields.filter(field => field.projectProperty);
-  const hasErrors = Boolean(result.errors);
+  const { result, lastAnswer, projectId } = form;
+  // The project comes first only where it fills in the fields right under it.
+  const startsWithQuiltSize = Boolean(calculator.fields[0].projectProperty);
+  const projectField = <ProjectSelectField value={projectId} onChange={form.selectProject} />;
 
   const saveAction = {
     label: 'Save to project',
     variant: 'outline',
-    disabled: hasErrors,
     onPress: () => (projectId ? calculation.saveToProject(projectId) : setIsPickingProject(true)),
   };
   const addAction = { label: 'Add to list', onPress: calculation.addNeedsToList };
+  const startAction = {
+    label: 'Start a project',
+    onPress: () => navigation.push('ProjectEditor', { inputs: getNewProjectValues(calculator, form) }),
+  };
   const deleteAction = {
     icon: 'trash-can-outline',
     label: 'Delete calculation',
     onPress: calculation.deleteCalculation,
   };
+  const footerActions = [
+    saveAction,
+    ...(lastAnswer?.result.needs.length > 0 ? [addAction] : []),
+    ...(calculator.startsProject ? [startAction] : []),
+  ].map(action => ({ ...action, disabled: !result || Boolean(result.errors) }));
 
   function saveToPickedProject(pickedProjectId) {
     setIsPickingProject(false);
@@ -41,34 +60,19 @@ function Calculator({ calculator, params }) {
   return (
     <Screen
       title={calculator.title}
-      keyboardSummary={result.headline}
+      keyboardSummary={result ? result.headline : PENDING_HEADLINE}
       headerActions={calculation.isSavedToProject ? [deleteAction] : []}
-      footerActions={result.needs?.length > 0 ? [saveAction, addAction] : [saveAction]}
+      footerActions={footerActions}
     >
-      <ProjectSelectField value={projectId} onChange={form.selectProject} />
-      <DeclaredFields
-        fields={fields.filter(field => !field.advanced)}
-        values={inputs}
-        errors={result.errors}
-        measure={form.measure}
-        onChange={form.setInput}
-      />
-      {hasErrors ? (
-        <PerleNote mood="thinking">Fix the marked field and I’ll work it out.</PerleNote>
-      ) : (
-        <CalculationResult result={result} />
-      )}
-      <CalculatorOptions
-        calculator={calculator}
-        fields={fields.filter(field => field.advanced)}
-        form={form}
-      />
+      {startsWithQuiltSize && projectField}
+      <MainFields calculator={calculator} form={form} />
+      <LiveResult result={result} lastAnswer={lastAnswer} />
+      {!startsWithQuiltSize && projectField}
+      {!calculator.hasOwnUnits && <MoreOptions calculator={calculator} form={form} />}
       {isPickingProject && (
         <ProjectPickerDialog
           title="Save to project"
-          newProjectValues={Object.fromEntries(
-            sizeFields.map(field => [field.projectProperty, inputs[field.name]]),
-          )}
+          newProjectValues={getNewProjectValues(calculator, form)}
           onSelect={saveToPickedProject}
           onDismiss={() => setIsPickingProject(false)}
         />
@@ -77,7 +81,10 @@ function Calculator({ calculator, params }) {
   );
 }
 
-/** Route parameters: `calculatorKey`, and optionally `projectId`, `calculationId` or `inputs`. */
+/**
+ * Route parameters: `calculatorKey`, and optionally `projectId`, `calculationId` or `inputs`. A setting named in
+ * `inputs` overrides the user's for this calculation.
+ */
 export function CalculatorScreen({ navigation, route }) {
   const calculator = findCalculator(route.params?.calculatorKey);
   if (calculator)

@@ -12,7 +12,14 @@ import { COLORWAYS, SPACING } from '../../constants/theme.js';
 import { CALCULATOR_GROUPS } from '../../utils/calculators/index.js';
 import { searchCalculators } from '../../utils/calculators/searchCalculators.js';
 
-const GROUP_COLORWAYS = [COLORWAYS.indigo, COLORWAYS.madder, COLORWAYS.gold, COLORWAYS.sage];
+const GROUP_COLORWAYS = [
+  COLORWAYS.indigo,
+  COLORWAYS.madder,
+  COLORWAYS.orchard,
+  COLORWAYS.sage,
+  COLORWAYS.gold,
+  COLORWAYS.sunrise,
+];
 
 function findGroups(query) {
   const matches = searchCalculators(query);

@@ -1,50 +1,72 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import { DEFAULT_SETTINGS } from '../../constants/settings.js';
 import { useRecordStore } from '../../hooks/useRecords.js';
 import { useSettings } from '../../hooks/useSettings.js';
-import { calculate } from '../../utils/calculators/index.js';
-import { applyFieldDefaults } from '../../utils/fields/validateFields.js';
+import { useSlicedTask } from '../../hooks/useSlicedTask.js';
+import { calculateInSlices } from '../../utils/calculators/index.js';
+import { applyFieldDefaults, getExampleInputs } from '../../utils/fields/validateFields.js';
 import { createMeasureContext } from '../../utils/measure/index.js';
 
 function getProjectInputs(calculator, project) {
   if (!project) return {};
-  return Object.fromEntries(
-    calculator.fields
-      .filter(field => field.projectProperty)
-      .map(field => [field.name, project[field.projectProperty]]),
-  );
+  const sizeEntries = calculator.fields
+    .filter(field => field.projectProperty)
+    .map(field => [field.name, project[field.projectProperty]]);
+  return { ...Object.fromEntries(sizeEntries), ...calculator.projectInputs };
 }
 
-function createInitialState(calculator, store, params) {
+function pickSettings(values = {}) {
+  return Object.fromEntries(Object.entries(values).filter(([name]) => name in DEFAULT_SETTINGS));
+}
+
+function createInitialState(calculator, store, params, units) {
   const saved = store.getRecord('calculations', params.calculationId);
-  if (saved)
+  if (saved) {
     return {
       projectId: saved.projectId,
       inputs: applyFieldDefaults(calculator.fields, saved.inputs),
       overrides: saved.settings,
     };
+  }
   const project = store.getRecord('projects', params.projectId);
-  const inputs = applyFieldDefaults(calculator.fields, {
-    ...getProjectInputs(calculator, project),
-    ...params.inputs,
-  });
-  return { projectId: project?.id ?? null, inputs, overrides: {} };
+  // A link with inputs must reproduce `calculate`, so what it omits takes the default and not the example.
+  const examples = params.inputs ? {} : getExampleInputs(calculator.fields, units);
+  const inputs = { ...examples, ...getProjectInputs(calculator, project), ...params.inputs };
+  return {
+    projectId: project?.id ?? null,
+    inputs: applyFieldDefaults(calculator.fields, inputs),
+    overrides: pickSettings(params.inputs),
+  };
 }
 
-/** The inputs, per-calculation setting overrides, project and live result of one calculator screen. */
+/**
+ * The inputs, per-calculation setting overrides, project and live result of one calculator screen.
+ * `result` is undefined while a long calculation runs, and the next edit cancels that calculation.
+ * `lastAnswer` is the `{ result, measure }` of the latest success, or null.
+ */
 export function useCalculatorForm(calculator, params) {
   const store = useRecordStore();
   const settings = useSettings();
   const [{ projectId, inputs, overrides }, setState] = useState(() =>
-    createInitialState(calculator, store, params),
+    createInitialState(calculator, store, params, settings.units),
   );
   const measure = useMemo(() => createMeasureContext({ ...settings, ...overrides }), [settings, overrides]);
-  const result = useMemo(() => calculate(calculator.key, inputs, measure), [calculator, inputs, measure]);
+  const createTask = useCallback(
+    () => calculateInSlices(calculator.key, inputs, measure),
+    [calculator, inputs, measure],
+  );
+  const { result } = useSlicedTask(createTask);
+  const [lastAnswer, setLastAnswer] = useState(null);
+  const isNewInput = inputs !== lastAnswer?.inputs || measure !== lastAnswer.measure;
+  if (result && !result.errors && isNewInput) setLastAnswer({ inputs, measure, result });
 
   return {
     projectId,
     inputs,
     measure,
     result,
+    lastAnswer,
+    errors: result?.errors,
     settingValues: { ...settings, ...overrides },
     setInput: (name, value) => setState(state => ({ ...state, inputs: { ...state.inputs, [name]: value } })),
     setOverride: (name, value) =>

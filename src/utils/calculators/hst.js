@@ -1,21 +1,29 @@
-import { MAX_PIECE_COUNT } from '../../constants/limits.js';
-import { createRect, createTriangle } from '../diagram/shapes.js';
-import { formatCount, isAtMost, roundUpToStep } from '../measure/index.js';
-import { createBuyStep, createSquaresNeed, getYardageValues } from '../needs/fabricNeed.js';
+import { getYardageValues } from '../needs/fabricNeed.js';
+import { getAllowanceIn, getHalfSquareCuts, HALF_SQUARE_TRIM_IN, TRIM_IN } from '../piecing/index.js';
+import { defineCountField, defineExample, PIECING_SETTING_NAMES, TRIM_FIELD } from './commonFields.js';
+import { createUnfinishedSizeStep, describeAllowance, describeUnitCount } from './commonSteps.js';
+import { createHalfSquareDiagrams, DARK_TONE, LIGHT_TONE } from './diagrams/unitDiagrams.js';
+import { planFabrics } from './fabricResults.js';
 
-/** Seam allowances added to a half-square triangle's leg: ⅞ in at a ¼ in seam. */
-const HALF_SQUARE_SEAM_FACTOR = 3.5;
-const TRIM_MARGIN_IN = 0.125;
-
-function getCutSquareIn({ finishedIn, atATime, trim }, measure) {
-  const { seamAllowanceIn } = measure;
-  const targetIn = finishedIn + (trim ? TRIM_MARGIN_IN : 0);
+function describeFormula({ finishedIn, atATime, trim }, measure) {
   if (atATime === 4) {
-    const exactIn = (targetIn + 2 * seamAllowanceIn) * Math.SQRT2 + 2 * seamAllowanceIn;
-    return measure.units === 'imperial' ? roundUpToStep(exactIn, 0.25) : measure.roundCutSize(exactIn);
+    const unfinished = describeAllowance({ finishedIn, shape: 'patch' }, measure);
+    const formula = `(${unfinished}) × √2 + ${measure.formatLength(getAllowanceIn('patch', measure))}`;
+    return `${formula}${trim ? ` + ${measure.formatLength(TRIM_IN)} to trim` : ''}, rounded up`;
   }
-  const pairSquareIn = targetIn + HALF_SQUARE_SEAM_FACTOR * seamAllowanceIn;
-  return measure.roundCutSize(atATime === 8 ? 2 * pairSquareIn : pairSquareIn);
+  const trimIn = trim ? HALF_SQUARE_TRIM_IN : 0;
+  const formula = describeAllowance({ finishedIn, shape: 'halfSquare', trimIn }, measure);
+  return atATime === 8 ? `2 × (${formula})` : formula;
+}
+
+function describeMethod(atATime, measure) {
+  const seam = measure.formatLength(measure.seamAllowanceIn);
+  const methods = {
+    2: `Mark one diagonal, sew ${seam} from it on both sides, and cut on the line.`,
+    4: `Sew ${seam} inside all four edges, and cut on both diagonals.`,
+    8: `Mark both diagonals and sew ${seam} from each on both sides. Cut through the middle both ways, then on the lines.`,
+  };
+  return `Pair a light and a dark square, right sides together. ${methods[atATime]}`;
 }
 
 export const hst = {
@@ -23,64 +31,67 @@ export const hst = {
   title: 'Half-square triangles',
   group: 'Blocks and Triangles',
   summary: 'Squares to cut for 2, 4 or 8 at a time',
-  keywords: ['HST', 'magic 8', 'triangle squares'],
+  keywords: ['HST', 'magic 8', 'magic eight', 'triangle squares', 'pinwheel'],
   motif: 'halfSquare',
   fields: [
-    { name: 'finishedIn', type: 'length', label: 'Finished size', default: 4 },
-    { name: 'count', type: 'count', label: 'How many', default: 24, min: 1, max: MAX_PIECE_COUNT },
+    {
+      name: 'finishedIn',
+      type: 'length',
+      label: 'Finished size',
+      ...defineExample(4, 10),
+      keywords: ['finished'],
+    },
+    defineCountField(24, ['units', 'triangles', 'HST']),
     {
       name: 'atATime',
       type: 'choice',
       label: 'Method',
       default: 2,
-      options: [2, 4, 8].map(value => ({ value, label: `${value} at a time` })),
+      options: [
+        { value: 2, label: '2 at a time', keywords: ['two at a time'] },
+        { value: 4, label: '4 at a time', keywords: ['four at a time'] },
+        { value: 8, label: '8 at a time', keywords: ['eight at a time', 'magic 8', 'magic eight'] },
+      ],
     },
-    { name: 'trim', type: 'toggle', label: 'Cut oversized and trim', default: false },
+    TRIM_FIELD,
   ],
-  settingNames: ['seamAllowanceIn', 'usableWidthIn', 'squaringAllowanceIn'],
+  settingNames: PIECING_SETTING_NAMES,
 
   compute(inputs, measure) {
-    const { finishedIn, count, atATime } = inputs;
-    const { usableWidthIn, formatLength } = measure;
-    const cutSquareIn = getCutSquareIn(inputs, measure);
-    if (!isAtMost(cutSquareIn, usableWidthIn)) {
-      return {
-        errors: { finishedIn: `That takes ${formatLength(cutSquareIn)} squares, wider than the fabric` },
-      };
-    }
-    const squaresPerFabric = Math.ceil(count / atATime);
-    const needs = ['Light squares', 'Dark squares'].map(role =>
-      createSquaresNeed({ role, sideIn: cutSquareIn, count: squaresPerFabric, fabricWidthIn: usableWidthIn }),
+    const { finishedIn, count, atATime, trim } = inputs;
+    const { square, unitsMade } = getHalfSquareCuts(inputs, measure);
+    const cutting = planFabrics(
+      [
+        { role: 'Light squares', tone: LIGHT_TONE, pieces: [square] },
+        { role: 'Dark squares', tone: DARK_TONE, pieces: [square] },
+      ],
+      'finishedIn',
+      measure,
     );
+    if (cutting.errors) return cutting;
+    const cutSize = measure.formatLength(square.widthIn);
+    const hasBiasEdges = atATime === 4;
 
     return {
-      values: { cutSquareIn, squaresPerFabric, ...getYardageValues(needs[0], measure) },
-      headline: `Cut ${formatLength(cutSquareIn)} squares`,
-      detail: `${squaresPerFabric} of each fabric for ${formatCount(count, 'unit')}`,
-      diagrams: [
-        {
-          width: finishedIn,
-          height: finishedIn,
-          shapes: [
-            createRect(0, 0, finishedIn, finishedIn, 'cream'),
-            createTriangle(0, 0, finishedIn, finishedIn, 'indigo', 'bottomLeft'),
-          ],
-          labels: { top: `${formatLength(finishedIn)} finished` },
-          description: 'A square divided on the diagonal into a light and a dark triangle',
-        },
-      ],
+      ...cutting,
+      values: {
+        cutSquareIn: square.widthIn,
+        squaresPerFabric: square.count,
+        unitsMade,
+        ...getYardageValues(cutting.needs[0], measure),
+      },
+      headline: `Cut ${cutSize} squares`,
+      detail: `${square.count} of each fabric for ${describeUnitCount(count, unitsMade)}`,
+      diagrams: createHalfSquareDiagrams({ finishedIn, atATime, sideIn: square.widthIn }, measure),
       steps: [
-        {
-          text: `${formatLength(finishedIn)} finished, ${atATime} at a time`,
-          result: `cut ${formatLength(cutSquareIn)}`,
-        },
-        {
-          text: `${formatCount(squaresPerFabric, 'square')} of each fabric, from ${formatLength(needs[0].lengthIn)}`,
-          result: `needs ${measure.formatPurchase(needs[0].lengthIn)}`,
-        },
-        createBuyStep(needs[0], measure),
+        { text: describeFormula(inputs, measure), result: `cut ${cutSize}` },
+        { text: describeMethod(atATime, measure) },
+        // Rounding always leaves four-at-a-time units a little large.
+        createUnfinishedSizeStep({ widthIn: finishedIn, trim: trim || hasBiasEdges }, measure),
       ],
-      needs,
+      tip: hasBiasEdges
+        ? 'Four at a time puts every edge on the bias. Starch first, and press gently.'
+        : null,
     };
   },
 };

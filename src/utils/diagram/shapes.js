@@ -25,3 +25,16 @@ export function createDiamond(x, y, size, tone) {
 export function createLine(x1, y1, x2, y2, kind) {
   return { type: 'line', x1, y1, x2, y2, kind };
 }
+
+export function translateShapes(shapes, dx, dy) {
+  return shapes.map(shape =>
+    shape.type === 'line'
+      ? { ...shape, x1: shape.x1 + dx, y1: shape.y1 + dy, x2: shape.x2 + dx, y2: shape.y2 + dy }
+      : { ...shape, x: shape.x + dx, y: shape.y + dy },
+  );
+}
+
+/** The edges of the polygon through `points`, each `[x, y]`. Only rects are drawn with an edge of their own. */
+export function createOutline(points) {
+  return points.map((point, index) => createLine(...point, ...points[(index + 1) % points.length], 'edge'));
+}

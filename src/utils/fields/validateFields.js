@@ -6,6 +6,7 @@ import { formatAmount } from './money.js';
  * A field declaration is `{ name, type, label, default }` and optionally:
  *   hint                        a line under the field
  *   optional                    null (an empty field) is valid
+ *   emptyValue                  what an empty field counts as
  *   advanced                    the field is folded away under More options
  *   keywords                    words that name the field in a sentence
  *   metricExample               the value that a form opens with in metric, in place of `default`
@@ -14,7 +15,7 @@ import { formatAmount } from './money.js';
  *   length, yardage   min? (without it, greater than 0), max? (200 in), getUnit?(inputs); the value is inches
  *   count, number     min, max, suffix? or getUnit?(inputs)
  *   money             min, max, suffix? or getUnit?(inputs); the value is whole cents
- *   choice            options: [{ value, label, subtitle?, group?, keywords? }]
+ *   choice            options: [{ value, label, keywords? }]; with groupLabel, each has group and shortLabel
  *   toggle            nothing more
  *   list              itemLabel, itemFields, maxItems; the value is an array of at least one row
  *   preset            options: [{ value, label, keywords?, getInputs(measure) }]; it fills other fields
@@ -78,11 +79,12 @@ export function validateFields(fields, inputs, measure) {
 }
 
 function applyFieldDefault(field, value = field.default) {
+  if (value === null) return field.emptyValue ?? null;
   const hasRows = field.type === 'list' && Array.isArray(value);
   return hasRows ? value.map(row => applyFieldDefaults(field.itemFields, row)) : value;
 }
 
-/** Returns one value for each field. An undefined input takes the default; null (an empty field) stays null. */
+/** Returns one value for each field. An undefined input takes the default, and null is an empty field. */
 export function applyFieldDefaults(fields, inputs) {
   return Object.fromEntries(
     getInputFields(fields).map(field => [field.name, applyFieldDefault(field, inputs?.[field.name])]),

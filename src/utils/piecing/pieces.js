@@ -30,3 +30,7 @@ export function mergePieces(pieces) {
   }
   return Array.from(piecesByKey.values()).filter(piece => piece.count > 0);
 }
+
+export function countPieces(pieces) {
+  return pieces.reduce((sum, piece) => sum + piece.count, 0);
+}

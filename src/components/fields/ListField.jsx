@@ -1,0 +1,127 @@
+import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { getExampleInputs, getVisibleFields, validateFields } from '../../utils/fields/validateFields.js';
+import { Button, IconButton } from '../Button.jsx';
+import { StitchLine } from '../StitchLine.jsx';
+import { Text } from '../Text.jsx';
+import { DeclaredField, isTypedField } from './DeclaredField.jsx';
+
+const MIN_CELL_WIDTH = 72;
+
+const Row = memo(function Row({ field, row, index, measure, isRemovable, onChange, onRemove }) {
+  const { fontScale, isLargeText } = useLayout();
+  const rowName = `${field.itemLabel} ${index + 1}`;
+  const errors = validateFields(field.itemFields, row, measure);
+  const itemFields = getVisibleFields(field.itemFields, row, measure);
+  const renderField = itemField => (
+    <DeclaredField
+      key={itemField.name}
+      field={itemField}
+      values={row}
+      measure={measure}
+      error={errors?.[itemField.name]}
+      aria-label={`${itemField.label}, ${rowName.toLowerCase()}`}
+      onChange={value => onChange(index, { ...row, [itemField.name]: value })}
+    />
+  );
+
+  return (
+    <View role="group" aria-label={rowName}>
+      {/* Large text stacks a row's fields, which hides where one row ends. */}
+      {isLargeText && index > 0 && <StitchLine style={styles.divider} />}
+      <View style={styles.row}>
+        <View style={styles.cells}>
+          {itemFields.filter(isTypedField).map(itemField => (
+            <View key={itemField.name} style={[styles.cell, { flexBasis: MIN_CELL_WIDTH * fontScale }]}>
+              {renderField(itemField)}
+            </View>
+          ))}
+        </View>
+        {isRemovable && (
+          <IconButton
+            icon="close"
+            color="textMuted"
+            label={`Remove ${rowName.toLowerCase()}`}
+            onPress={() => onRemove(index)}
+            style={styles.removeButton}
+          />
+        )}
+      </View>
+      {itemFields.filter(itemField => !isTypedField(itemField)).map(renderField)}
+    </View>
+  );
+});
+
+/** The rows of a list declaration. Each row shows its own errors, and `error` is shown when none has any. */
+export function ListField({ field, rows, error, measure, onChange }) {
+  // A removal remounts the rows, since each keeps the text typed at its index.
+  const [removalCount, setRemovalCount] = useState(0);
+  // The row callbacks read the latest props from here, so that typing re-renders one row and not all.
+  const latestRef = useRef(null);
+  useLayoutEffect(() => {
+    latestRef.current = { rows, onChange };
+  });
+
+  const replaceRow = useCallback((rowIndex, nextRow) => {
+    const latest = latestRef.current;
+    latest.onChange(latest.rows.map((row, index) => (index === rowIndex ? nextRow : row)));
+  }, []);
+
+  const removeRow = useCallback(rowIndex => {
+    const latest = latestRef.current;
+    setRemovalCount(count => count + 1);
+    latest.onChange(latest.rows.filter((_, index) => index !== rowIndex));
+  }, []);
+
+  const isErrorShown = error && !rows.some(row => validateFields(field.itemFields, row, measure));
+
+  return (
+    <View style={styles.list}>
+      <Text variant="caption" color="textMuted">
+        {field.label}
+      </Text>
+      {rows.map((row, index) => (
+        <Row
+          key={`${removalCount}-${index}`}
+          field={field}
+          row={row}
+          index={index}
+          measure={measure}
+          isRemovable={rows.length > 1}
+          onChange={replaceRow}
+          onRemove={removeRow}
+        />
+      ))}
+      {isErrorShown ? (
+        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {rows.length < field.maxItems ? (
+        <Button
+          variant="text"
+          icon="plus"
+          label={`Add a ${field.itemLabel.toLowerCase()}`}
+          onPress={() => onChange([...rows, getExampleInputs(field.itemFields, measure.units)])}
+          style={styles.addButton}
+        />
+      ) : (
+        <Text variant="caption" color="textMuted">
+          One list takes up to {field.maxItems} rows.
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.sm },
+  divider: { marginBottom: SPACING.sm },
+  row: { flexDirection: 'row' },
+  cells: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  cell: { flexGrow: 1, flexShrink: 1 },
+  removeButton: { marginTop: 6, marginRight: -SPACING.md },
+  addButton: { alignSelf: 'flex-start', marginVertical: -SPACING.sm, paddingHorizontal: 0 },
+});

@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme.js';
+import { ListCard } from '../Card.jsx';
+import { Section } from '../Section.jsx';
+import { Text } from '../Text.jsx';
+
+/** A look-up chart. Each of `rows` is an array of texts, of which the first names the row. */
+export function ReferenceTable({ title, rows }) {
+  return (
+    <Section title={title}>
+      <ListCard>
+        {rows.map(([name, ...cells]) => (
+          <View key={name} accessible style={styles.row}>
+            <Text variant="strong" style={styles.cell}>
+              {name}
+            </Text>
+            {cells.map(cell => (
+              <Text key={cell} align="right" style={styles.cell}>
+                {cell}
+              </Text>
+            ))}
+          </View>
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm, paddingVertical: SPACING.sm },
+  cell: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import { formatCount } from '../measure/index.js';
+import { getAllowanceIn } from '../piecing/index.js';
+
+/** For example "4 in finished + ⅞ in for seams + ⅛ in to trim". */
+export function describeAllowance({ finishedIn, shape, trimIn = 0 }, measure) {
+  const { formatLength } = measure;
+  const sum = `${formatLength(finishedIn)} finished + ${formatLength(getAllowanceIn(shape, measure))} for seams`;
+  return trimIn > 0 ? `${sum} + ${formatLength(trimIn)} to trim` : sum;
+}
+
+/** For example "24 units" or "23 units, with 1 spare". */
+export function describeUnitCount(count, unitsMade) {
+  const units = formatCount(count, 'unit');
+  return unitsMade > count ? `${units}, with ${unitsMade - count} spare` : units;
+}
+
+/** The size of a pressed unit before it is sewn into a block. */
+export function createUnfinishedSizeStep({ widthIn, lengthIn = widthIn, trim }, measure) {
+  const seamsIn = getAllowanceIn('patch', measure);
+  return {
+    text: trim ? 'Press, then trim each unit' : 'Press, then check each unit',
+    result: `${measure.formatSize(widthIn + seamsIn, lengthIn + seamsIn)} unfinished`,
+  };
+}
+
+/** The step that leads from `text`, a sum, to the exact length needed. */
+export function createNeedStep(text, need, measure) {
+  return {
+    text: `${text} = ${measure.formatLength(need.lengthIn)}`,
+    result: `needs ${measure.formatPurchase(need.lengthIn)}`,
+  };
+}

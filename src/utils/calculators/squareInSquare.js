@@ -1,0 +1,96 @@
+import { getSquareInSquareCuts, TRIM_IN } from '../piecing/index.js';
+import {
+  defineCountField,
+  defineExample,
+  PIECING_SETTING_NAMES,
+  STITCH_AND_FLIP_OPTION,
+  TRIM_FIELD,
+} from './commonFields.js';
+import { createUnfinishedSizeStep, describeAllowance } from './commonSteps.js';
+import { createSquareInSquareDiagrams, DARK_TONE, LIGHT_TONE } from './diagrams/unitDiagrams.js';
+import { describePiece, planFabrics } from './fabricResults.js';
+
+function describeMethod({ finishedIn, method, trim }, measure) {
+  const trimIn = trim ? TRIM_IN : 0;
+  if (method === 'stitch_and_flip') {
+    return {
+      center: `Center, as large as the unit. ${describeAllowance({ finishedIn, shape: 'patch', trimIn }, measure)}`,
+      corners: describeAllowance({ finishedIn: finishedIn / 2, shape: 'patch', trimIn }, measure),
+      instructions: `Sew small squares to two opposite corners on the diagonal. Cut ${measure.formatLength(measure.seamAllowanceIn)} outside the seams and press out, then add the other two.`,
+    };
+  }
+  const center = describeAllowance({ finishedIn: finishedIn / Math.SQRT2, shape: 'patch' }, measure);
+  return {
+    center: `Center, on point. ${measure.formatLength(finishedIn)} ÷ √2 = ${center}`,
+    corners: describeAllowance({ finishedIn: finishedIn / 2, shape: 'halfSquare', trimIn }, measure),
+    instructions:
+      'Cut the corner squares once on the diagonal. Center triangles on two opposite sides, sew and press, then add the other two.',
+  };
+}
+
+export const squareInSquare = {
+  key: 'square_in_square',
+  title: 'Square in a square',
+  group: 'Blocks and Triangles',
+  summary: 'With corner triangles, or stitch and flip',
+  keywords: ['SIAS', 'economy block', 'diamond in a square', 'snowball'],
+  motif: 'diamond',
+  fields: [
+    {
+      name: 'finishedIn',
+      type: 'length',
+      label: 'Finished size',
+      ...defineExample(6, 15),
+      keywords: ['finished'],
+    },
+    defineCountField(12, ['units', 'blocks']),
+    {
+      name: 'method',
+      type: 'choice',
+      label: 'Method',
+      default: 'triangles',
+      options: [
+        { value: 'triangles', label: 'Triangles', keywords: ['traditional'] },
+        STITCH_AND_FLIP_OPTION,
+      ],
+    },
+    TRIM_FIELD,
+  ],
+  settingNames: PIECING_SETTING_NAMES,
+
+  compute(inputs, measure) {
+    const cuts = getSquareInSquareCuts(inputs, measure);
+    const center = { ...cuts.center, label: 'center square' };
+    const corners = { ...cuts.corners, label: 'corner square' };
+    const cutting = planFabrics(
+      [
+        { role: 'Centers', tone: DARK_TONE, pieces: [center] },
+        { role: 'Corners', tone: LIGHT_TONE, pieces: [corners] },
+      ],
+      'finishedIn',
+      measure,
+    );
+    if (cutting.errors) return cutting;
+    const [centerSize, cornerSize] = [center, corners].map(piece => measure.formatLength(piece.widthIn));
+    const method = describeMethod(inputs, measure);
+
+    return {
+      ...cutting,
+      values: {
+        centerSquareIn: center.widthIn,
+        cornerSquareIn: corners.widthIn,
+        centerSquares: center.count,
+        cornerSquares: corners.count,
+      },
+      headline: `Cut ${centerSize} and ${cornerSize}`,
+      detail: `${describePiece(center, measure)} and ${describePiece(corners, measure)}`,
+      diagrams: createSquareInSquareDiagrams(inputs, cuts, measure),
+      steps: [
+        { text: method.center, result: `cut ${centerSize}` },
+        { text: `Corners, half the unit. ${method.corners}`, result: `cut ${cornerSize}` },
+        { text: method.instructions },
+        createUnfinishedSizeStep({ widthIn: inputs.finishedIn, trim: inputs.trim }, measure),
+      ],
+    };
+  },
+};

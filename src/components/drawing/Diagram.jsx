@@ -16,7 +16,7 @@ function Label({ style, ...props }) {
   return <Text variant="caption" allowFontScaling={false} style={[LABEL_FONT, style]} {...props} />;
 }
 
-function Line({ line, scale }) {
+export function Line({ line, scale }) {
   const { color, isDashed, thickness } = DIAGRAM_LINES[line.kind];
   const length = Math.hypot(line.x2 - line.x1, line.y2 - line.y1) * scale;
   const style = {
@@ -94,7 +94,7 @@ export function Diagram({ diagram, maxHeight = 190, maxWidth }) {
 
 const styles = StyleSheet.create({
   diagram: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
   leftLabel: { width: SIDE_LABEL_WIDTH, paddingRight: SPACING.sm },
   rightLabel: { width: SIDE_LABEL_WIDTH, paddingLeft: SPACING.sm },
   rect: {

@@ -1,10 +1,33 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme.js';
+import { DIAGRAM_TONES, SPACING } from '../../constants/theme.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { CARD_INSET, Diagram } from './Diagram.jsx';
+import { Text } from '../Text.jsx';
+import { CARD_INSET, Diagram, Line } from './Diagram.jsx';
 
 const MIN_PANEL_WIDTH = 96;
 const MAX_PANEL_HEIGHT = 150;
+
+const LINE_SAMPLE = { x1: 4, y1: 8, x2: 28, y2: 8 };
+const LINE_MEANINGS = { seam: 'Sew', cut: 'Cut' };
+
+const hasLine = (diagrams, kind) => diagrams.some(({ shapes }) => shapes.some(shape => shape.kind === kind));
+
+function LineLegend() {
+  return (
+    <View aria-hidden style={styles.legend}>
+      {Object.entries(LINE_MEANINGS).map(([kind, meaning]) => (
+        <View key={kind} style={styles.legendEntry}>
+          <View style={styles.lineSample}>
+            <Line line={{ ...LINE_SAMPLE, kind }} scale={1} />
+          </View>
+          <Text variant="caption" color="textMuted">
+            {meaning}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
 
 /** Draws the steps of a method side by side, inside a Card. Diagrams with side labels each take a full row. */
 export function DiagramSequence({ diagrams }) {
@@ -26,6 +49,7 @@ export function DiagramSequence({ diagrams }) {
           />
         </View>
       ))}
+      {Object.keys(LINE_MEANINGS).every(kind => hasLine(diagrams, kind)) && <LineLegend />}
     </View>
   );
 }
@@ -38,4 +62,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.md,
   },
+  legend: { width: '100%', flexDirection: 'row', justifyContent: 'center', gap: SPACING.lg },
+  legendEntry: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  lineSample: { width: 32, height: 16, borderRadius: SPACING.xs, backgroundColor: DIAGRAM_TONES.cream.fill },
 });

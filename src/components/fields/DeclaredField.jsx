@@ -1,5 +1,6 @@
 import { BUYING_UNIT, SEWING_UNIT } from '../../constants/units.js';
 import { formatAmount, parseMoney } from '../../utils/fields/money.js';
+import { parseNumber } from '../../utils/measure/index.js';
 import { ChoiceField } from './ChoiceField.jsx';
 import { LengthField, NumberField } from './NumericFields.jsx';
 import { SwitchRow } from './SwitchRow.jsx';
@@ -23,7 +24,9 @@ export function DeclaredField({ field, values, measure, ...controlProps }) {
     case 'count':
       return <NumberField inputMode="numeric" suffix={unit} {...props} />;
     case 'number':
-      return <NumberField suffix={unit} {...props} />;
+      return (
+        <NumberField suffix={unit} parseText={text => parseNumber(text.replace(unit ?? '', ''))} {...props} />
+      );
     case 'money':
       return <NumberField suffix={unit} parseText={parseMoney} formatValue={formatAmount} {...props} />;
     case 'toggle':

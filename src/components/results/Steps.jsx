@@ -1,20 +1,22 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { StitchedRows } from '../Card.jsx';
 import { Text } from '../Text.jsx';
 
-/** Each step is `{ text, result? }`. */
+/** Each step is `{ text, result? }`. A result that does not fit beside its text moves down whole. */
 export function Steps({ steps }) {
   return (
     <StitchedRows>
       {steps.map(({ text, result }, index) => (
-        <Text key={index} style={styles.step}>
-          {result ? `${text}: ` : text}
+        <View key={index} accessible style={styles.step}>
+          <Text>{result ? `${text}: ` : text}</Text>
           {result ? <Text variant="strong">{result}</Text> : null}
-        </Text>
+        </View>
       ))}
     </StitchedRows>
   );
 }
 
-const styles = StyleSheet.create({ step: { paddingVertical: SPACING.sm } });
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', flexWrap: 'wrap', paddingVertical: SPACING.sm },
+});

@@ -19,6 +19,12 @@ function pickSettings(values = {}) {
   return Object.fromEntries(Object.entries(values).filter(([name]) => name in DEFAULT_SETTINGS));
 }
 
+/** An emptied override becomes NaN, so that it fails validation and does not take the default. */
+function createFormMeasure(settings, overrides) {
+  const entries = Object.entries(overrides).map(([name, value]) => [name, value ?? NaN]);
+  return createMeasureContext({ ...settings, ...Object.fromEntries(entries) });
+}
+
 function createInitialState(calculator, store, params, units) {
   const saved = store.getRecord('calculations', params.calculationId);
   if (saved) {
@@ -50,7 +56,7 @@ export function useCalculatorForm(calculator, params) {
   const [{ projectId, inputs, overrides }, setState] = useState(() =>
     createInitialState(calculator, store, params, settings.units),
   );
-  const measure = useMemo(() => createMeasureContext({ ...settings, ...overrides }), [settings, overrides]);
+  const measure = useMemo(() => createFormMeasure(settings, overrides), [settings, overrides]);
   const createTask = useCallback(
     () => calculateInSlices(calculator.key, inputs, measure),
     [calculator, inputs, measure],

@@ -82,7 +82,7 @@ export const bindingBias = {
         },
         {
           text: 'Sew the straight edges into a tube, offset by one row, and cut along the line',
-          result: `${formatCount(rowCount, 'row')}, ${formatLength(measure.roundFinishedSize(yieldIn))} in all`,
+          result: `${formatLength(measure.roundFinishedSize(yieldIn))} from ${formatCount(rowCount, 'row')}`,
         },
         {
           text: `${formatLength(need.lengthIn)} of fabric`,

@@ -81,7 +81,7 @@ export const borders = {
         {
           name: 'widthIn',
           type: 'length',
-          label: 'Finished width',
+          label: 'Finished border',
           ...defineExample(4, 10),
           max: MAX_BORDER_WIDTH_IN,
           keywords: ['border'],

@@ -71,7 +71,7 @@ function createDiagram({ fabricWidthIn, fabricLengthIn }, { count, grids }, meas
 
 function createGridStep({ widthIn, lengthIn, columns, rows, isTurned }, { formatLength }) {
   return {
-    text: `${isTurned ? 'Turned: ' : ''}${columns} across at ${formatLength(widthIn)} × ${rows} down at ${formatLength(lengthIn)}`,
+    text: `${isTurned ? 'Turned, ' : ''}${columns} across at ${formatLength(widthIn)} × ${rows} down at ${formatLength(lengthIn)}`,
     result: formatCount(columns * rows, 'piece'),
   };
 }

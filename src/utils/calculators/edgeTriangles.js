@@ -53,7 +53,10 @@ export function createEdgeTriangleResult(kind, inputs, square, measure) {
   if (cutting.errors) return cutting;
   const sideIn = square.widthIn;
   const cuts = slopes.map(slope => createDiagonalCut(sideIn, slope));
-  const sampleSet = createOnPointDrawing({ ...inputs, across: 2, down: 2 }, { [kind]: HIGHLIGHT_TONE });
+  const sampleSet = createOnPointDrawing(
+    { ...inputs, across: 2, down: 2 },
+    { [kind]: HIGHLIGHT_TONE, cornerstone: 'pale' },
+  );
 
   return {
     ...cutting,

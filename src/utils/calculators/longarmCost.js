@@ -1,10 +1,12 @@
 import { INCHES_PER_UNIT } from '../../constants/units.js';
-import { formatMoney, roundCents } from '../fields/money.js';
+import { CENTS_PER_UNIT, formatMoney, roundCents } from '../fields/money.js';
 import { createOptions } from '../fields/options.js';
 import { formatDecimal } from '../measure/index.js';
 import { QUILT_SIZE_FIELDS } from './commonFields.js';
 
 const MAX_FEE_CENTS = 1_000_000;
+/** No longarmer charges less, so a lower rate was typed in dollars, pounds or euros. */
+const MIN_CENTS_PER_SQUARE_INCH = 0.2;
 
 export const CURRENCIES = {
   dollar: { label: 'Dollars', symbol: '$', centSymbol: '¢' },
@@ -102,6 +104,12 @@ export const longarmCost = {
     const formatCents = cents => formatMoney(cents, symbol);
     const isPerSquareInch = areaUnit === 'in';
     const rateCents = isPerSquareInch ? inputs.centsPerSquareInch : inputs.areaRateCents;
+    if (isPerSquareInch && rateCents < MIN_CENTS_PER_SQUARE_INCH) {
+      const intendedRate = formatDecimal(rateCents * CENTS_PER_UNIT);
+      return {
+        errors: { centsPerSquareInch: `For ${symbol}${formatDecimal(rateCents, 4)}, enter ${intendedRate}` },
+      };
+    }
     const area = (widthIn * lengthIn) / INCHES_PER_UNIT[areaUnit] ** 2;
 
     const areaCents = roundCents(area * rateCents);

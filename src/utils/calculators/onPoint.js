@@ -48,7 +48,7 @@ export const onPoint = {
     const cuts = getOnPointSetCuts(set, measure);
     const cutting = planFabrics(
       [
-        { role: 'Setting and corner triangles', tone: SET_TONES.triangle, pieces: cuts.trianglePieces },
+        { role: 'Edge triangles', tone: SET_TONES.triangle, pieces: cuts.trianglePieces },
         ...listSashingFabrics(cuts),
       ],
       'blockIn',

@@ -1,7 +1,7 @@
 import { MAX_PIECE_SIZES } from '../../constants/limits.js';
 import { INCHES_PER_UNIT } from '../../constants/units.js';
 import { describeCutPlan, searchCutPlan } from '../cutting/index.js';
-import { formatCount, isAtMost } from '../measure/index.js';
+import { EPSILON, formatCount } from '../measure/index.js';
 import { createBuyStep, createFabricNeed, getYardageValues } from '../needs/fabricNeed.js';
 import { countPieces, createJoinablePiece } from '../piecing/index.js';
 import {
@@ -14,7 +14,7 @@ import {
 import { createNeedStep } from './commonSteps.js';
 
 const isLongerThanFabricWidth = ({ widthIn, lengthIn }, measure) =>
-  [widthIn, lengthIn].some(sizeIn => Number.isFinite(sizeIn) && !isAtMost(sizeIn, measure.usableWidthIn));
+  Math.max(widthIn, lengthIn) > measure.usableWidthIn + EPSILON;
 
 const createRows = (unit, rows) =>
   rows.map(([width, length, count]) => ({

@@ -59,11 +59,9 @@ function createEdgeTriangles({ width, height, centersX, centersY, base, tone }) 
   ];
 }
 
-/** Returns `{ width, height, shapes }` for an on-point set. */
-export function createOnPointDrawing(
-  set,
-  { setting: settingTone = SET_TONES.triangle, corner: cornerTone = SET_TONES.triangle } = {},
-) {
+/** Returns `{ width, height, shapes }` for an on-point set. `toneOverrides` may hold `setting`, `corner` and `cornerstone`. */
+export function createOnPointDrawing(set, toneOverrides) {
+  const tones = { ...SET_TONES, setting: SET_TONES.triangle, corner: SET_TONES.triangle, ...toneOverrides };
   const { blockIn, across, down, sashingIn = 0 } = set;
   const blockDiagonal = blockIn * Math.SQRT2;
   const cornerstoneDiagonal = sashingIn * Math.SQRT2;
@@ -84,7 +82,7 @@ export function createOnPointDrawing(
     centersY.flatMap(y => centersX.map(x => createDiamond(x - size / 2, y - size / 2, size, tone)));
 
   function createCornerstones() {
-    const { cornerstone: tone } = SET_TONES;
+    const tone = tones.cornerstone;
     const isWhole = margin > 0;
     const halves = { width, height, centersX: blocksX, centersY: blocksY, base: cornerstoneDiagonal, tone };
     return [
@@ -102,11 +100,11 @@ export function createOnPointDrawing(
     ...(hasSashing
       ? [...createDiamonds(gapsX, gapsY, blockDiagonal, SET_TONES.block), ...createCornerstones()]
       : []),
-    ...createEdgeTriangles({ width, height, centersX: gapsX, centersY: gapsY, base, tone: settingTone }),
-    createTriangle(0, 0, leg, leg, cornerTone, 'topLeft'),
-    createTriangle(width - leg, 0, leg, leg, cornerTone, 'topRight'),
-    createTriangle(0, height - leg, leg, leg, cornerTone, 'bottomLeft'),
-    createTriangle(width - leg, height - leg, leg, leg, cornerTone, 'bottomRight'),
+    ...createEdgeTriangles({ width, height, centersX: gapsX, centersY: gapsY, base, tone: tones.setting }),
+    createTriangle(0, 0, leg, leg, tones.corner, 'topLeft'),
+    createTriangle(width - leg, 0, leg, leg, tones.corner, 'topRight'),
+    createTriangle(0, height - leg, leg, leg, tones.corner, 'bottomLeft'),
+    createTriangle(width - leg, height - leg, leg, leg, tones.corner, 'bottomRight'),
   ];
   return { width, height, shapes };
 }

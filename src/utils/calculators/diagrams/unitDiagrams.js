@@ -222,7 +222,7 @@ function createCornerTrianglePanels({ center, corners }, measure) {
         ]),
       ],
       label: 'Center',
-      caption: 'One on each side',
+      caption: 'Add all four',
     }),
   ];
 }

@@ -1,0 +1,53 @@
+import { BORDER_PARTS, PART_LABELS } from '../../constants/quiltPlan.js';
+import { getFabricColor } from '../stash/fabricColor.js';
+
+/** Parts whose choices have the same key are cut from the same fabric. */
+export const getFabricKey = choice => choice.stashId ?? choice.color;
+
+export function getPartFabricKey(design, part, variant = 0) {
+  const choices = design.fabrics[part];
+  return getFabricKey(choices[variant % choices.length]);
+}
+
+export function createStashChoice(fabric) {
+  return { stashId: fabric.id, name: fabric.name, color: getFabricColor(fabric), colorFamily: fabric.colorFamily };
+}
+
+/** The borders and the binding, innermost first. */
+export function listFrameParts(design) {
+  return [...BORDER_PARTS.slice(0, design.borderWidthsIn.length), 'binding'];
+}
+
+/** The parts that appear in the quilt, in the order of PART_LABELS. */
+export function listUsedParts(design, grid) {
+  const tiles = Array.from(new Set(grid.tiles.flat()));
+  const parts = [...tiles.flatMap(tile => tile.part ?? Object.keys(tile.fabricKeys)), ...listFrameParts(design)];
+  return Object.keys(PART_LABELS).filter(part => parts.includes(part));
+}
+
+/**
+ * The fabrics of `parts` by key, each `{ key, name, color, colorFamily, stashFabric, isDeleted, role, parts }`.
+ * A stash fabric shows its current name and color. `role` identifies the fabric's shopping item: it is unique,
+ * and is not affected by renaming the stash fabric.
+ */
+export function resolveFabrics(records, design, parts) {
+  const fabrics = {};
+  for (const part of parts) {
+    for (const choice of design.fabrics[part]) {
+      const key = getFabricKey(choice);
+      fabrics[key] ??= resolveFabric(records, choice, Object.values(fabrics));
+      fabrics[key].parts.push(part);
+    }
+  }
+  return fabrics;
+}
+
+function resolveFabric(records, choice, earlierFabrics) {
+  const stashFabric = records.getRecord('fabrics', choice.stashId);
+  const { name, color, colorFamily } = stashFabric ? createStashChoice(stashFabric) : choice;
+  const usedRoles = earlierFabrics.map(fabric => fabric.role);
+  let role = choice.name;
+  for (let number = 2; usedRoles.includes(role); number++) role = `${choice.name} (${number})`;
+  const isDeleted = choice.stashId !== null && !stashFabric;
+  return { key: getFabricKey(choice), name, color, colorFamily, stashFabric, isDeleted, role, parts: [] };
+}

@@ -1,0 +1,125 @@
+import { getCornerTriangleCuts, getEdgeSashingIn, getSettingTriangleCuts, getStraightSetSize } from '../piecing/index.js';
+import { listBlockPatches } from './blockGeometry.js';
+import { getPartFabricKey, listFrameParts } from './planFabrics.js';
+import { listTrackOffsets } from './quiltGrid.js';
+import { getBlockSet, isOnPoint } from './quiltSize.js';
+
+// A patch is `{ fabricKey, points }`, a convex polygon. A box is `{ x, y, width, height }`.
+
+/** The binding is drawn as a frame of this width around the top. */
+const BINDING_WIDTH_IN = 0.5;
+
+const clampValue = (value, max) => Math.min(Math.max(value, 0), max);
+
+export function createBoxPatch({ x, y, width, height }, fabricKey) {
+  const points = [
+    [x, y],
+    [x + width, y],
+    [x + width, y + height],
+    [x, y + height],
+  ];
+  return { fabricKey, points };
+}
+
+export function transformPatches(patches, transformPoint) {
+  return patches.map(patch => ({ fabricKey: patch.fabricKey, points: patch.points.map(transformPoint) }));
+}
+
+export function listTilePatches({ blockKey, turn, fabricKeys }, box) {
+  return listBlockPatches(blockKey, turn).map(({ part, points }) => ({
+    fabricKey: fabricKeys[part],
+    points: points.map(point => [box.x + point[0] * box.width, box.y + point[1] * box.height]),
+  }));
+}
+
+/** The borders and the binding, innermost first, each `{ fabricKey, width }` in inches. */
+export function listFrames(design) {
+  return listFrameParts(design).map((part, index) => ({
+    fabricKey: getPartFabricKey(design, part),
+    width: design.borderWidthsIn[index] ?? BINDING_WIDTH_IN,
+  }));
+}
+
+/** The size inside the borders. On point it is unrounded, so that the drawn patches meet exactly. */
+export function getCenterSize(design) {
+  const set = getBlockSet(design);
+  if (!isOnPoint(design)) {
+    const { widthIn, lengthIn } = getStraightSetSize(set);
+    return { width: widthIn, height: lengthIn };
+  }
+  const getSpan = count => (count * (set.blockIn + set.sashingIn) + getEdgeSashingIn(set)) * Math.SQRT2;
+  return { width: getSpan(set.across), height: getSpan(set.down) };
+}
+
+/**
+ * Surrounds `centerSize` with `frames`, sides first. Returns the outer `{ width, height }`, the `center` box, and
+ * `strips`, each a box with a `fabricKey`.
+ */
+export function layOutFrames(centerSize, frames) {
+  const inset = frames.reduce((sum, frame) => sum + frame.width, 0);
+  const center = { x: inset, y: inset, ...centerSize };
+  let box = center;
+  const strips = frames.flatMap(({ fabricKey, width }) => {
+    const inner = box;
+    box = { x: inner.x - width, y: inner.y - width, width: inner.width + 2 * width, height: inner.height + 2 * width };
+    return [
+      { ...inner, fabricKey, width, x: box.x },
+      { ...inner, fabricKey, width, x: inner.x + inner.width },
+      { ...box, fabricKey, height: width },
+      { ...box, fabricKey, height: width, y: inner.y + inner.height },
+    ];
+  });
+  return { width: box.width, height: box.height, center, strips };
+}
+
+function listEdgeTriangles(design, { width, height }, measure) {
+  const set = getBlockSet(design);
+  const depth = getSettingTriangleCuts(set, 0, measure).shortSideIn / Math.SQRT2;
+  const leg = getCornerTriangleCuts(set, 0, measure).longSideIn / Math.SQRT2;
+  const pitch = (set.blockIn + set.sashingIn) * Math.SQRT2;
+  const listApexes = (count, span) =>
+    Array.from({ length: count - 1 }, (_, index) => span / 2 + (index + 1 - count / 2) * pitch);
+  const createTriangle = (...points) => ({ fabricKey: getPartFabricKey(design, 'setting'), points });
+
+  const topAndLeft = [
+    createTriangle([0, 0], [leg, 0], [0, leg]),
+    createTriangle([width - leg, 0], [width, 0], [width, leg]),
+    ...listApexes(set.across, width).map(x => createTriangle([x - depth, 0], [x + depth, 0], [x, depth])),
+    ...listApexes(set.down, height).map(y => createTriangle([0, y - depth], [depth, y], [0, y + depth])),
+  ];
+  return [...topAndLeft, ...transformPatches(topAndLeft, ([x, y]) => [width - x, height - y])];
+}
+
+/** Returns a function from a point of the grid to its position in `center`. */
+function createGridTransform(design, gridSize, center) {
+  if (!isOnPoint(design)) return point => [center.x + point[0], center.y + point[1]];
+  // Clamping folds the outer tip of a halved cornerstone onto the edge, which leaves its triangle.
+  return point => [
+    center.x + clampValue(center.width / 2 + (point[0] - point[1]) / Math.SQRT2, center.width),
+    center.y + clampValue(center.height / 2 + (point[0] + point[1] - gridSize) / Math.SQRT2, center.height),
+  ];
+}
+
+/** A sliced task that returns every finished patch of the bound quilt: `{ width, height, patches }`, in inches. */
+export function* listQuiltPatches(design, grid, measure) {
+  const { width, height, center, strips } = layOutFrames(getCenterSize(design), listFrames(design));
+  const xOffsets = listTrackOffsets(grid.columnSizesIn);
+  const yOffsets = listTrackOffsets(grid.rowSizesIn);
+  const transformPoint = createGridTransform(design, xOffsets[xOffsets.length - 1], center);
+
+  const patches = strips.map(strip => createBoxPatch(strip, strip.fabricKey));
+  if (isOnPoint(design)) {
+    const triangles = listEdgeTriangles(design, center, measure);
+    patches.push(...transformPatches(triangles, ([x, y]) => [center.x + x, center.y + y]));
+  }
+  for (const [row, tiles] of grid.tiles.entries()) {
+    tiles.forEach((tile, column) => {
+      if (tile.part === 'setting') return;
+      const size = { width: grid.columnSizesIn[column], height: grid.rowSizesIn[row] };
+      const tilePatches = listTilePatches(tile, { x: xOffsets[column], y: yOffsets[row], ...size });
+      patches.push(...transformPatches(tilePatches, transformPoint));
+    });
+    yield;
+  }
+  return { width, height, patches };
+}

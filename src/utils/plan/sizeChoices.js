@@ -1,0 +1,36 @@
+import { BLOCKS } from '../../constants/blocks.js';
+import { SIZE_CHOICES } from '../../constants/quiltPlan.js';
+import { INCHES_PER_UNIT, SEWING_UNIT } from '../../constants/units.js';
+import { isAtMost, roundCutSize, roundUpToStep } from '../measure/index.js';
+import { listBlockUnits } from './blockGeometry.js';
+
+/** A square on point has an irrational side. It counts as cuttable when a ruler mark is this close. */
+const MAX_DIAGONAL_ERROR_IN = 1 / 16;
+
+const convertToInches = (size, units) => size * INCHES_PER_UNIT[SEWING_UNIT[units]];
+
+/** The finished sizes on offer, in inches. `kind` is 'block', 'sashing' or 'border'. */
+export function listSizeChoices(kind, units) {
+  return SIZE_CHOICES[units][kind].map(size => convertToInches(size, units));
+}
+
+function isCuttable(blockKey, blockIn, units) {
+  const { cellStep, minCell } = SIZE_CHOICES[units];
+  const cellIn = blockIn / BLOCKS[blockKey].gridSize;
+  const diagonalSidesIn = listBlockUnits(blockKey)
+    .filter(unit => unit.type === 'squareInSquare')
+    .map(unit => (unit.width * cellIn) / Math.SQRT2);
+  return (
+    isAtMost(convertToInches(minCell, units), cellIn) &&
+    isAtMost(roundUpToStep(cellIn, convertToInches(cellStep, units)), cellIn) &&
+    diagonalSidesIn.every(sideIn => roundCutSize(sideIn, units) - sideIn <= MAX_DIAGONAL_ERROR_IN)
+  );
+}
+
+/** The finished sizes at which a ruler can cut every piece of the block and of its alternate. */
+export function listBlockSizes({ blockKey, alternateKey }, units) {
+  const blockKeys = [blockKey, alternateKey].filter(Boolean);
+  return listSizeChoices('block', units).filter(blockIn =>
+    blockKeys.every(key => isCuttable(key, blockIn, units)),
+  );
+}

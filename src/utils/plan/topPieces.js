@@ -1,0 +1,59 @@
+import { BLOCKS } from '../../constants/blocks.js';
+import { BORDER_PARTS } from '../../constants/quiltPlan.js';
+import { getOnPointSetCuts, getStraightSashingCuts, mergePieces } from '../piecing/index.js';
+import { listBlockUnits } from './blockGeometry.js';
+import { getPartFabricKey } from './planFabrics.js';
+import { getBlockSet, isOnPoint, measureTop } from './quiltSize.js';
+import { UNIT_TYPES } from './unitTypes.js';
+
+/** The distinct blocks to sew, each `{ blockKey, fabricKeys, count }`. */
+export function countBlocks(grid) {
+  return mergePieces(
+    grid.blocks.map(({ tile }) => ({ blockKey: tile.blockKey, fabricKeys: tile.fabricKeys, count: 1 })),
+  );
+}
+
+/** The distinct units of all blocks, each `{ type, widthIn, lengthIn, fabricKeys, count }` in finished inches. */
+export function countUnits(design, grid) {
+  const units = countBlocks(grid).flatMap(block => {
+    const cellIn = design.blockIn / BLOCKS[block.blockKey].gridSize;
+    return listBlockUnits(block.blockKey).map(({ type, width, height, parts }) => {
+      const fabricKeys = parts.map(part => block.fabricKeys[part]);
+      return {
+        type,
+        widthIn: Math.min(width, height) * cellIn,
+        lengthIn: Math.max(width, height) * cellIn,
+        fabricKeys: UNIT_TYPES[type].isReversible ? fabricKeys.sort() : fabricKeys,
+        count: block.count,
+      };
+    });
+  });
+  return mergePieces(units);
+}
+
+/** The pieces of everything outside the blocks, by part. */
+function getSettingPieces(design, measure) {
+  const getCuts = isOnPoint(design) ? getOnPointSetCuts : getStraightSashingCuts;
+  const { sashingPieces, cornerstonePieces, trianglePieces = [] } = getCuts(getBlockSet(design), measure);
+  const borderEntries = measureTop(design, measure).borders.map(({ pieces }, index) => [BORDER_PARTS[index], pieces]);
+  return {
+    setting: trianglePieces,
+    sashing: sashingPieces,
+    cornerstone: cornerstonePieces,
+    ...Object.fromEntries(borderEntries),
+  };
+}
+
+/** Every piece to cut for the top, by fabric key. */
+export function getTopPieces(design, grid, measure) {
+  const piecesByFabric = {};
+  function addPiece(fabricKey, piece) {
+    piecesByFabric[fabricKey] = mergePieces([...(piecesByFabric[fabricKey] ?? []), piece]);
+  }
+
+  for (const { type, fabricKeys, ...size } of countUnits(design, grid))
+    UNIT_TYPES[type].getPieces(size, measure).forEach((piece, index) => addPiece(fabricKeys[index], piece));
+  for (const [part, pieces] of Object.entries(getSettingPieces(design, measure)))
+    pieces.forEach(piece => addPiece(getPartFabricKey(design, part), piece));
+  return piecesByFabric;
+}

@@ -30,6 +30,7 @@ export const ARRANGEMENT_LABELS = {
   diamonds: 'Diamonds',
   pinwheels: 'Pinwheels',
   furrows: 'Furrows',
+  sunburst: 'Sunburst',
   barn_raising: 'Barn raising',
 };
 

@@ -6,6 +6,11 @@ function getQuadrantTurn(isBottom, isRight) {
 
 const isOdd = index => index % 2 === 1;
 
+function countStepsFromCenter(index, count) {
+  const center = Math.ceil(count / 2);
+  return index < center ? center - 1 - index : index - center;
+}
+
 const TURN_RULES = {
   aligned: () => 0,
   woven: ({ row, column }) => (isOdd(row + column) ? 1 : 0),
@@ -13,8 +18,13 @@ const TURN_RULES = {
   diamonds: ({ row, column }) => getQuadrantTurn(isOdd(row), isOdd(column)),
   pinwheels: ({ row, column }) => (getQuadrantTurn(isOdd(row), isOdd(column)) + 3) % 4,
   furrows: ({ row, column }) => (isOdd(row + column) ? 2 : 0),
-  barn_raising: ({ row, column, rowCount, columnCount }) =>
+  sunburst: ({ row, column, rowCount, columnCount }) =>
     getQuadrantTurn(row >= rowCount / 2, column >= columnCount / 2),
+  barn_raising(position) {
+    const { row, column, rowCount, columnCount } = position;
+    const ring = countStepsFromCenter(row, rowCount) + countStepsFromCenter(column, columnCount);
+    return (TURN_RULES.sunburst(position) + (isOdd(ring) ? 2 : 0)) % 4;
+  },
 };
 
 /** The quarter turns of the block at `{ row, column }` in a grid of `{ rowCount, columnCount }`. */

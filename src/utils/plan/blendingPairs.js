@@ -29,7 +29,9 @@ function traceSeams(blockKey, turn) {
   const innerPairs = new Map();
   const sides = { top: [], right: [], bottom: [], left: [] };
   for (const { part, points } of listBlockPatches(blockKey, turn)) {
-    for (const [x, y] of listStepMidpoints(points.map(point => point.map(value => Math.round(value * size))))) {
+    for (const [x, y] of listStepMidpoints(
+      points.map(point => point.map(value => Math.round(value * size))),
+    )) {
       const otherPart = partsByMidpoint.get(`${x} ${y}`);
       if (otherPart) innerPairs.set(`${otherPart} ${part}`, [otherPart, part]);
       partsByMidpoint.set(`${x} ${y}`, part);
@@ -40,7 +42,8 @@ function traceSeams(blockKey, turn) {
   return { innerPairs: Array.from(innerPairs.values()), sides };
 }
 
-const getSeams = ({ blockKey, turn }) => getCachedSeams(`${blockKey} ${turn}`, () => traceSeams(blockKey, turn));
+const getSeams = ({ blockKey, turn }) =>
+  getCachedSeams(`${blockKey} ${turn}`, () => traceSeams(blockKey, turn));
 
 /** The pairs of parts that face each other along two sides of equal length and any number of steps. */
 function listFacingParts(firstSide, secondSide) {
@@ -63,7 +66,8 @@ function listAdjacentTiles(design, { tiles }) {
     .map(part => createPartTile(design, part));
   borders.forEach((border, index) => addAdjacency(border, 'top', borders[index + 1]));
 
-  const hasHalvedCornerstones = isOnPoint(design) && design.sashingIn > 0 && design.edgeCornerstones === 'halved';
+  const hasHalvedCornerstones =
+    isOnPoint(design) && design.sashingIn > 0 && design.edgeCornerstones === 'halved';
   if (hasHalvedCornerstones) addAdjacency(createPartTile(design, 'cornerstone'), 'top', borders[0]);
 
   tiles.forEach((rowTiles, row) =>
@@ -91,7 +95,9 @@ export function listTouchingPairs(design, grid) {
     }
   }
 
-  new Set(grid.blocks.map(block => block.tile)).forEach(tile => addPairs(tile, tile, getSeams(tile).innerPairs));
+  new Set(grid.blocks.map(block => block.tile)).forEach(tile =>
+    addPairs(tile, tile, getSeams(tile).innerPairs),
+  );
   for (const { tile, side, neighbor } of listAdjacentTiles(design, grid)) {
     const facingSide = getSeams(neighbor).sides[OPPOSITE_SIDES[side]];
     addPairs(tile, neighbor, listFacingParts(getSeams(tile).sides[side], facingSide));

@@ -10,7 +10,12 @@ export function getPartFabricKey(design, part, variant = 0) {
 }
 
 export function createStashChoice(fabric) {
-  return { stashId: fabric.id, name: fabric.name, color: getFabricColor(fabric), colorFamily: fabric.colorFamily };
+  return {
+    stashId: fabric.id,
+    name: fabric.name,
+    color: getFabricColor(fabric),
+    colorFamily: fabric.colorFamily,
+  };
 }
 
 /** The borders and the binding, innermost first. */
@@ -21,7 +26,10 @@ export function listFrameParts(design) {
 /** The parts that appear in the quilt, in the order of PART_LABELS. */
 export function listUsedParts(design, grid) {
   const tiles = Array.from(new Set(grid.tiles.flat()));
-  const parts = [...tiles.flatMap(tile => tile.part ?? Object.keys(tile.fabricKeys)), ...listFrameParts(design)];
+  const parts = [
+    ...tiles.flatMap(tile => tile.part ?? Object.keys(tile.fabricKeys)),
+    ...listFrameParts(design),
+  ];
   return Object.keys(PART_LABELS).filter(part => parts.includes(part));
 }
 

@@ -16,17 +16,16 @@ import { isOnPoint } from './quiltSize.js';
 
 const isBlockTrack = index => index % 2 !== 0;
 
+/** A track is `{ index, kind }`. A 'corner' track reaches the tip of a corner triangle. */
 function listTracks(design, blockCount) {
-  const { blockIn, sashingIn } = design;
-  const tracks = Array.from({ length: 2 * blockCount + 1 }, (_, index) => ({
+  const allTracks = Array.from({ length: 2 * blockCount + 1 }, (_, index) => ({
     index,
-    sizeIn: isBlockTrack(index) ? blockIn : sashingIn,
+    kind: isBlockTrack(index) ? 'block' : 'sashing',
   }));
-  if (isOnPoint(design)) {
-    const createCornerTrack = index => ({ index, sizeIn: blockIn + sashingIn });
-    return [createCornerTrack(-1), ...tracks, createCornerTrack(tracks.length)];
-  }
-  return design.hasOuterSashing ? tracks : tracks.slice(1, -1);
+  const outerTracks = isOnPoint(design) || design.hasOuterSashing ? allTracks : allTracks.slice(1, -1);
+  const tracks = outerTracks.filter(track => track.kind === 'block' || design.sashingIn > 0);
+  if (!isOnPoint(design)) return tracks;
+  return [{ index: -1, kind: 'corner' }, ...tracks, { index: allTracks.length, kind: 'corner' }];
 }
 
 function getSashingPart(rowIndex, columnIndex, hasCornerstones) {
@@ -80,16 +79,15 @@ export function createBlockTile(design, blockKey, turn = 0, variant = 0) {
 }
 
 /**
- * Returns `{ rowSizesIn, columnSizesIn, tiles, blocks }`. `tiles[gridRow][gridColumn]` is a cell's tile, and
+ * Returns `{ rows, columns, tiles, blocks }`. `tiles[gridRow][gridColumn]` is a cell's tile, and
  * each of `blocks` is `{ row, column, gridRow, gridColumn, tile }`.
  */
 export function createQuiltGrid(design) {
   const diagonalCount = design.across + design.down - 1;
   const rowCount = isOnPoint(design) ? diagonalCount : design.down;
   const columnCount = isOnPoint(design) ? diagonalCount : design.across;
-  const [rows, columns] = [rowCount, columnCount].map(count =>
-    listTracks(design, count).filter(track => track.sizeIn > 0),
-  );
+  const rows = listTracks(design, rowCount);
+  const columns = listTracks(design, columnCount);
   const locateCell = isOnPoint(design) ? locateOnPointCell : locateStraightCell;
   const getCachedTile = createCache();
   const getCachedVariantCount = createCache();
@@ -118,13 +116,19 @@ export function createQuiltGrid(design) {
       return tile;
     }),
   );
-  const listSizes = tracks => tracks.map(track => track.sizeIn);
-  return { rowSizesIn: listSizes(rows), columnSizesIn: listSizes(columns), tiles, blocks };
+  return { rows, columns, tiles, blocks };
 }
 
-/** The start of each track of `sizes`, followed by the end of the last. */
-export function listTrackOffsets(sizes) {
+/** The start of each of `tracks`, followed by the end of the last. */
+export function listTrackOffsets(tracks, { blockIn, sashingIn }) {
+  const sizesByKind = { block: blockIn, sashing: sashingIn, corner: Math.ceil(blockIn / 2) + sashingIn };
   const offsets = [0];
-  sizes.forEach((size, index) => offsets.push(offsets[index] + size));
+  tracks.forEach(({ kind }, index) => offsets.push(offsets[index] + sizesByKind[kind]));
   return offsets;
+}
+
+export function getCellBox({ xOffsets, yOffsets }, gridRow, gridColumn) {
+  const x = xOffsets[gridColumn];
+  const y = yOffsets[gridRow];
+  return { x, y, width: xOffsets[gridColumn + 1] - x, height: yOffsets[gridRow + 1] - y };
 }

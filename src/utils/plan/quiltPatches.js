@@ -1,7 +1,12 @@
-import { getCornerTriangleCuts, getEdgeSashingIn, getSettingTriangleCuts, getStraightSetSize } from '../piecing/index.js';
+import {
+  getCornerTriangleCuts,
+  getEdgeSashingIn,
+  getSettingTriangleCuts,
+  getStraightSetSize,
+} from '../piecing/index.js';
 import { listBlockPatches } from './blockGeometry.js';
 import { getPartFabricKey, listFrameParts } from './planFabrics.js';
-import { listTrackOffsets } from './quiltGrid.js';
+import { createPartTile, getCellBox, listTrackOffsets } from './quiltGrid.js';
 import { getBlockSet, isOnPoint } from './quiltSize.js';
 
 // A patch is `{ fabricKey, points }`, a convex polygon. A box is `{ x, y, width, height }`.
@@ -10,16 +15,6 @@ import { getBlockSet, isOnPoint } from './quiltSize.js';
 const BINDING_WIDTH_IN = 0.5;
 
 const clampValue = (value, max) => Math.min(Math.max(value, 0), max);
-
-export function createBoxPatch({ x, y, width, height }, fabricKey) {
-  const points = [
-    [x, y],
-    [x + width, y],
-    [x + width, y + height],
-    [x, y + height],
-  ];
-  return { fabricKey, points };
-}
 
 export function transformPatches(patches, transformPoint) {
   return patches.map(patch => ({ fabricKey: patch.fabricKey, points: patch.points.map(transformPoint) }));
@@ -32,10 +27,10 @@ export function listTilePatches({ blockKey, turn, fabricKeys }, box) {
   }));
 }
 
-/** The borders and the binding, innermost first, each `{ fabricKey, width }` in inches. */
+/** The borders and the binding, innermost first, each `{ part, width }` in inches. */
 export function listFrames(design) {
   return listFrameParts(design).map((part, index) => ({
-    fabricKey: getPartFabricKey(design, part),
+    part,
     width: design.borderWidthsIn[index] ?? BINDING_WIDTH_IN,
   }));
 }
@@ -53,20 +48,25 @@ export function getCenterSize(design) {
 
 /**
  * Surrounds `centerSize` with `frames`, sides first. Returns the outer `{ width, height }`, the `center` box, and
- * `strips`, each a box with a `fabricKey`.
+ * `strips`, each a box with a `part`.
  */
 export function layOutFrames(centerSize, frames) {
   const inset = frames.reduce((sum, frame) => sum + frame.width, 0);
   const center = { x: inset, y: inset, ...centerSize };
   let box = center;
-  const strips = frames.flatMap(({ fabricKey, width }) => {
+  const strips = frames.flatMap(({ part, width }) => {
     const inner = box;
-    box = { x: inner.x - width, y: inner.y - width, width: inner.width + 2 * width, height: inner.height + 2 * width };
+    box = {
+      x: inner.x - width,
+      y: inner.y - width,
+      width: inner.width + 2 * width,
+      height: inner.height + 2 * width,
+    };
     return [
-      { ...inner, fabricKey, width, x: box.x },
-      { ...inner, fabricKey, width, x: inner.x + inner.width },
-      { ...box, fabricKey, height: width },
-      { ...box, fabricKey, height: width, y: inner.y + inner.height },
+      { ...inner, part, width, x: box.x },
+      { ...inner, part, width, x: inner.x + inner.width },
+      { ...box, part, height: width },
+      { ...box, part, height: width, y: inner.y + inner.height },
     ];
   });
   return { width: box.width, height: box.height, center, strips };
@@ -103,11 +103,11 @@ function createGridTransform(design, gridSize, center) {
 /** A sliced task that returns every finished patch of the bound quilt: `{ width, height, patches }`, in inches. */
 export function* listQuiltPatches(design, grid, measure) {
   const { width, height, center, strips } = layOutFrames(getCenterSize(design), listFrames(design));
-  const xOffsets = listTrackOffsets(grid.columnSizesIn);
-  const yOffsets = listTrackOffsets(grid.rowSizesIn);
+  const xOffsets = listTrackOffsets(grid.columns, design);
+  const yOffsets = listTrackOffsets(grid.rows, design);
   const transformPoint = createGridTransform(design, xOffsets[xOffsets.length - 1], center);
 
-  const patches = strips.map(strip => createBoxPatch(strip, strip.fabricKey));
+  const patches = strips.flatMap(strip => listTilePatches(createPartTile(design, strip.part), strip));
   if (isOnPoint(design)) {
     const triangles = listEdgeTriangles(design, center, measure);
     patches.push(...transformPatches(triangles, ([x, y]) => [center.x + x, center.y + y]));
@@ -115,8 +115,7 @@ export function* listQuiltPatches(design, grid, measure) {
   for (const [row, tiles] of grid.tiles.entries()) {
     tiles.forEach((tile, column) => {
       if (tile.part === 'setting') return;
-      const size = { width: grid.columnSizesIn[column], height: grid.rowSizesIn[row] };
-      const tilePatches = listTilePatches(tile, { x: xOffsets[column], y: yOffsets[row], ...size });
+      const tilePatches = listTilePatches(tile, getCellBox({ xOffsets, yOffsets }, row, column));
       patches.push(...transformPatches(tilePatches, transformPoint));
     });
     yield;

@@ -35,7 +35,10 @@ export function countUnits(design, grid) {
 function getSettingPieces(design, measure) {
   const getCuts = isOnPoint(design) ? getOnPointSetCuts : getStraightSashingCuts;
   const { sashingPieces, cornerstonePieces, trianglePieces = [] } = getCuts(getBlockSet(design), measure);
-  const borderEntries = measureTop(design, measure).borders.map(({ pieces }, index) => [BORDER_PARTS[index], pieces]);
+  const borderEntries = measureTop(design, measure).borders.map(({ pieces }, index) => [
+    BORDER_PARTS[index],
+    pieces,
+  ]);
   return {
     setting: trianglePieces,
     sashing: sashingPieces,

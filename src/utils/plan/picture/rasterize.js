@@ -44,7 +44,7 @@ function fillScan(image, { top, left, starts, ends }, texture) {
   for (let row = 0; row < starts.length; row++) {
     const end = ceilPixel(ends[row]);
     const textureRow = (row % texture.height) * texture.width;
-    for (let x = ceilPixel(starts[row]); x < end; ) {
+    for (let x = ceilPixel(starts[row]); x < end;) {
       const textureX = (x - left) % texture.width;
       const length = Math.min(end - x, texture.width - textureX);
       const offset = (textureRow + textureX) * CHANNELS;

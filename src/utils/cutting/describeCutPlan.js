@@ -47,11 +47,13 @@ function describeRun(run, plan, measure) {
 
 /** The `{ diagram, legend, steps }` of a plan, in the units of `measure`. Letters tie the three together. */
 export function describeCutPlan(plan, measure) {
-  const legend = plan.pieces.map((piece, index) => ({
-    tone: getPieceTone(index),
-    letter: getPieceLetter(index),
-    text: [describePieces(piece, piece.count, measure), piece.label].filter(Boolean).join(' · '),
-  }));
+  const legend = plan.pieces
+    .map((piece, index) => ({
+      tone: getPieceTone(index),
+      letter: getPieceLetter(index),
+      text: [describePieces(piece, piece.count, measure), piece.label].filter(Boolean).join(' · '),
+    }))
+    .filter((_, index) => plan.pieces[index].count > 0);
   const sentences = [
     ...plan.runs.map(run => describeRun(run, plan, measure)),
     ...plan.strips.map(strip => describeStrip(strip, plan, measure)),

@@ -9,6 +9,33 @@ import { listPlainStripLengths } from './stripLengths.js';
 /** Well above 1: on a limited supply, large pieces must go first or they may find no room at all. */
 const AREA_EXPONENT = 1.2;
 
+function createStripPlan(pieces, counts, strips, sheet) {
+  return {
+    lengthIn: sumStripLengths(strips),
+    usableWidthIn: sheet.widthIn,
+    pieces: pieces.map((piece, index) => ({ ...piece, count: counts[index] })),
+    runs: [],
+    strips,
+  };
+}
+
+/** Grids that lie one above the other are strips. Grids that lie side by side are sections of one wide strip. */
+function convertGridsToStrips(grids, piece) {
+  const createColumn = ({ widthIn, lengthIn, columns }, rowCount) => ({
+    widthIn,
+    repeat: columns,
+    stacks: [{ orientation: { piece, widthIn, lengthIn }, rowCount, piecesPerRow: 1 }],
+  });
+  if (grids.every(grid => grid.xIn === 0))
+    return grids.map(grid => ({
+      lengthIn: grid.lengthIn,
+      repeat: grid.rows,
+      columns: [createColumn(grid, 1)],
+    }));
+  const lengthIn = Math.max(...grids.map(grid => grid.rows * grid.lengthIn));
+  return [{ lengthIn, repeat: 1, columns: grids.map(grid => createColumn(grid, grid.rows)) }];
+}
+
 function fillWithStrips({ pieces, demand, orientations }, sheet) {
   const problem = {
     orientations,
@@ -20,13 +47,11 @@ function fillWithStrips({ pieces, demand, orientations }, sheet) {
     packStrips(problem, { widthIn: sheet.widthIn, maxLengthIn: sheet.lengthIn }, listPlainStripLengths),
   );
   const remaining = subtractStrips(demand, strips);
-  return {
-    counts: demand.map((count, piece) => count - remaining[piece]),
-    lengthIn: sumStripLengths(strips),
-  };
+  const counts = demand.map((count, piece) => count - remaining[piece]);
+  return { counts, plan: createStripPlan(pieces, counts, strips, sheet) };
 }
 
-function fillWithOneSize({ demand, orientations, directional }, sheet) {
+function fillWithOneSize({ pieces, demand, orientations, directional }, sheet) {
   const [{ piece, widthIn, lengthIn }] = orientations;
   const layout = layOutOneSize({
     fabricWidthIn: sheet.widthIn,
@@ -35,18 +60,20 @@ function fillWithOneSize({ demand, orientations, directional }, sheet) {
     pieceLengthIn: lengthIn,
     directional,
   });
+  const gridCounts = demand.map((_, index) => (index === piece ? layout.count : 0));
   return {
-    counts: demand.map((count, index) => (index === piece ? Math.min(count, layout.count) : 0)),
-    lengthIn: Math.max(...layout.grids.map(grid => grid.yIn + grid.rows * grid.lengthIn)),
+    counts: gridCounts.map((count, index) => Math.min(count, demand[index])),
+    plan: createStripPlan(pieces, gridCounts, convertGridsToStrips(layout.grids, piece), sheet),
   };
 }
 
-/** Cuts as much of `demand` as it can from one `{ widthIn, lengthIn }` sheet. Returns `{ counts, lengthIn }`. */
+/** Cuts as much of `demand` as it can from one `{ widthIn, lengthIn }` sheet. Returns `{ counts, plan }`. */
 export function fillSheet({ pieces, demand, directional }, sheet) {
   const orientations = listOrientations(pieces, sheet.widthIn, directional).filter(
     ({ piece, lengthIn }) => demand[piece] > 0 && floorCount(sheet.lengthIn / lengthIn) > 0,
   );
-  if (orientations.length === 0) return { counts: demand.map(() => 0), lengthIn: 0 };
+  if (orientations.length === 0)
+    return { counts: demand.map(() => 0), plan: createStripPlan([], [], [], sheet) };
 
   if (isAtMost(sumPieceAreas(pieces, demand), getArea(sheet))) {
     const plan = measureCutPlan({
@@ -56,8 +83,7 @@ export function fillSheet({ pieces, demand, directional }, sheet) {
       usableWidthIn: sheet.widthIn,
       directional,
     });
-    if (!plan.error && isAtMost(plan.lengthIn, sheet.lengthIn))
-      return { counts: demand, lengthIn: plan.lengthIn };
+    if (!plan.error && isAtMost(plan.lengthIn, sheet.lengthIn)) return { counts: demand, plan };
   }
 
   const problem = { pieces, demand, orientations, directional };

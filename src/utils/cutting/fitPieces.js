@@ -10,7 +10,21 @@ const MIN_JOINED_STRIP_IN = 17;
 
 const getFreeLengthIn = sheet => sheet.lengthIn - sheet.usedIn;
 
-/** Takes strips from `sheets` for as many whole copies of a joinable `piece` as they yield. Returns that count. */
+/** The layout of joinable `piece` on strips of `stripLengthsIn`, which are drawn at their mean length. */
+function createJoinedLayout(piece, stripLengthsIn, copyCount) {
+  const stripCount = stripLengthsIn.length;
+  const lengths = [{ piece: 0, count: piece.count }];
+  const plan = {
+    lengthIn: stripCount * piece.widthIn,
+    usableWidthIn: stripLengthsIn.reduce((sum, lengthIn) => sum + lengthIn, 0) / stripCount,
+    pieces: [piece],
+    runs: [{ stripWidthIn: piece.widthIn, joinLossIn: getJoinLossIn(piece), stripCount, lengths, repeat: 1 }],
+    strips: [],
+  };
+  return { plan, copyCount, sheet: null };
+}
+
+/** Takes strips from `sheets` for as many whole copies of a joinable `piece` as they yield. Returns `{ count, layouts }`. */
 function cutJoinedPiece(piece, sheets) {
   const joinLossIn = getJoinLossIn(piece);
   const wideSheets = sheets.filter(
@@ -22,8 +36,9 @@ function cutJoinedPiece(piece, sheets) {
     joinLossIn,
   );
   const count = joinedIn > joinLossIn ? Math.min(piece.count, floorCount(joinedIn / piece.lengthIn)) : 0;
-  if (count === 0) return 0;
+  if (count === 0) return { count, layouts: [] };
 
+  const stripsBySheet = [];
   let neededIn = count * piece.lengthIn - joinLossIn;
   for (const sheet of wideSheets) {
     const stripCount = Math.min(
@@ -32,14 +47,25 @@ function cutJoinedPiece(piece, sheets) {
     );
     sheet.usedIn += stripCount * piece.widthIn;
     neededIn -= stripCount * (sheet.widthIn - joinLossIn);
-    if (stripCount > 0 && isAtMost(neededIn, 0)) break;
+    if (stripCount === 0) continue;
+    stripsBySheet.push(new Array(stripCount).fill(sheet.widthIn));
+    if (isAtMost(neededIn, 0)) break;
   }
-  return count;
+  return {
+    count,
+    layouts: [createJoinedLayout({ ...piece, count }, stripsBySheet.flat(), stripsBySheet.length)],
+  };
 }
 
-/** Cuts into `sheets` in order, recording each one's `usedIn`. Returns the demand that is not met. */
+/** Cuts into `sheets` in order, recording each one's `usedIn`. Returns `{ unmetDemand, layouts }`. */
 function cutSheetsInOrder({ pieces, directional }, sheets) {
-  const unmetJoined = pieces.map(piece => (piece.joinable ? piece.count - cutJoinedPiece(piece, sheets) : 0));
+  const layouts = [];
+  const unmetJoined = pieces.map(piece => {
+    if (!piece.joinable) return 0;
+    const joined = cutJoinedPiece(piece, sheets);
+    layouts.push(...joined.layouts);
+    return piece.count - joined.count;
+  });
   let demand = pieces.map(piece => (piece.joinable ? 0 : piece.count));
   let previous = null;
 
@@ -51,15 +77,19 @@ function cutSheetsInOrder({ pieces, directional }, sheets) {
       isSameSize && countRepeats(previous.fill.counts, demand) > 0
         ? previous.fill
         : fillSheet({ pieces, demand, directional }, size);
-    sheet.usedIn += fill.lengthIn;
+    if (fill.plan.lengthIn > 0) {
+      if (fill === previous?.fill) layouts[layouts.length - 1].copyCount += 1;
+      else layouts.push({ plan: fill.plan, copyCount: 1, sheet: size });
+    }
+    sheet.usedIn += fill.plan.lengthIn;
     demand = demand.map((count, piece) => count - fill.counts[piece]);
     previous = { size, fill };
   }
-  return demand.map((count, piece) => count + unmetJoined[piece]);
+  return { unmetDemand: demand.map((count, piece) => count + unmetJoined[piece]), layouts };
 }
 
-/** The length of `cut` that the full planner needs for all the pieces, or null if they do not fit on it. */
-function measureOnOneCut({ pieces, directional }, cut) {
+/** The full planner's plan for all the pieces, or null if they do not fit on `cut`. */
+function planOnOneCut({ pieces, directional }, cut) {
   if (
     cut.count === 0 ||
     !isAtMost(
@@ -72,10 +102,10 @@ function measureOnOneCut({ pieces, directional }, cut) {
   )
     return null;
   const plan = measureCutPlan({ pieces, usableWidthIn: cut.widthIn, directional });
-  return !plan.error && isAtMost(plan.lengthIn, cut.lengthIn) ? plan.lengthIn : null;
+  return !plan.error && isAtMost(plan.lengthIn, cut.lengthIn) ? plan : null;
 }
 
-function createFit(pieces, unmetDemand, usage) {
+function createFit(pieces, { unmetDemand, layouts }, usage) {
   return {
     fits: unmetDemand.every(count => count === 0),
     placedCounts: pieces.map((piece, index) => piece.count - unmetDemand[index]),
@@ -83,18 +113,22 @@ function createFit(pieces, unmetDemand, usage) {
       .map((piece, index) => ({ ...piece, count: unmetDemand[index] }))
       .filter(piece => piece.count > 0),
     usage,
+    layouts,
   };
 }
 
 /** The fit that takes everything from the first of `candidateCuts` that holds it all, or null. */
 function fitOnOneCut(request, candidateCuts) {
   for (const [index, cut] of candidateCuts.entries()) {
-    const lengthIn = measureOnOneCut(request, cut);
-    if (lengthIn)
+    const plan = planOnOneCut(request, cut);
+    if (plan?.lengthIn > 0)
       return createFit(
         request.pieces,
-        request.pieces.map(() => 0),
-        request.cuts.map((_, cutIndex) => (cutIndex === index ? [lengthIn] : [])),
+        {
+          unmetDemand: request.pieces.map(() => 0),
+          layouts: [{ plan, copyCount: 1, sheet: { widthIn: cut.widthIn, lengthIn: cut.lengthIn } }],
+        },
+        request.cuts.map((_, cutIndex) => (cutIndex === index ? [plan.lengthIn] : [])),
       );
   }
   return null;
@@ -102,8 +136,9 @@ function fitOnOneCut(request, candidateCuts) {
 
 /**
  * Answers whether `pieces` can be cut from `cuts`, each `{ widthIn, lengthIn, count }`, which it uses in order.
- * Returns `{ fits, placedCounts, remainingPieces, usage }`. `usage` has an array for each cut, with the length
- * taken from each copy that is cut into.
+ * Returns `{ fits, placedCounts, remainingPieces, usage, layouts }`. `usage` has an array for each cut, with the
+ * length taken from each copy that is cut into. A layout is `{ plan, copyCount, sheet }`: `plan` is cut from each of
+ * `copyCount` sheets of the size `sheet`, or, when `sheet` is null, its joined strips are spread over that many.
  */
 export function fitPieces(request) {
   const { pieces, cuts } = request;
@@ -113,10 +148,10 @@ export function fitPieces(request) {
   const sheetsByCut = cuts.map(({ widthIn, lengthIn, count = 1 }) =>
     Array.from({ length: count }, () => ({ widthIn, lengthIn, usedIn: 0 })),
   );
-  const unmetDemand = cutSheetsInOrder(request, sheetsByCut.flat());
+  const outcome = cutSheetsInOrder(request, sheetsByCut.flat());
   const fit = createFit(
     pieces,
-    unmetDemand,
+    outcome,
     sheetsByCut.map(sheets => sheets.map(sheet => sheet.usedIn).filter(usedIn => usedIn > 0)),
   );
   return fit.fits || cuts.length === 1 ? fit : (fitOnOneCut(request, cuts) ?? fit);

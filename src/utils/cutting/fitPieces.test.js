@@ -1,5 +1,7 @@
 import fc from 'fast-check';
+import { isOnFabric } from '../../../test/support/cutPlanAssertions.js';
 import { fitPieces, layOutOneSize, planCuts } from './index.js';
+import { listPlacements } from './placements.js';
 
 const FAT_QUARTER = { widthIn: 22, lengthIn: 18 };
 const sizeArbitrary = fc.integer({ min: 12, max: 100 }).map(eighths => eighths / 8);
@@ -86,4 +88,37 @@ test.each([
     layOutOneSize({ fabricWidthIn: 22, fabricLengthIn: 18, pieceWidthIn: 4, pieceLengthIn: 6, directional })
       .count,
   ).toBe(expected);
+});
+
+test('groups copies that are cut alike into one layout', () => {
+  const { layouts } = fitPieces({
+    pieces: [{ widthIn: 4.875, lengthIn: 4.875, count: 54 }],
+    cuts: [{ ...FAT_QUARTER, count: 6 }],
+  });
+  expect(layouts).toMatchObject([
+    { copyCount: 4, sheet: FAT_QUARTER, plan: { pieces: [{ count: 12 }] } },
+    { copyCount: 1, sheet: FAT_QUARTER, plan: { pieces: [{ count: 6 }] } },
+  ]);
+});
+
+test('the layouts hold every placed piece within its sheet', () => {
+  fc.assert(
+    fc.property(piecesArbitrary, fc.integer({ min: 1, max: 8 }), (sizes, count) => {
+      const pieces = sizes.map((piece, index) => ({ ...piece, index }));
+      const fit = fitPieces({ pieces, cuts: [{ ...FAT_QUARTER, count }] });
+      const laidOutCounts = pieces.map(() => 0);
+      for (const { plan, copyCount, sheet } of fit.layouts) {
+        if (!sheet) laidOutCounts[plan.pieces[0].index] += plan.pieces[0].count;
+        for (const placement of sheet ? listPlacements(plan) : []) {
+          expect(isOnFabric(placement, { usableWidthIn: sheet.widthIn, lengthIn: sheet.lengthIn })).toBe(
+            true,
+          );
+          laidOutCounts[plan.pieces[placement.piece].index] += copyCount;
+        }
+      }
+      fit.placedCounts.forEach((placedCount, index) =>
+        expect(laidOutCounts[index]).toBeGreaterThanOrEqual(placedCount),
+      );
+    }),
+  );
 });

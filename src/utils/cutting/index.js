@@ -2,4 +2,4 @@ export { describeCutPlan } from './describeCutPlan.js';
 export { fitPieces } from './fitPieces.js';
 export { countJoinedStrips } from './joinedStrips.js';
 export { layOutOneSize } from './layOutOneSize.js';
-export { measureCutPlan, planCuts, searchCutPlan } from './planCuts.js';
+export { measureCutPlan, planCuts, searchCutPlan, searchStripLayout } from './planCuts.js';

@@ -28,7 +28,7 @@ function planRunsAndLeftovers(pieces, orientations, usableWidthIn) {
 }
 
 /** A sliced task that returns the plan without its placements, or `{ error }`. */
-function* searchStripLayout(request) {
+export function* searchStripLayout(request) {
   const error = validateCutRequest(request);
   if (error) return { error };
 
@@ -60,8 +60,7 @@ export function planCuts(request) {
   return runToCompletion(searchCutPlan(request));
 }
 
-/** The `{ lengthIn }` or `{ error }` of `planCuts`, without the cost of listing every placement. */
+/** The result of `planCuts` without `placements`, and without the cost of listing them. */
 export function measureCutPlan(request) {
-  const { lengthIn, error } = runToCompletion(searchStripLayout(request));
-  return error ? { error } : { lengthIn };
+  return runToCompletion(searchStripLayout(request));
 }

@@ -25,7 +25,7 @@ export const COLLECTIONS = {
     photoProperties: ['originalPath', 'grayscalePath'],
   },
   finishPlans: { schema: finishPlanSchema, isOwnedByProject: true },
-  quiltPlans: { schema: quiltPlanSchema, isOwnedByProject: true },
+  quiltPlans: { schema: quiltPlanSchema, isOwnedByProject: true, photoProperties: ['thumbnailPath'] },
   fabrics: { schema: fabricSchema, isDeferred: true, photoProperties: ['photoPath', 'thumbnailPath'] },
   shoppingItems: { schema: shoppingItemSchema },
   chatMessages: { schema: chatMessageSchema },

@@ -1,6 +1,5 @@
 import { MAX_NOTES_LENGTH } from '../../constants/fabrics.js';
 import { MAX_NAME_LENGTH } from '../../constants/limits.js';
-import { timestampSchema } from '../storage/schemas/common.js';
 import { unescapeCell } from './cellEscaping.js';
 import { CsvError } from './CsvError.js';
 import { parseFabricSize } from './parseFabricSize.js';
@@ -11,8 +10,15 @@ export const PROJECT_SEPARATOR = '\n';
 
 const FREE_TEXT_FIELDS = ['name', 'fiber', 'designerLine', 'notes', 'projects'];
 const PLACEHOLDER = /^([-–—?]+|#?n\/?a|none|null|unknown)$/i;
+const TIMESTAMP = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::[\d.]+)?) ?(?:Z|UTC|([+-]\d\d):?(\d\d))?)?$/i;
 // Escaping at most doubles the length of the longest field.
 const MAX_CELL_LENGTH = 2 * MAX_NOTES_LENGTH;
+
+/** Rewrites full-width characters in ASCII, and scientific notation as a decimal. */
+function normalizeCell(text) {
+  if (/^\d([.,]\d+)?e[+-]\d{1,2}$/i.test(text)) return String(Number(text.replace(',', '.')));
+  return text.replace(/[！-～]/g, character => character.normalize('NFKC'));
+}
 
 /** Returns `{ [field]: { heading, text, unit } }` for the cells that are filled in. */
 function readCells(cellTexts, columns) {
@@ -20,9 +26,10 @@ function readCells(cellTexts, columns) {
   for (const field in columns) {
     const { index, heading, unit } = columns[field];
     const text = cellTexts[index];
-    if (!text || (!FREE_TEXT_FIELDS.includes(field) && PLACEHOLDER.test(text))) continue;
+    const isFreeText = FREE_TEXT_FIELDS.includes(field);
+    if (!text || (!isFreeText && PLACEHOLDER.test(text))) continue;
     if (text.length > MAX_CELL_LENGTH) throw createCellError({ heading, text }, 'This is too long');
-    cells[field] = { heading, unit, text: unescapeCell(text) };
+    cells[field] = { heading, unit, text: isFreeText ? unescapeCell(text) : normalizeCell(text) };
   }
   return cells;
 }
@@ -59,6 +66,13 @@ function findProjectIds(cell, projects) {
   );
 }
 
+function parseTimestamp(cell) {
+  const [, day, time = '00:00', offsetHours = '+00', offsetMinutes = '00'] = TIMESTAMP.exec(cell.text) ?? [];
+  const epochMs = day ? Date.parse(`${day}T${time}${offsetHours}:${offsetMinutes}`) : NaN;
+  if (Number.isNaN(epochMs)) throw createCellError(cell, 'Write the date like 2027-01-08, or leave it empty');
+  return new Date(epochMs).toISOString();
+}
+
 /** Returns the values of a fabric record, or throws a CsvError. `table` is the result of `parseTable`. */
 export function parseFabricRow(cellTexts, table, options) {
   if (cellTexts.slice(table.columnCount).some(Boolean))
@@ -76,7 +90,6 @@ export function parseFabricRow(cellTexts, table, options) {
     notes: readText(cells.notes, MAX_NOTES_LENGTH),
     projectIds: findProjectIds(cells.projects, options.projects),
     averageColor: /^#[0-9a-f]{6}$/i.test(cells.swatch?.text) ? cells.swatch.text : null,
-    ...(cells.added &&
-      timestampSchema.safeParse(cells.added.text).success && { createdAt: cells.added.text }),
+    ...(cells.added && { createdAt: parseTimestamp(cells.added) }),
   };
 }

@@ -42,6 +42,8 @@ test.each([
   [{ Qty: '1.5', Unit: 'yards' }, 'yardage', 40, 54, 1],
   [{ Qty: '2', Unit: 'FQ' }, 'fat_quarter', 22, 18, 2],
   [{ Size: 'FQ', Amount: '2' }, 'fat_quarter', 22, 18, 2],
+  [{ Cut: 'ＦＱ', Qty: '１２' }, 'fat_quarter', 22, 18, 12],
+  [{ Yards: '2.5E+00' }, 'yardage', 40, 90, 1],
   [{ Quantity: '2 yd' }, 'yardage', 40, 72, 1],
 ])('reads %j as %s, %d × %d in, quantity %d', (cells, cutType, widthIn, lengthIn, quantity) => {
   expect(previewRow(cells)).toMatchObject({
@@ -85,6 +87,7 @@ test.each([
   [{ Amount: '2 yd', Length: '1 yd' }, 'disagree'],
   [{ Cut: 'FQ', Yards: '0.4' }, 'does not fit the cut'],
   [{ Cut: 'FQ', Yards: '9000' }, 'does not fit the cut'],
+  [{ Cut: 'FQ', 'Added (UTC)': '1/2/2027' }, 'like 2027-01-08'],
   [{ Cut: 'scrap' }, 'needs its width and length'],
 ])('rejects %j with "%s"', (cells, message) => {
   expect(previewRow(cells)).toMatchObject({ status: 'invalid', message: expect.stringContaining(message) });
@@ -104,6 +107,15 @@ test('reads a bare width in the sewing unit', () => {
   const measure = createMeasureContext({ units: 'metric' });
   expect(previewRow({ Amount: '1 m', Width: '127' }, { measure }).fabric.widthIn).toBeCloseTo(50);
 });
+
+test.each(['2027-01-08 12:00', '2027-01-08T12:00:00.000Z', '2027-01-08T17:30:00+0530'])(
+  'reads the timestamp %s',
+  text => {
+    expect(previewRow({ Amount: 'FQ', 'Added (UTC)': text }).fabric.createdAt).toBe(
+      '2027-01-08T12:00:00.000Z',
+    );
+  },
+);
 
 test('joins a designer column to a collection column', () => {
   expect(previewRow({ Amount: 'FQ', Brand: 'Millworks', Collection: 'Harbor' }).fabric.designerLine).toBe(

@@ -1,6 +1,6 @@
 import { MAX_FABRIC_QUANTITY } from '../../constants/fabrics.js';
 import { MAX_YARDAGE_IN } from '../../constants/limits.js';
-import { parseLength, parseNumber } from '../measure/index.js';
+import { formatDecimal, parseLength, parseNumber } from '../measure/index.js';
 import { CsvError, quoteCell } from './CsvError.js';
 
 // "1,125" and "1.125" are each a decimal in one locale and a thousand in another.
@@ -17,6 +17,11 @@ export function createCellError({ heading, text }, advice) {
   return new CsvError(`${heading} ${quoteCell(text)}: ${advice}.`);
 }
 
+function createAmbiguityError(cell, whole, decimals) {
+  const decimal = formatDecimal(Number(`${whole}.${decimals}`));
+  return createCellError(cell, `This could be ${whole}${decimals} or ${decimal}. Write one of those`);
+}
+
 function resolveThreeDecimals(cell, text, unit) {
   const match = THREE_DECIMALS.exec(text);
   if (!match) return text;
@@ -26,8 +31,7 @@ function resolveThreeDecimals(cell, text, unit) {
   const isInInches = inchesAsThousands === Number(whole + decimals);
   const isEighths = Number(decimals) % 125 === 0 && Number(decimals) % 250 !== 0;
   if (inchesAsThousands <= MAX_YARDAGE_IN && !(isInInches && (separator === '.' || isEighths))) {
-    const decimal = Number(`${whole}.${decimals}`).toFixed(2);
-    throw createCellError(cell, `This could be ${whole}${decimals} or ${decimal}. Write one of those`);
+    throw createAmbiguityError(cell, whole, decimals);
   }
   return text.replace(separator, '.');
 }
@@ -46,8 +50,7 @@ export function parseCellLength(cell, unit, text = cell.text) {
 
 /** Parses `text`, which is all or part of `cell`, into a number of pieces. */
 export function parseCellCount(cell, text = cell.text) {
-  if (/^[1-9][.,]000$/.test(text))
-    throw createCellError(cell, `This could be ${text[0]} or ${text[0]}000. Write one of those`);
+  if (/^[1-9](\.\d{3}|,000)$/.test(text)) throw createAmbiguityError(cell, text[0], text.slice(2));
   const { value } = parseNumber(removeGrouping(text).replace(/^([1-9]),(\d{3})$/, '$1$2'));
   if (Number.isInteger(value) && value >= 1 && value <= MAX_FABRIC_QUANTITY) return value;
   throw createCellError(

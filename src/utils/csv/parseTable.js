@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import { MAX_CSV_ROWS } from '../../constants/transferLimits.js';
 import { CsvError } from './CsvError.js';
 import { listIgnoredHeadings, matchColumns } from './matchColumns.js';
+import { parseUnit } from './parseWords.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_ROWS = 50;
@@ -31,6 +32,14 @@ function removeSpaceBeforeQuotes(text, delimiter) {
   return text.includes(`${delimiter} "`) ? text.replace(quotedCell, '$1$2') : text;
 }
 
+/** Whether `cells` hold only the units of the columns, as a row under the headings may. */
+function isUnitsRow(cells) {
+  const labels = cells.map(cell => cell.replace(/[\s()[\]]/g, ''));
+  return (
+    labels.some(parseUnit) && labels.every(label => /^(pcs|pieces|-)?$/i.test(label) || parseUnit(label))
+  );
+}
+
 /**
  * Splits CSV text into `{ columns, columnCount, ignoredHeadings, rows: [{ rowNumber, cells }] }`, or throws a CsvError.
  * Row numbers are a spreadsheet's. Blank rows, rows above the header and repeats of the header are left out.
@@ -55,9 +64,12 @@ export function parseTable(rawText) {
     );
   }
 
-  const headings = data[rowIndex].slice(0, MAX_COLUMN_COUNT).map(heading => heading.trim());
+  const units = isUnitsRow(data[rowIndex + 1] ?? []) ? data[rowIndex + 1] : null;
+  const headings = data[rowIndex]
+    .slice(0, MAX_COLUMN_COUNT)
+    .map((heading, index) => `${heading} ${units?.[index] ?? ''}`.trim());
   const rows = [];
-  for (let index = rowIndex + 1; index < data.length; index += 1) {
+  for (let index = rowIndex + (units ? 2 : 1); index < data.length; index += 1) {
     const cells = data[index].map(cell => cell.trim());
     if (cells.every((cell, cellIndex) => cell === '' || cell === headings[cellIndex])) continue;
     rows.push({ rowNumber: index + 1, cells });

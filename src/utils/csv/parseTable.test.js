@@ -33,6 +33,7 @@ test.each([
   ['a title above the header', `My fabric; by color\nUpdated January 8, 2027,,\n\n${CLEAN}`],
   ['a separator hint', `sep=,\n${CLEAN}`],
   ['a repeated header', CLEAN.replace('FQ\n', 'FQ\nName,Color,Amount\n')],
+  ['a row of units', CLEAN.replace('Amount', 'Amount\n,,(yd)').replace('1.5 yd', '1.5')],
   ['a totals row', `${CLEAN}Total,,1.75 yd\n`],
   ['empty columns on both sides', CLEAN.replace(/^.+$/gm, ',$&,,')],
   [

@@ -1,10 +1,9 @@
 import { createBackDiagram } from '../finishing/backing/diagrams.js';
 import { getBackSize } from '../finishing/backing/layouts.js';
-import { createBackingNeed, listBackingLayouts } from '../finishing/backing/options.js';
+import { createBackingNeed, getPurchaseLength, listBackingLayouts } from '../finishing/backing/options.js';
 import { createSewingSteps, createYardageSteps } from '../finishing/backing/steps.js';
 import { describeLayout, describeTightOverhang, getSeamDirection } from '../finishing/backing/wording.js';
-import { roundPurchase } from '../measure/index.js';
-import { getBuyLengthIn, getYardageValues } from '../needs/fabricNeed.js';
+import { getYardageValues } from '../needs/fabricNeed.js';
 import { QUILT_SIZE_FIELDS } from './commonFields.js';
 
 /** Layouts that cannot be sewn from the diagram alone. */
@@ -20,8 +19,7 @@ function createTip(layout, layouts, inputs, measure) {
   if (![layout.method, 'standard'].includes(inputs.layout)) {
     return 'The layout you chose does not suit this size and fabric, so this is the standard one.';
   }
-  const getPurchaseIn = option =>
-    roundPurchase(getBuyLengthIn(createBackingNeed(option, inputs), measure), measure.buyingUnits);
+  const getPurchaseIn = option => getPurchaseLength(option, measure);
   const formatBuy = option => measure.formatPurchase(getPurchaseIn(option));
   const findCheaper = method =>
     layouts.find(option => option.method === method && getPurchaseIn(option) < getPurchaseIn(layout));
@@ -111,6 +109,7 @@ export const backing = {
       name: 'overhangIn',
       type: 'length',
       label: 'Overhang each side',
+      hint: 'Longarmers ask for 4 to 6 in (10 to 15 cm)',
       default: 4,
       min: 0,
       max: 12,
@@ -128,10 +127,10 @@ export const backing = {
     if (!standardLayout) return { errors: { crossRepeatIn: 'Too wide to match on this fabric' } };
     const layout = layouts.find(option => option.method === inputs.layout) ?? standardLayout;
     const [backWidthIn, backLengthIn] = getBackSize(layout);
-    const need = createBackingNeed(layout, inputs);
+    const need = createBackingNeed(layout);
     const yardage = getYardageValues(need, measure);
     const sewingSteps = METHODS_WITH_SEWING_STEPS.includes(layout.method)
-      ? createSewingSteps(layout, inputs, measure)
+      ? createSewingSteps(layout, measure)
       : [];
 
     return {
@@ -146,7 +145,7 @@ export const backing = {
       headline: `Buy ${measure.formatPurchase(yardage.buyIn)}`,
       detail: `${describeLayout(layout)} · back ${measure.formatSize(backWidthIn, backLengthIn)}`,
       diagrams: [createBackDiagram(layout, inputs, measure)],
-      steps: [...createYardageSteps(layout, need, measure), ...sewingSteps],
+      steps: [...createYardageSteps(layout, measure), ...sewingSteps],
       needs: [need],
       tip: createTip(layout, layouts, inputs, measure),
       layout,

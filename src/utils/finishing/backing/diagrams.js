@@ -7,12 +7,27 @@ import { describeLayout } from './wording.js';
 const LABEL_ZONE_RATIO = 0.33;
 const PIECE_TONES = ['sky', 'cream'];
 
-/** The finished back to scale, with the top of `widthIn` × `lengthIn` centered on it. */
-export function createBackDiagram(layout, { widthIn, lengthIn }, measure) {
-  const [backWidthIn, backLengthIn] = getBackSize(layout);
+/** The outline of the back and its seams. */
+export function createSeamDiagram(layout) {
+  const [width, height] = getBackSize(layout);
   const seams = layout.seamLines.map(points =>
     createLine(...points.flatMap(point => convertToQuiltPoint(layout, point)), 'seam'),
   );
+  return {
+    width,
+    height,
+    shapes: [createRect(0, 0, width, height, 'sky'), ...seams],
+    description: describeLayout(layout),
+  };
+}
+
+/** The finished back to scale, with the top of `widthIn` × `lengthIn` centered on it. */
+export function createBackDiagram(layout, { widthIn, lengthIn }, measure) {
+  const {
+    width: backWidthIn,
+    height: backLengthIn,
+    shapes: [outline, ...seams],
+  } = createSeamDiagram(layout);
   const hasRoomForLabel = seams.every(seam => Math.min(seam.y1, seam.y2) > LABEL_ZONE_RATIO * backLengthIn);
   const topLabel = hasRoomForLabel ? 'Quilt top' : undefined;
   const seamLabel = seams.length === 1 ? 'seam' : 'seams';
@@ -20,7 +35,7 @@ export function createBackDiagram(layout, { widthIn, lengthIn }, measure) {
     width: backWidthIn,
     height: backLengthIn,
     shapes: [
-      createRect(0, 0, backWidthIn, backLengthIn, 'sky'),
+      outline,
       createRect(
         (backWidthIn - widthIn) / 2,
         (backLengthIn - lengthIn) / 2,

@@ -3,7 +3,7 @@ import { ceilCount, floorCount, isAtMost, roundUpToStep } from '../../measure/in
 /*
  * The geometry of a back. Its span runs from selvage to selvage, and its run along the fabric.
  *
- * A request is `{ type, isTurned, spanIn, runIn, overhangIn, fabricWidthIn, repeatIn, crossRepeatIn }`.
+ * A request is `{ type, isTurned, spanIn, runIn, overhangIn, fabricWidthIn, directional, repeatIn, crossRepeatIn }`.
  * A layout is its request plus:
  *   method     'upright', 'turned', 'tight', 'split' or 'diagonal'
  *   lengths    the full-width cuts from the bolt, each `{ startIn, lengthIn }`

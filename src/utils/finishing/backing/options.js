@@ -1,5 +1,5 @@
-import { EPSILON } from '../../measure/index.js';
-import { createFabricNeed } from '../../needs/fabricNeed.js';
+import { EPSILON, roundPurchase } from '../../measure/index.js';
+import { createFabricNeed, getBuyLengthIn } from '../../needs/fabricNeed.js';
 import {
   BACKING_SEAM_IN,
   createDiagonalLayout,
@@ -20,14 +20,14 @@ function findCheapestLayout(layouts) {
 }
 
 function createRequests(inputs, type, measure) {
-  const { overhangIn, repeatIn, crossRepeatIn } = inputs;
+  const { overhangIn, directional, repeatIn, crossRepeatIn } = inputs;
   const backWidthIn = measure.roundCutSize(inputs.widthIn + 2 * overhangIn);
   const backLengthIn = measure.roundCutSize(inputs.lengthIn + 2 * overhangIn);
   const fabricWidthIn = type === 'wide' ? measure.wideBackWidthIn : measure.usableWidthIn;
-  const shared = { type, fabricWidthIn, overhangIn, repeatIn, crossRepeatIn };
+  const shared = { type, fabricWidthIn, overhangIn, directional, repeatIn, crossRepeatIn };
   const upright = { ...shared, isTurned: false, spanIn: backWidthIn, runIn: backLengthIn };
   const turned = { ...shared, isTurned: true, spanIn: backLengthIn, runIn: backWidthIn };
-  return inputs.directional ? [upright] : [upright, turned];
+  return directional ? [upright] : [upright, turned];
 }
 
 /**
@@ -77,7 +77,7 @@ function listPieces({ method, lengths, seamLines, spanIn, runIn, fabricWidthIn, 
   ];
 }
 
-export function createBackingNeed(layout, { directional }) {
+export function createBackingNeed(layout) {
   return createFabricNeed({
     role: 'Backing',
     kind: 'panels',
@@ -85,6 +85,11 @@ export function createBackingNeed(layout, { directional }) {
     fabricWidthIn: layout.fabricWidthIn,
     lengthCount: layout.lengths.length,
     pieces: listPieces(layout),
-    directional,
+    directional: layout.directional,
   });
+}
+
+/** The length to buy for `layout`, in inches, rounded up to the shop's step. */
+export function getPurchaseLength(layout, measure) {
+  return roundPurchase(getBuyLengthIn(createBackingNeed(layout), measure), measure.buyingUnits);
 }

@@ -37,7 +37,7 @@ function sewOfferedBacks(request) {
       method,
       boughtIn: parseLength(result.headline.replace('Buy ', '')).inches,
       diagram: result.diagrams[0],
-      back: sewPaperBack(createSewingSteps(result.layout, request, measure)),
+      back: sewPaperBack(createSewingSteps(result.layout, measure)),
     };
   });
 }

@@ -1,7 +1,8 @@
 import { formatCount } from '../../measure/index.js';
 import { createBuyStep } from '../../needs/fabricNeed.js';
 import { BACKING_SEAM_IN, getAddedWidth, getBackSize } from './layouts.js';
-import { describeTightOverhang } from './wording.js';
+import { createBackingNeed } from './options.js';
+import { describeOverhang } from './wording.js';
 
 function describeLengths({ method, lengths, runIn, needIn, repeatIn }, { formatLength }) {
   const describePanels = count => `${formatCount(count, 'panel')} × ${formatLength(runIn)}`;
@@ -18,14 +19,11 @@ function describeLengths({ method, lengths, runIn, needIn, repeatIn }, { formatL
 }
 
 /** The steps that lead from the size of the top to the amount to buy. */
-export function createYardageSteps(layout, need, measure) {
-  const overhang = `Add ${measure.formatLength(layout.overhangIn)}`;
+export function createYardageSteps(layout, measure) {
+  const need = createBackingNeed(layout);
   return [
     {
-      text:
-        layout.method === 'tight'
-          ? `${overhang}, but only ${describeTightOverhang(layout, measure)}`
-          : `${overhang} on every side`,
+      text: `Add ${describeOverhang(layout, measure)}`,
       result: measure.formatSize(...getBackSize(layout)),
     },
     { text: describeLengths(layout, measure), result: `needs ${measure.formatPurchase(need.lengthIn)}` },
@@ -117,13 +115,13 @@ function listDiagonalSteps(layout, measure) {
 const STEP_BUILDERS = { split: listSplitSteps, diagonal: listDiagonalSteps };
 
 /** What to cut and how to sew it. */
-export function createSewingSteps(layout, { directional }, measure) {
+export function createSewingSteps(layout, measure) {
   const listSteps = STEP_BUILDERS[layout.method] ?? listStraightSteps;
   const grain = layout.isTurned ? 'across the quilt' : 'down the quilt';
   return [
     {
       text: 'The length of the fabric runs',
-      result: directional ? `${grain}, with the print upright on every piece` : grain,
+      result: layout.directional ? `${grain}, with the print upright on every piece` : grain,
     },
     { text: 'Trim off the selvages, leaving a width of', result: measure.formatLength(layout.fabricWidthIn) },
     ...listSteps(layout, measure),

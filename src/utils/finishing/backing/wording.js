@@ -26,3 +26,10 @@ export function describeLayout(layout) {
 export function describeTightOverhang({ spanOverhangIn, isTurned }, measure) {
   return `${measure.formatLength(spanOverhangIn)} ${isTurned ? 'at the top and bottom' : 'at each side'}`;
 }
+
+export function describeOverhang(layout, measure) {
+  const overhang = measure.formatLength(layout.overhangIn);
+  return layout.method === 'tight'
+    ? `${overhang}, but only ${describeTightOverhang(layout, measure)}`
+    : `${overhang} on every side`;
+}

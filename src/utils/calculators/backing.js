@@ -4,7 +4,7 @@ import { createBackingNeed, getPurchaseLength, listBackingLayouts } from '../fin
 import { createSewingSteps, createYardageSteps } from '../finishing/backing/steps.js';
 import { describeLayout, describeTightOverhang, getSeamDirection } from '../finishing/backing/wording.js';
 import { getYardageValues } from '../needs/fabricNeed.js';
-import { QUILT_SIZE_FIELDS } from './commonFields.js';
+import { defineExample, DIRECTIONAL_FIELD, QUILT_SIZE_FIELDS } from './commonFields.js';
 
 /** Layouts that cannot be sewn from the diagram alone. */
 const METHODS_WITH_SEWING_STEPS = ['split', 'diagonal'];
@@ -97,20 +97,13 @@ export const backing = {
         },
       ],
     },
-    {
-      name: 'directional',
-      type: 'toggle',
-      label: 'One-way print',
-      default: false,
-      advanced: true,
-      keywords: ['one-way', 'directional', 'nap'],
-    },
+    { ...DIRECTIONAL_FIELD, advanced: true },
     {
       name: 'overhangIn',
       type: 'length',
       label: 'Overhang each side',
       hint: 'Longarmers ask for 4 to 6 in (10 to 15 cm)',
-      default: 4,
+      ...defineExample(4, 10),
       min: 0,
       max: 12,
       advanced: true,

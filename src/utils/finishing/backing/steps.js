@@ -1,8 +1,11 @@
 import { formatCount } from '../../measure/index.js';
 import { createBuyStep } from '../../needs/fabricNeed.js';
-import { BACKING_SEAM_IN, getAddedWidth, getBackSize } from './layouts.js';
+import { getAddedWidth, getBackSize } from './layouts.js';
 import { createBackingNeed } from './options.js';
 import { describeOverhang } from './wording.js';
+
+/** BACKING_SEAM_IN as it is sewn. The metric seam is rounded down, so it never takes more than planned. */
+const SEAM_LABELS = { imperial: '½ in', metric: '1.2 cm' };
 
 function describeLengths({ method, lengths, runIn, needIn, repeatIn }, { formatLength }) {
   const describePanels = count => `${formatCount(count, 'panel')} × ${formatLength(runIn)}`;
@@ -38,10 +41,10 @@ function createCutStep(count, lengthIn, { formatLength }) {
   };
 }
 
-function createSewStep(text, seamCount, { formatLength }) {
+function createSewStep(text, seamCount, { units }) {
   return {
     text,
-    result: `${formatLength(BACKING_SEAM_IN)} ${seamCount === 1 ? 'seam' : 'seams'}, pressed open`,
+    result: `${SEAM_LABELS[units]} ${seamCount === 1 ? 'seam' : 'seams'}, pressed open`,
   };
 }
 
@@ -57,7 +60,7 @@ function listStraightSteps(layout, measure) {
   const trimText =
     layout.method === 'tight'
       ? 'Trim nothing from the long edges, and check the size'
-      : 'Trim both outer panels equally, so the seams stay under the top';
+      : 'Trim both outer edges equally, so that no seam lands in the overhang';
   return [
     cutStep,
     repeatIn && {
@@ -104,7 +107,7 @@ function listDiagonalSteps(layout, measure) {
     createCutStep(1, layout.needIn, measure),
     { text: 'Fold it from corner to corner and cut along the fold', result: '2 long triangles' },
     {
-      text: 'With both right side up, slide one along the cut until each narrow point sticks out by',
+      text: 'With both right side up, slide one along the cut so that each narrow point sticks out',
       result: measure.formatLength(layout.slideIn),
     },
     createSewStep('Pin well, as bias edges stretch, and sew', 1, measure),
@@ -120,10 +123,10 @@ export function createSewingSteps(layout, measure) {
   const grain = layout.isTurned ? 'across the quilt' : 'down the quilt';
   return [
     {
-      text: 'The length of the fabric runs',
+      text: 'Direction of the fabric’s length',
       result: layout.directional ? `${grain}, with the print upright on every piece` : grain,
     },
-    { text: 'Trim off the selvages, leaving a width of', result: measure.formatLength(layout.fabricWidthIn) },
+    { text: 'Trim off the selvages', result: `${measure.formatLength(layout.fabricWidthIn)} wide` },
     ...listSteps(layout, measure),
   ];
 }

@@ -1,1 +1,4 @@
-export const FINISH_ROUTES = {};
+import { FinishPlannerScreen } from './FinishPlannerScreen.jsx';
+import { HandoverScreen } from './HandoverScreen.jsx';
+
+export const FINISH_ROUTES = { FinishPlanner: FinishPlannerScreen, HandoverSheet: HandoverScreen };

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useFeedback } from '../../hooks/useFeedback.js';
+import { useRecordStore } from '../../hooks/useRecords.js';
+import { useTransaction } from '../../hooks/useTransaction.js';
+import { saveChoices } from '../../utils/finishing/choices.js';
+import { createFinishingEntries } from '../../utils/finishing/finishPlan.js';
+import {
+  createFinishSource,
+  moveItemsToProject,
+  selectEntriesToList,
+} from '../../utils/finishing/listEntries.js';
+import { createId } from '../../utils/storage/changes.js';
+import { useAddToList } from '../shopping/useAddToList.jsx';
+
+/** The planner's footer actions. `project` is null for a typed size. */
+export function useFinishActions(project, form) {
+  const navigation = useNavigation();
+  const store = useRecordStore();
+  const runTransaction = useTransaction();
+  const addToList = useAddToList();
+  const { showToast } = useFeedback();
+  const [visitId] = useState(createId);
+  const { inputs, measure } = form;
+  // Each typed size is another quilt, whose items must not replace those of the last one.
+  const typedSizeId = `${visitId}-${Math.round(inputs.widthIn)}x${Math.round(inputs.lengthIn)}`;
+  const source = createFinishSource(project?.id ?? typedSizeId);
+
+  function addRolesToList(roles) {
+    const entries = selectEntriesToList(store, {
+      source,
+      roles,
+      entries: createFinishingEntries(inputs, measure),
+    });
+    return addToList({ source, projectId: project?.id ?? null, entries });
+  }
+
+  async function saveToProject(projectId) {
+    const commit = await runTransaction(transaction => [
+      ...saveChoices(transaction, projectId, form.changes),
+      ...moveItemsToProject(transaction, source, projectId),
+    ]);
+    if (!commit) return;
+    showToast(`Your choices are saved with ${store.getRecord('projects', projectId).name}.`);
+    navigation.setParams({ projectId });
+  }
+
+  return { addRolesToList, saveToProject };
+}

@@ -14,6 +14,7 @@ import { useMeasure } from '../../hooks/useSettings.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
 import { createOptions } from '../../utils/fields/options.js';
 import { deleteProject, updateProject } from '../../utils/projects/projectChanges.js';
+import { ProjectFinishing } from '../finish/ProjectFinishing.jsx';
 import { ProjectFabrics } from '../stash/ProjectFabrics.jsx';
 import { ProjectValueChecks } from '../valueCheck/ProjectValueChecks.jsx';
 import { ProjectCalculations } from './ProjectCalculations.jsx';
@@ -83,6 +84,7 @@ export function ProjectScreen({ navigation, route }) {
       ]}
     >
       <ProjectSummary project={project} />
+      <ProjectFinishing projectId={projectId} />
       <ProjectFabrics projectId={projectId} />
       <ProjectValueChecks projectId={projectId} />
       <ProjectCalculations projectId={projectId} />

@@ -1,7 +1,7 @@
 import { DEFAULT_SETTINGS } from '../../src/constants/settings.js';
 import { calculate } from '../../src/utils/calculators/index.js';
 import { createPhotoFile } from '../../src/utils/photos/photoFiles.js';
-import { createDemand } from '../../src/utils/shopping/allocateSupply.js';
+import { createDemand } from '../../src/utils/shopping/demand.js';
 import { saveItem } from '../../src/utils/shopping/itemChanges.js';
 import { markItemBought } from '../../src/utils/shopping/purchaseChanges.js';
 import { syncSourceItems } from '../../src/utils/shopping/syncSourceItems.js';

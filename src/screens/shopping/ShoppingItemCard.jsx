@@ -10,7 +10,7 @@ import { SPACING } from '../../constants/theme.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useRecordStore } from '../../hooks/useRecords.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
-import { isBatting } from '../../utils/shopping/allocateSupply.js';
+import { isBatting } from '../../utils/shopping/demand.js';
 import {
   findUnstashedPurchase,
   isPurchaseInStash,

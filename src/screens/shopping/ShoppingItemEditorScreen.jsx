@@ -17,13 +17,13 @@ import { useTransaction } from '../../hooks/useTransaction.js';
 import { useUndoableChange } from '../../hooks/useUndoableChange.js';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
 import { createOptions } from '../../utils/fields/options.js';
-import { isBatting } from '../../utils/shopping/allocateSupply.js';
+import { isBatting } from '../../utils/shopping/demand.js';
 import { describePieces } from '../../utils/shopping/describeMatch.js';
 import { createItem, deleteItems, saveItem } from '../../utils/shopping/itemChanges.js';
 import {
   changeItemCutType,
   convertValuesToItem,
-  createItemValues,
+  createItemFormValues,
   getAmountField,
   validateItemValues,
 } from '../../utils/shopping/itemForm.js';
@@ -86,7 +86,7 @@ function ShoppingItemEditor({ item, projectId }) {
   const runUndoableChange = useUndoableChange();
   const checkItem = useItemDuplicateCheck();
   const form = useFormValues(
-    () => ({ ...createItemValues(item, measure), ...(projectId && { projectId }) }),
+    () => ({ ...createItemFormValues(item, measure), ...(projectId && { projectId }) }),
     values => validateItemValues(item, values, measure),
   );
   const disableGuard = useUnsavedChangesGuard(form.hasChanges);

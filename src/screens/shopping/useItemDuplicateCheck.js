@@ -1,5 +1,5 @@
 import { useRecordStore } from '../../hooks/useRecords.js';
-import { isBatting } from '../../utils/shopping/allocateSupply.js';
+import { isBatting } from '../../utils/shopping/demand.js';
 import { createRequest, dependsOnFabric, resolveItems } from '../../utils/shopping/coverage.js';
 import { getStashName } from '../../utils/shopping/purchaseChanges.js';
 import { loadDuplicateIndex } from '../../utils/stash/loadDuplicateIndex.js';

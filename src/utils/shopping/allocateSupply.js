@@ -3,28 +3,12 @@ import { INCHES_PER_YARD } from '../../constants/units.js';
 import { fitPieces } from '../cutting/index.js';
 import { getJoinLossIn } from '../cutting/joinedStrips.js';
 import { isAtMost } from '../measure/index.js';
-import { createPiecesNeed, getBuyLengthIn } from '../needs/fabricNeed.js';
 import { isPrecut } from '../stash/fabricAmount.js';
+import { createDemand, isBatting, listPieces } from './demand.js';
 import { sumValues } from './supply.js';
-
-// A demand is `{ amountYards, need }`: a shopping item, or its shortfall.
 
 /** A shorter part of a binding saves less than one strip off the bolt. */
 const MIN_PARTIAL_STRIP_IN = 40;
-
-export const isBatting = ({ need }) => need?.kind === 'batting';
-
-export function createDemand(need, settings) {
-  return { need, amountYards: getBuyLengthIn(need, settings) / INCHES_PER_YARD };
-}
-
-/** The pieces that must fit by shape. A back always has some, so it is never matched by area. */
-export function listPieces(need) {
-  if (need?.kind !== 'panels' || need.pieces.length > 0) return need?.pieces ?? [];
-  return [
-    { widthIn: need.fabricWidthIn, lengthIn: need.lengthIn / need.lengthCount, count: need.lengthCount },
-  ];
-}
 
 /** Takes the need's own layout from the shortest copy that holds it whole. Returns null when none does. */
 function allocateWholeLength(need, supply) {
@@ -47,21 +31,6 @@ function groupIntoCuts({ widthIn, lengthsIn }) {
   return [...indexesByLength]
     .map(([lengthIn, copyIndexes]) => ({ widthIn, lengthIn, count: copyIndexes.length, copyIndexes }))
     .sort((a, b) => a.lengthIn - b.lengthIn);
-}
-
-/** The need for `pieces`, a part of the pieces of `need`. The layout of the whole need is the upper bound. */
-function createRemainingNeed(need, pieces) {
-  if (need.kind === 'panels') {
-    const lengthIn = sumValues(pieces.map(piece => piece.count * piece.lengthIn));
-    const lengthCount = sumValues(pieces.map(piece => piece.count));
-    return lengthIn < need.lengthIn ? { ...need, pieces, lengthIn, lengthCount } : { ...need, pieces };
-  }
-  const planned = createPiecesNeed({ ...need, pieces });
-  return {
-    ...need,
-    pieces,
-    lengthIn: planned.error ? need.lengthIn : Math.min(planned.lengthIn, need.lengthIn),
-  };
 }
 
 /** Fits the longest part of one joined strip, such as a binding, by bisection. The rest allows for one more join. */
@@ -103,7 +72,7 @@ function allocatePieces(need, supply, settings) {
   const usedIn = sumValues(lengthsIn);
   if (wholeLength && !(fit.fits && usedIn < need.lengthIn)) return wholeLength;
   if (usedIn === 0) return null;
-  const shortfall = fit.fits ? null : createDemand(createRemainingNeed(need, fit.remainingPieces), settings);
+  const shortfall = fit.fits ? null : createDemand({ ...need, pieces: fit.remainingPieces }, settings);
   return { lengthsIn, shortfall };
 }
 
@@ -133,7 +102,8 @@ function allocateArea({ need, amountYards }, cutType, supply, settings) {
 /**
  * Takes as much of `demand` as `supply` holds. `cutType` is that of the shopping item.
  * Returns `{ lengthsIn, shortfall }`, the length taken from each copy and the demand that is left (null when it is
- * met), or null when the supply yields nothing.
+ * met), or null when the supply yields nothing. A shortfall of pieces has the length of all of them until
+ * planShortfall lays it out, which is the slow step.
  */
 export function allocateSupply({ demand, cutType, supply, settings }) {
   if (supply.lengthsIn.every(freeIn => freeIn === 0)) return null;

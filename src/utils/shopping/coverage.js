@@ -1,7 +1,8 @@
 import { getSettings } from '../settings/settingsRecord.js';
 import { deleteRecord, putRecord } from '../storage/changes.js';
 import { sortAscending } from '../storage/sortRecords.js';
-import { allocateSupply, isBatting } from './allocateSupply.js';
+import { allocateSupply } from './allocateSupply.js';
+import { isBatting, planShortfall } from './demand.js';
 import { createFabricSupply, getFreeLengths, groupReservationsByFabric } from './supply.js';
 
 const SIZE_PROPERTIES = ['cutType', 'widthIn', 'lengthIn', 'quantity'];
@@ -62,7 +63,7 @@ function resolveItem({ item, fabricIds }, { getFabric, listReservations, setting
     if (!allocation) continue;
     if (fabric)
       reservations.push({ fabricId: fabric.id, lengthsIn: trimTrailingZeros(allocation.lengthsIn) });
-    demand = allocation.shortfall;
+    demand = planShortfall(allocation.shortfall, settings);
     if (!demand) break;
   }
 

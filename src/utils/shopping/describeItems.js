@@ -3,7 +3,7 @@ import { INCHES_PER_YARD } from '../../constants/units.js';
 import { formatCount, isAtMost } from '../measure/index.js';
 import { formatCutCount, isPrecut } from '../stash/fabricAmount.js';
 import { sortAscending } from '../storage/sortRecords.js';
-import { isBatting } from './allocateSupply.js';
+import { isBatting } from './demand.js';
 import { planPurchase } from './purchaseChanges.js';
 import { sumValues } from './supply.js';
 

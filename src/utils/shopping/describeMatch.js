@@ -1,12 +1,9 @@
 import { formatCount, isAtMost } from '../measure/index.js';
 import { formatReservedAmount } from '../stash/fabricAmount.js';
-import { listPieces } from './allocateSupply.js';
+import { countPieces, getPiecesArea, listPieces, planShortfall } from './demand.js';
 import { getOpenDemand } from './coverage.js';
 import { formatItemAmount } from './describeItems.js';
 import { sumValues } from './supply.js';
-
-const countPieces = pieces => sumValues(pieces.map(piece => piece.count));
-const getPiecesArea = pieces => sumValues(pieces.map(piece => piece.count * piece.widthIn * piece.lengthIn));
 
 function getPieceNoun(need) {
   if (need.kind === 'panels') return 'panel';
@@ -40,6 +37,9 @@ function describeYield(need, { shortfall, freeSqIn }) {
 /** Says what a match of findStashMatches does for `item`. */
 export function describeMatch(item, match, measure) {
   if (!match.shortfall) return `Covers it with ${formatReservedAmount(match.fabric, [match], measure)}.`;
-  const remainingAmount = formatItemAmount({ ...item, shortfall: match.shortfall }, measure);
+  const remainingAmount = formatItemAmount(
+    { ...item, shortfall: planShortfall(match.shortfall, measure) },
+    measure,
+  );
   return `${describeYield(getOpenDemand(item).need, match)} Buy ${remainingAmount} for the rest.`;
 }

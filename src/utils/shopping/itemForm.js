@@ -9,7 +9,7 @@ import { shoppingItemSchema } from '../storage/schemas/shoppingItem.js';
 import { planPurchase } from './purchaseChanges.js';
 
 /** The values of the item editor. `item` is null for a new item. */
-export function createItemValues(item, settings) {
+export function createItemFormValues(item, settings) {
   const whole = item && planPurchase({ ...item, shortfall: null }, settings);
   return {
     description: item?.description ?? '',

@@ -6,7 +6,7 @@ import { getSettings } from '../settings/settingsRecord.js';
 import { isPrecut } from '../stash/fabricAmount.js';
 import { mergeFabric } from '../stash/mergeFabric.js';
 import { createId, putRecord } from '../storage/changes.js';
-import { isBatting } from './allocateSupply.js';
+import { isBatting } from './demand.js';
 import { buildCoverageChanges, createRequest, getOpenDemand, listChosenFabricIds } from './coverage.js';
 import { updateItem } from './itemChanges.js';
 

@@ -1,7 +1,8 @@
 import { COLOR_FAMILIES, NEIGHBORING_COLORS } from '../../constants/fabrics.js';
 import { createTextKey, getFabricKeys, normalizeSearchText } from '../stash/fabricKeys.js';
-import { allocateSupply, isBatting } from './allocateSupply.js';
+import { allocateSupply } from './allocateSupply.js';
 import { dependsOnFabric, getOpenDemand } from './coverage.js';
+import { getPiecesArea, isBatting, listPieces } from './demand.js';
 import { createFabricSupply, sumValues } from './supply.js';
 
 /** The item's color family, or else the first one that its description names, or null. */
@@ -38,7 +39,7 @@ function createScorer(item) {
 
 /**
  * A sliced task that finds the fabrics that yield some of the open demand of `item`. It returns
- * `{ complete, partial }`, best color first. A match is `{ fabric, lengthsIn, shortfall, freeSqIn }`.
+ * `{ complete, partial }`, best color first. A match is `{ fabric, lengthsIn, shortfall, freeSqIn, uncutSqIn }`.
  * `reservationsByFabric` comes from groupReservationsByFabric.
  */
 export function* findStashMatches({ item, fabrics, reservationsByFabric, settings }) {
@@ -49,7 +50,12 @@ export function* findStashMatches({ item, fabrics, reservationsByFabric, setting
   function allocateFabric(fabric) {
     const supply = createFabricSupply(fabric, reservationsByFabric.get(fabric.id) ?? [], item.need, settings);
     const allocation = allocateSupply({ demand, cutType: item.cutType, supply, settings });
-    return allocation && { ...allocation, freeSqIn: supply.widthIn * sumValues(supply.lengthsIn) };
+    if (!allocation) return null;
+    return {
+      ...allocation,
+      freeSqIn: supply.widthIn * sumValues(supply.lengthsIn),
+      uncutSqIn: getPiecesArea(listPieces(allocation.shortfall?.need)),
+    };
   }
 
   // Most of a stash comes in a few sizes, and unreserved fabrics of one size yield the same.
@@ -71,6 +77,6 @@ export function* findStashMatches({ item, fabrics, reservationsByFabric, setting
   yield;
   const partial = matches
     .filter(match => match.shortfall)
-    .sort((a, b) => b.score - a.score || a.shortfall.amountYards - b.shortfall.amountYards);
+    .sort((a, b) => b.score - a.score || a.uncutSqIn - b.uncutSqIn || b.freeSqIn - a.freeSqIn);
   return { complete, partial };
 }

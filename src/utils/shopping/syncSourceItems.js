@@ -1,7 +1,7 @@
 import { INCHES_PER_YARD } from '../../constants/units.js';
 import { getSettings } from '../settings/settingsRecord.js';
 import { putRecord } from '../storage/changes.js';
-import { createDemand } from './allocateSupply.js';
+import { createDemand } from './demand.js';
 import { buildCoverageChanges, getOpenDemand, listChosenFabricIds, resolveItems } from './coverage.js';
 import { createItem } from './itemChanges.js';
 

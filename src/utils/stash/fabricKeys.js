@@ -7,11 +7,11 @@ const keysByFabric = new WeakMap();
 
 const removeSpaces = text => text.replace(/ /g, '');
 
-/** Two texts have the same key when they differ only in case, accents, spacing, the style of apostrophe or the spelling of gray. */
+/** Two texts have the same key when they differ only in case, accents, spacing or the style of apostrophe. */
 export const createTextKey = text => removeSpaces(normalizeSearchText(text ?? ''));
 
 export function normalizeSearchText(text) {
-  return normalizeText(text).replace(/[‘’]/g, "'").replace(/grey/g, 'gray');
+  return normalizeText(text).replace(/[‘’]/g, "'");
 }
 
 function createFabricKeys(fabric) {
@@ -26,7 +26,7 @@ function createFabricKeys(fabric) {
     lightness: getFabricLightness(fabric),
     nameKey: removeSpaces(sortName),
     lineKey: removeSpaces(line),
-    searchText: `${sortName} ${line} ${normalizeSearchText(details)}`,
+    searchText: `${sortName} ${line} ${normalizeSearchText(details)}`.replace(/gr[ae]y\b/, 'gray grey'),
   };
 }
 

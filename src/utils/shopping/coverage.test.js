@@ -1,0 +1,139 @@
+import {
+  BABY_BACK_NEED,
+  BINDING_NEED,
+  createFabric,
+  createItemValues,
+  createSquaresNeed,
+  createStash,
+  createYardage,
+  CRIB_BATTING_NEED,
+  IMPERIAL,
+} from '../../../test/support/stashFixtures.js';
+import { deleteFabric, saveFabric } from '../stash/fabricChanges.js';
+import { formatItemAmount } from './describeItems.js';
+import { releaseFabric, reserveFabric } from './itemChanges.js';
+
+/** A stash whose one item, "item", has reserved all of `fabrics`. */
+function createCoveredStash(itemValues, ...fabrics) {
+  const fabricIds = fabrics.map(fabric => fabric.id);
+  return createStash({ fabrics, items: [createItemValues('item', { ...itemValues, fabricIds })] });
+}
+
+const coverItem = async (...args) => (await createCoveredStash(...args)).getItem('item');
+
+describe('an item with only an amount', () => {
+  test('is covered by a fabric of at least its area', async () => {
+    const item = await coverItem({ cutType: 'yardage', amountYards: 0.25 }, createFabric('dot'));
+    expect(item).toMatchObject({ status: 'covered', coveredByStashId: 'dot' });
+  });
+
+  test('takes whole fat quarters when it is for fat quarters', async () => {
+    const item = await coverItem({ amountYards: 0.5 }, createFabric('dot', { quantity: 3 }));
+    expect(item.reservations).toEqual([{ fabricId: 'dot', lengthsIn: [18, 18] }]);
+  });
+
+  test('lists only the fat quarters that are missing', async () => {
+    const item = await coverItem({ amountYards: 3 }, createFabric('dot', { quantity: 11 }));
+    expect(formatItemAmount(item, IMPERIAL)).toBe('1 fat quarter');
+  });
+
+  test('cannot take a fat quarter that another item reserves', async () => {
+    const items = ['first', 'second'].map(id => createItemValues(id, { fabricIds: ['dot'] }));
+    const stash = await createStash({ fabrics: [createFabric('dot')], items });
+    expect(stash.getItem('second')).toMatchObject({ status: 'to_buy', reservations: [] });
+  });
+});
+
+describe('an item with pieces', () => {
+  test('gets 48 of 54 squares from four fat quarters', async () => {
+    const item = await coverItem({ need: createSquaresNeed(54) }, createFabric('dot', { quantity: 4 }));
+    expect(item.shortfall.need).toMatchObject({ lengthIn: 4.875, pieces: [{ count: 6 }] });
+  });
+
+  test('is covered by two fabrics together', async () => {
+    const item = await coverItem(
+      { need: createSquaresNeed(54) },
+      createFabric('dot', { quantity: 4 }),
+      createFabric('spot'),
+    );
+    expect(item).toMatchObject({
+      status: 'covered',
+      reservations: [{ fabricId: 'dot' }, { fabricId: 'spot' }],
+    });
+  });
+
+  test('is matched without the squaring allowance', async () => {
+    expect((await coverItem({ need: BINDING_NEED }, createYardage('stripe', 20))).status).toBe('covered');
+  });
+
+  test('does not count the selvages of a 44 in bolt', async () => {
+    const item = await coverItem({ need: createSquaresNeed(9) }, createYardage('stripe', 5, { widthIn: 44 }));
+    expect(item.shortfall.need.pieces).toMatchObject([{ count: 1 }]);
+  });
+
+  test('needs one more binding strip when the stash yields seven of eight', async () => {
+    const item = await coverItem({ need: BINDING_NEED }, createYardage('stripe', 18));
+    expect(item.shortfall.need.lengthIn).toBe(2.5);
+  });
+});
+
+describe('a back', () => {
+  test('is not covered by fat quarters of any area', async () => {
+    expect(
+      (await coverItem({ need: BABY_BACK_NEED }, createFabric('dot', { quantity: 50 }))).reservations,
+    ).toEqual([]);
+  });
+
+  test('is covered by one separate length for each panel', async () => {
+    expect(
+      (await coverItem({ need: BABY_BACK_NEED }, createYardage('stripe', 45, { quantity: 2 }))).status,
+    ).toBe('covered');
+  });
+
+  test('lists the panel that does not fit, with one squaring allowance', async () => {
+    const item = await coverItem({ need: BABY_BACK_NEED }, createYardage('stripe', 87));
+    expect(item.shortfall.amountYards).toBeCloseTo(46 / 36);
+  });
+});
+
+test('batting is never covered by fabric', async () => {
+  const item = await coverItem({ need: CRIB_BATTING_NEED }, createYardage('wide', 200, { widthIn: 108 }));
+  expect(item).toMatchObject({ status: 'to_buy', reservations: [] });
+});
+
+test('reserving the same fabric twice counts it once', async () => {
+  const stash = await createCoveredStash({ amountYards: 0.5 }, createFabric('dot'));
+  await stash.commit(reserveFabric, 'item', 'dot');
+  expect(stash.getItem('item')).toMatchObject({ status: 'to_buy', reservations: [{ lengthsIn: [18] }] });
+});
+
+test.each([
+  ['deleting the fabric', deleteFabric, ['dot']],
+  ['releasing the fabric', releaseFabric, ['item', 'dot']],
+])('%s returns its item to the list', async (_, buildChanges, args) => {
+  const stash = await createCoveredStash({}, createFabric('dot'));
+  await stash.commit(buildChanges, ...args);
+  expect(stash.getItem('item')).toMatchObject({ status: 'to_buy', coveredByStashId: null, shortfall: null });
+});
+
+test('enlarging a fabric completes the item that it partly covered', async () => {
+  const stash = await createCoveredStash(
+    { need: createSquaresNeed(54) },
+    createFabric('dot', { quantity: 4 }),
+  );
+  await stash.commit(saveFabric, createFabric('dot', { quantity: 5 }));
+  expect(stash.getItem('item').status).toBe('covered');
+});
+
+test('shrinking a fabric leaves it with the first of its items', async () => {
+  const items = ['first', 'second'].map(id => createItemValues(id, { fabricIds: ['dot'] }));
+  const stash = await createStash({ fabrics: [createFabric('dot', { quantity: 2 })], items });
+  await stash.commit(saveFabric, createFabric('dot'));
+  expect(items.map(({ id }) => stash.getItem(id).status)).toEqual(['covered', 'to_buy']);
+});
+
+test('renaming a fabric writes only that fabric', async () => {
+  const stash = await createCoveredStash({}, createFabric('dot'));
+  const { changes } = await stash.commit(saveFabric, createFabric('dot', { name: 'Navy Dot' }));
+  expect(changes).toHaveLength(1);
+});

@@ -1,0 +1,39 @@
+import { INCHES_PER_YARD } from '../../constants/units.js';
+import { createPiecesNeed, getBuyLengthIn } from '../needs/fabricNeed.js';
+import { sumValues } from './supply.js';
+
+// A demand is `{ amountYards, need }`: a shopping item, or its shortfall.
+
+export const countPieces = pieces => sumValues(pieces.map(piece => piece.count));
+export const getPiecesArea = pieces =>
+  sumValues(pieces.map(piece => piece.count * piece.widthIn * piece.lengthIn));
+
+export const isBatting = ({ need }) => need?.kind === 'batting';
+
+export function createDemand(need, settings) {
+  return { need, amountYards: getBuyLengthIn(need, settings) / INCHES_PER_YARD };
+}
+
+/** The pieces that must fit by shape. A back always has some, so it is never matched by area. */
+export function listPieces(need) {
+  if (need?.kind !== 'panels' || need.pieces.length > 0) return need?.pieces ?? [];
+  return [
+    { widthIn: need.fabricWidthIn, lengthIn: need.lengthIn / need.lengthCount, count: need.lengthCount },
+  ];
+}
+
+function planLength(need) {
+  if (need.kind !== 'panels') return { lengthIn: createPiecesNeed(need).lengthIn ?? need.lengthIn };
+  return {
+    lengthIn: sumValues(need.pieces.map(piece => piece.count * piece.lengthIn)),
+    lengthCount: countPieces(need.pieces),
+  };
+}
+
+/** Shortens a shortfall of allocateSupply to the length that its remaining pieces take. */
+export function planShortfall(shortfall, settings) {
+  if (!shortfall?.need?.pieces.length) return shortfall;
+  const { need } = shortfall;
+  const planned = planLength(need);
+  return planned.lengthIn < need.lengthIn ? createDemand({ ...need, ...planned }, settings) : shortfall;
+}

@@ -1,0 +1,94 @@
+import {
+  BABY_BACK_NEED,
+  createFabric,
+  createItemValues,
+  createSquaresNeed,
+  createStash,
+  CRIB_BATTING_NEED,
+} from '../../../test/support/stashFixtures.js';
+import { deleteFabric, saveFabric } from '../stash/fabricChanges.js';
+import { markItemBought, movePurchaseToStash, unmarkItemBought } from './purchaseChanges.js';
+
+const AS_RED = { values: { id: 'purchase', colorFamily: 'red' } };
+
+async function buyItem(itemValues, fabrics = []) {
+  const stash = await createStash({ fabrics, items: [createItemValues('item', itemValues)] });
+  await stash.commit(markItemBought, 'item');
+  return stash;
+}
+
+async function buyAndStashItem(itemValues) {
+  const stash = await buyItem(itemValues);
+  await stash.commit(movePurchaseToStash, 'item', AS_RED);
+  return stash;
+}
+
+test('a purchase becomes a fabric of the length that the shop cut', async () => {
+  const stash = await buyAndStashItem({ need: BABY_BACK_NEED });
+  expect(stash.getFabric('purchase')).toMatchObject({
+    cutType: 'yardage',
+    widthIn: 40,
+    lengthIn: 94.5,
+    quantity: 1,
+  });
+});
+
+test('a purchase becomes a fabric only once', async () => {
+  const stash = await buyAndStashItem({});
+  await stash.commit(unmarkItemBought, 'item');
+  await stash.commit(markItemBought, 'item');
+  expect((await stash.commit(movePurchaseToStash, 'item', AS_RED)).changes).toEqual([]);
+});
+
+test('a purchase for a quilt stays reserved in the stash', async () => {
+  const stash = await buyAndStashItem({ need: BABY_BACK_NEED });
+  expect(stash.getItem('item').reservations).toEqual([{ fabricId: 'purchase', lengthsIn: [88] }]);
+});
+
+test('a purchase for no quilt is free in the stash', async () => {
+  const stash = await buyAndStashItem({});
+  expect(stash.getItem('item')).toMatchObject({ status: 'bought', reservations: [] });
+});
+
+test('a purchase can add to the quantity of a fabric', async () => {
+  const stash = await buyItem({ amountYards: 0.5 }, [createFabric('dot')]);
+  await stash.commit(movePurchaseToStash, 'item', { mergeIntoId: 'dot' });
+  expect(stash.listRecords('fabrics')).toMatchObject([{ id: 'dot', quantity: 3 }]);
+});
+
+test('batting does not become a fabric', async () => {
+  expect((await buyAndStashItem({ need: CRIB_BATTING_NEED })).listRecords('fabrics')).toEqual([]);
+});
+
+test('a purchase that was cut short puts the missing panel back on the list', async () => {
+  const stash = await buyAndStashItem({ need: BABY_BACK_NEED });
+  await stash.commit(saveFabric, { ...stash.getFabric('purchase'), lengthIn: 80 });
+  expect(stash.getItem('item')).toMatchObject({ status: 'to_buy', shortfall: { need: { lengthIn: 44 } } });
+});
+
+test('an item stays bought when its purchase leaves the stash', async () => {
+  const stash = await buyAndStashItem({ need: BABY_BACK_NEED });
+  await stash.commit(deleteFabric, 'purchase');
+  expect(stash.getItem('item')).toMatchObject({ status: 'bought', reservations: [] });
+});
+
+test('a bought item that loses its stash fabric lists what the purchase does not yield', async () => {
+  const stash = await buyItem({ need: createSquaresNeed(54), fabricIds: ['dot'] }, [
+    createFabric('dot', { quantity: 4 }),
+  ]);
+  await stash.commit(deleteFabric, 'dot');
+  expect(stash.getItem('item')).toMatchObject({
+    status: 'to_buy',
+    shortfall: { need: { pieces: [{ count: 46 }] } },
+  });
+});
+
+test('unmarking a purchase keeps what the stash covers', async () => {
+  const stash = await buyItem({ amountYards: 0.5, fabricIds: ['dot'] }, [createFabric('dot')]);
+  await stash.commit(unmarkItemBought, 'item');
+  expect(stash.getItem('item')).toMatchObject({
+    status: 'to_buy',
+    coveredByStashId: 'dot',
+    shortfall: { amountYards: 0.25 },
+  });
+});

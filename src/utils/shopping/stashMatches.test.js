@@ -1,0 +1,69 @@
+import {
+  BABY_BACK_NEED,
+  createFabric,
+  createItemValues,
+  createSquaresNeed,
+  createStash,
+  createYardage,
+  IMPERIAL,
+} from '../../../test/support/stashFixtures.js';
+import { runToCompletion } from '../async/slices.js';
+import { describeMatch } from './describeMatch.js';
+import { findStashMatches } from './stashMatches.js';
+import { groupReservationsByFabric } from './supply.js';
+
+async function findMatches(itemValues, fabrics, otherItems = []) {
+  const stash = await createStash({ fabrics, items: [...otherItems, createItemValues('item', itemValues)] });
+  const item = stash.getItem('item');
+  const reservationsByFabric = groupReservationsByFabric(stash.listRecords('shoppingItems'));
+  const { complete, partial } = runToCompletion(
+    findStashMatches({ item, fabrics, reservationsByFabric, settings: IMPERIAL }),
+  );
+  return {
+    completeIds: complete.map(match => match.fabric.id),
+    partialTexts: partial.map(match => describeMatch(item, match, IMPERIAL)),
+  };
+}
+
+const COLORED_FABRICS = ['red', 'teal', 'blue'].map(colorFamily =>
+  createFabric(colorFamily, { colorFamily }),
+);
+
+test('the same color ranks first, and a neighboring color next', async () => {
+  expect((await findMatches({ colorFamily: 'blue' }, COLORED_FABRICS)).completeIds).toEqual([
+    'blue',
+    'teal',
+    'red',
+  ]);
+});
+
+test('a color in the description counts when none is chosen', async () => {
+  expect(
+    (await findMatches({ description: 'Something TEAL, small print' }, COLORED_FABRICS)).completeIds[0],
+  ).toBe('teal');
+});
+
+test('the smallest fabric that covers the item ranks first', async () => {
+  const { completeIds } = await findMatches({}, [createYardage('long', 108), createYardage('short', 18)]);
+  expect(completeIds).toEqual(['short', 'long']);
+});
+
+test('a fabric that another item reserves is not suggested', async () => {
+  const otherItem = createItemValues('other', { fabricIds: ['dot'] });
+  expect(await findMatches({}, [createFabric('spot'), createFabric('dot')], [otherItem])).toEqual({
+    completeIds: ['spot'],
+    partialTexts: [],
+  });
+});
+
+test('a fabric with the area but not the shape says so', async () => {
+  const { partialTexts } = await findMatches({ need: createSquaresNeed(54) }, [
+    createFabric('dot', { quantity: 4 }),
+  ]);
+  expect(partialTexts).toEqual(['Has the area for 54 squares, but yields 48. Buy ¼ yd for the rest.']);
+});
+
+test('a length that is short of a back counts its panels', async () => {
+  const { partialTexts } = await findMatches({ need: BABY_BACK_NEED }, [createYardage('stripe', 54)]);
+  expect(partialTexts).toEqual(['Yields 1 of the 2 panels. Buy 1⅜ yd for the rest.']);
+});

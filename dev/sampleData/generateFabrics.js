@@ -1,4 +1,5 @@
 import { COLOR_FAMILIES, CUT_TYPES, FABRIC_VALUE_LABELS } from '../../src/constants/fabrics.js';
+import { putRecord } from '../../src/utils/storage/changes.js';
 
 const PRINT_NAMES = [
   'Dot',
@@ -57,4 +58,8 @@ export function generateFabrics(count) {
       projectIds: [],
     };
   });
+}
+
+export function addGeneratedFabrics(store, count) {
+  return store.runTransaction(() => generateFabrics(count).map(fabric => putRecord('fabrics', fabric)));
 }

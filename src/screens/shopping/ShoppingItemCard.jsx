@@ -3,46 +3,14 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.jsx';
 import { ListCard } from '../../components/Card.jsx';
-import { CheckRow } from '../../components/fields/CheckRow.jsx';
 import { Icon } from '../../components/Icon.jsx';
 import { Text } from '../../components/Text.jsx';
 import { SPACING } from '../../constants/theme.js';
-import { useFeedback } from '../../hooks/useFeedback.js';
-import { useRecordStore } from '../../hooks/useRecords.js';
-import { useTransaction } from '../../hooks/useTransaction.js';
 import { isBatting } from '../../utils/shopping/demand.js';
-import {
-  findUnstashedPurchase,
-  isPurchaseInStash,
-  markItemBought,
-  unmarkItemBought,
-} from '../../utils/shopping/purchaseChanges.js';
+import { findUnstashedPurchase } from '../../utils/shopping/purchaseChanges.js';
 import { AddToStashButton } from './AddToStashButton.jsx';
+import { BoughtCheckRow } from './BoughtCheckRow.jsx';
 import { ItemSummary } from './ItemSummary.jsx';
-
-function BoughtCheckRow({ item }) {
-  const store = useRecordStore();
-  const runTransaction = useTransaction();
-  const { showToast } = useFeedback();
-  const unmarkBought = () => runTransaction(transaction => unmarkItemBought(transaction, item.id));
-
-  async function setBought(isBought) {
-    if (isBought) {
-      const commit = await runTransaction(transaction => markItemBought(transaction, item.id));
-      if (commit) showToast(`Bought: ${item.description}`, { label: 'Undo', onPress: unmarkBought });
-    } else if (isPurchaseInStash(store, item)) {
-      showToast('This is in your stash now, so it stays bought.');
-    } else {
-      await unmarkBought();
-    }
-  }
-
-  return (
-    <CheckRow isChecked={item.status === 'bought'} onChange={setBought}>
-      <ItemSummary item={item} />
-    </CheckRow>
-  );
-}
 
 function MainAction({ item }) {
   const navigation = useNavigation();
@@ -81,7 +49,7 @@ export const ShoppingItemCard = memo(function ShoppingItemCard({ item }) {
           </View>
         </View>
       ) : (
-        <BoughtCheckRow item={item} />
+        <BoughtCheckRow key={item.id} item={item} />
       )}
       <View style={styles.actions}>
         <MainAction item={item} />

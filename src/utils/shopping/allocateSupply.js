@@ -45,7 +45,7 @@ function fitPartOfStrip(strip, request) {
   }
   if (fittingIn < MIN_PARTIAL_STRIP_IN) return null;
   const rest = { ...strip, lengthIn: strip.lengthIn - fittingIn + getJoinLossIn(strip) };
-  return { fits: false, usage: fitLength(fittingIn).usage, remainingPieces: [rest] };
+  return { ...fitLength(fittingIn), fits: false, remainingPieces: [rest] };
 }
 
 function fitNeed(need, cuts) {
@@ -73,7 +73,7 @@ function allocatePieces(need, supply, settings) {
   if (wholeLength && !(fit.fits && usedIn < need.lengthIn)) return wholeLength;
   if (usedIn === 0) return null;
   const shortfall = fit.fits ? null : createDemand({ ...need, pieces: fit.remainingPieces }, settings);
-  return { lengthsIn, shortfall };
+  return { lengthsIn, shortfall, layouts: fit.layouts };
 }
 
 function allocateArea({ need, amountYards }, cutType, supply, settings) {
@@ -103,7 +103,7 @@ function allocateArea({ need, amountYards }, cutType, supply, settings) {
  * Takes as much of `demand` as `supply` holds. `cutType` is that of the shopping item.
  * Returns `{ lengthsIn, shortfall }`, the length taken from each copy and the demand that is left (null when it is
  * met), or null when the supply yields nothing. A shortfall of pieces has the length of all of them until
- * planShortfall lays it out, which is the slow step.
+ * planShortfall lays it out, which is the slow step. `layouts` is that of fitPieces, when it placed the pieces.
  */
 export function allocateSupply({ demand, cutType, supply, settings }) {
   if (supply.lengthsIn.every(freeIn => freeIn === 0)) return null;

@@ -53,16 +53,18 @@ function resolveItem({ item, fabricIds }, { getFabric, listReservations, setting
   const { amountYards, need, cutType } = item;
   const wholeDemand = { amountYards, need };
   const reservations = [];
+  const allocations = [];
   let demand = wholeDemand;
 
   for (const { fabric, purchase } of listProviders(item, fabricIds, getFabric)) {
     const supply = fabric
       ? createFabricSupply(fabric, listReservations(fabric.id), need, settings)
-      : { cutType, widthIn: purchase.widthIn, lengthsIn: getFreeLengths(purchase, []) };
+      : { ...purchase, lengthsIn: getFreeLengths(purchase, []) };
     const allocation = allocateSupply({ demand, cutType, supply, settings });
     if (!allocation) continue;
     if (fabric)
       reservations.push({ fabricId: fabric.id, lengthsIn: trimTrailingZeros(allocation.lengthsIn) });
+    allocations.push({ fabric, purchase, need: demand.need, layouts: allocation.layouts });
     demand = planShortfall(allocation.shortfall, settings);
     if (!demand) break;
   }
@@ -71,6 +73,8 @@ function resolveItem({ item, fabricIds }, { getFabric, listReservations, setting
   return {
     ...item,
     reservations,
+    // How each provider is cut, for cutting instructions. It is not stored.
+    allocations,
     coveredByStashId: reservations[0]?.fabricId ?? null,
     shortfall: demand === wholeDemand ? null : demand,
     status: demand ? 'to_buy' : metStatus,

@@ -56,6 +56,7 @@ const needItemArbitrary = fc.oneof(
 );
 const itemArbitrary = fc.oneof(
   needItemArbitrary,
+  needItemArbitrary.map(values => ({ ...values, cutType: 'fat_quarter' })),
   amountItemArbitrary,
   fc.integer({ min: 1, max: 8 }).map(count => ({ amountYards: count / 4 })),
 );

@@ -4,7 +4,7 @@ import { formatCount, isAtMost } from '../measure/index.js';
 import { formatCutCount, isPrecut } from '../stash/fabricAmount.js';
 import { sortAscending } from '../storage/sortRecords.js';
 import { isBatting } from './demand.js';
-import { planPurchase } from './purchaseChanges.js';
+import { planPurchase } from './planPurchase.js';
 import { sumValues } from './supply.js';
 
 const GROUP_TITLES = { to_buy: 'To buy', covered: 'Covered by your stash', bought: 'Bought' };
@@ -16,7 +16,7 @@ const listShownPurchases = (item, settings) =>
 
 /** The amount to ask for in a shop: "2⅝ yd", "3 fat quarters" or the name of a batting pack. */
 export function formatItemAmount(item, measure) {
-  const formatAmount = ({ pack, lengthIn, quantity }) =>
+  const formatAmount = ({ cutType, pack, lengthIn, quantity }) =>
     isPrecut(item.cutType)
       ? formatCutCount(quantity, item.cutType)
       : (pack ?? measure.formatYardage(lengthIn));
@@ -25,11 +25,12 @@ export function formatItemAmount(item, measure) {
 
 /** What else matters at the counter: an unusual width, the yardage of fat cuts, the color and the designer line. */
 export function listItemDetails(item, measure) {
-  const { need, cutType, colorFamily, value, designerLine } = item;
+  const { need, colorFamily, value, designerLine } = item;
   const hasSpecialWidth =
     need && !need.pack && (isBatting(item) || !isAtMost(need.fabricWidthIn, measure.usableWidthIn));
-  const quantity = sumValues(listShownPurchases(item, measure).map(purchase => purchase.quantity));
-  const hasYardEquivalent = FAT_CUT_TYPES.includes(cutType) && measure.buyingUnits === 'imperial';
+  const [{ cutType, quantity }, ...otherPurchases] = listShownPurchases(item, measure);
+  const hasYardEquivalent =
+    FAT_CUT_TYPES.includes(cutType) && otherPurchases.length === 0 && measure.buyingUnits === 'imperial';
   return [
     hasSpecialWidth && `${measure.formatLength(need.fabricWidthIn)} wide`,
     hasYardEquivalent && measure.formatYardage(quantity * CUT_TYPES[cutType].yardsEach * INCHES_PER_YARD),
@@ -42,19 +43,15 @@ export function listItemDetails(item, measure) {
 /** The totals of `items`, such as ["5⅛ yd", "2 fat quarters", "1 batting"]. Each item is rounded before it is added. */
 export function listTotals(items, measure) {
   const fabricItems = items.filter(item => !isBatting(item));
-  const sumPurchases = (matchesCutType, property) =>
-    sumValues(
-      fabricItems
-        .filter(item => matchesCutType(item.cutType))
-        .flatMap(item => listShownPurchases(item, measure))
-        .map(purchase => purchase[property]),
-    );
-  const lengthIn = sumPurchases(cutType => !isPrecut(cutType), 'lengthIn');
+  const purchases = fabricItems.flatMap(item => listShownPurchases(item, measure));
+  const sumPurchases = (cutType, property) =>
+    sumValues(purchases.filter(purchase => purchase.cutType === cutType).map(purchase => purchase[property]));
+  const lengthIn = sumPurchases('yardage', 'lengthIn');
   const precutTotals = Object.keys(CUT_TYPES)
     .filter(isPrecut)
-    .map(precutType => {
-      const count = sumPurchases(cutType => cutType === precutType, 'quantity');
-      return count > 0 && formatCutCount(count, precutType);
+    .map(cutType => {
+      const count = sumPurchases(cutType, 'quantity');
+      return count > 0 && formatCutCount(count, cutType);
     });
   const battingCount = items.length - fabricItems.length;
   return [

@@ -3,6 +3,7 @@ import {
   BABY_BACK_NEED,
   BINDING_NEED,
   createItemValues,
+  createSquaresNeed,
   createStash,
   CRIB_BATTING_NEED,
   IMPERIAL,
@@ -20,6 +21,18 @@ test.each([
   ['yards', { need: BABY_BACK_NEED }, IMPERIAL, '2⅝ yd'],
   ['meters, rounded once', { need: BABY_BACK_NEED }, METRIC, '2.4 m'],
   ['a count of precuts', { amountYards: 0.75 }, METRIC, '3 fat quarters'],
+  [
+    'the precuts that yield its pieces',
+    { need: createSquaresNeed(100), cutType: 'fat_quarter' },
+    IMPERIAL,
+    '9 fat quarters',
+  ],
+  [
+    'yardage when a piece does not fit its precut',
+    { need: BABY_BACK_NEED, cutType: 'fat_quarter' },
+    IMPERIAL,
+    '2⅝ yd',
+  ],
   ['the name of a batting pack', { need: CRIB_BATTING_NEED }, IMPERIAL, 'Crib pack'],
 ])('an amount reads as %s', (_, values, measure, expected) => {
   expect(formatItemAmount(createOpenItem(values), measure)).toBe(expected);

@@ -3,7 +3,6 @@ import { formatReservedAmount } from '../stash/fabricAmount.js';
 import { countPieces, getPiecesArea, listPieces, planShortfall } from './demand.js';
 import { getOpenDemand } from './coverage.js';
 import { formatItemAmount } from './describeItems.js';
-import { sumValues } from './supply.js';
 
 function getPieceNoun(need) {
   if (need.kind === 'panels') return 'panel';

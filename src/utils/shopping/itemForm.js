@@ -6,7 +6,7 @@ import { roundPurchase } from '../measure/index.js';
 import { isPrecut } from '../stash/fabricAmount.js';
 import { QUANTITY_FIELD, validateProperties } from '../stash/fabricForm.js';
 import { shoppingItemSchema } from '../storage/schemas/shoppingItem.js';
-import { planPurchase } from './purchaseChanges.js';
+import { planPurchase } from './planPurchase.js';
 
 /** The values of the item editor. `item` is null for a new item. */
 export function createItemFormValues(item, settings) {
@@ -23,12 +23,12 @@ export function createItemFormValues(item, settings) {
 }
 
 /**
- * The field for the amount, or null when it is fixed: a pack, or an item with a purchase.
+ * The field for the amount, or null when it is fixed: a pack, calculated precuts, or an item with a purchase.
  * A calculated amount can be raised, but not cut below its need.
  */
 export function getAmountField(item, cutType, settings) {
   if (item?.need?.pack || item?.purchases.length > 0) return null;
-  if (isPrecut(cutType)) return QUANTITY_FIELD;
+  if (isPrecut(cutType)) return item?.need ? null : QUANTITY_FIELD;
   const field = { name: 'lengthIn', type: 'yardage', label: 'Amount', max: MAX_YARDAGE_IN };
   if (!item?.need) return field;
   const listedIn = roundPurchase(item.amountYards * INCHES_PER_YARD, settings.buyingUnits);

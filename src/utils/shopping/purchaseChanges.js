@@ -1,37 +1,12 @@
-import { CUT_TYPES } from '../../constants/fabrics.js';
 import { MAX_NAME_LENGTH, MAX_YARDAGE_IN } from '../../constants/limits.js';
-import { INCHES_PER_YARD } from '../../constants/units.js';
-import { ceilCount, roundPurchase } from '../measure/index.js';
+import { ceilCount } from '../measure/index.js';
 import { getSettings } from '../settings/settingsRecord.js';
-import { isPrecut } from '../stash/fabricAmount.js';
 import { mergeFabric } from '../stash/mergeFabric.js';
 import { createId, putRecord } from '../storage/changes.js';
 import { isBatting } from './demand.js';
-import { buildCoverageChanges, createRequest, getOpenDemand, listChosenFabricIds } from './coverage.js';
+import { buildCoverageChanges, createRequest, listChosenFabricIds } from './coverage.js';
 import { updateItem } from './itemChanges.js';
-
-/** The purchase that meets the open demand of `item`: whole precuts, a pack, or a length rounded up to the shop's step. */
-export function planPurchase(item, settings) {
-  const { amountYards, need } = getOpenDemand(item);
-  if (isPrecut(item.cutType)) {
-    const { widthIn, lengthIn, yardsEach } = CUT_TYPES[item.cutType];
-    return {
-      widthIn,
-      lengthIn,
-      quantity: Math.max(1, ceilCount(amountYards / yardsEach)),
-      pack: null,
-      fabricId: null,
-    };
-  }
-  const exactIn = amountYards * INCHES_PER_YARD;
-  return {
-    widthIn: need?.fabricWidthIn ?? settings.usableWidthIn,
-    lengthIn: need?.pack ? exactIn : roundPurchase(exactIn, settings.buyingUnits),
-    quantity: 1,
-    pack: need?.pack ?? null,
-    fabricId: null,
-  };
-}
+import { planPurchase } from './planPurchase.js';
 
 export function markItemBought(transaction, itemId) {
   if (transaction.getRecord('shoppingItems', itemId)?.status !== 'to_buy') return [];
@@ -68,14 +43,14 @@ export function getStashName(records, { description, need, projectId }) {
 
 /** The fabric values of the item's first unstashed purchase. `colorFamily` is null when the item has none. */
 export function createPurchasedFabric(records, item) {
-  const { widthIn, lengthIn, quantity } = findUnstashedPurchase(item);
+  const { cutType, widthIn, lengthIn, quantity } = findUnstashedPurchase(item);
   const boltCount = ceilCount(lengthIn / MAX_YARDAGE_IN);
   return {
     name: getStashName(records, item),
     colorFamily: item.colorFamily,
     value: item.value ?? 'medium',
     designerLine: item.designerLine,
-    cutType: item.cutType,
+    cutType,
     widthIn,
     lengthIn: Math.min(lengthIn, MAX_YARDAGE_IN),
     quantity: quantity * boltCount,

@@ -1,11 +1,10 @@
-import { INCHES_PER_YARD } from '../../constants/units.js';
 import { getSettings } from '../settings/settingsRecord.js';
 import { putRecord } from '../storage/changes.js';
 import { createDemand } from './demand.js';
-import { buildCoverageChanges, getOpenDemand, listChosenFabricIds, resolveItems } from './coverage.js';
+import { buildCoverageChanges, listChosenFabricIds, resolveItems } from './coverage.js';
 import { createItem } from './itemChanges.js';
 
-// An entry is `{ need, description?, colorFamily?, value?, designerLine?, stashFabricIds?, chosenFabricIds? }`.
+// An entry is `{ need, description?, cutType?, colorFamily?, value?, designerLine?, stashFabricIds?, chosenFabricIds? }`.
 // `stashFabricIds` are reserved in order, and only the shortfall is listed to buy. They replace those of the
 // last sync, whereas `chosenFabricIds` stay reserved like fabrics that were chosen on the list.
 
@@ -30,6 +29,7 @@ export function createSourceUpdate(records, { source, projectId = null, entries 
       );
       const item = {
         ...existing,
+        cutType: 'yardage',
         ...details,
         ...createDemand(need, getSettings(records)),
         projectId,
@@ -61,18 +61,7 @@ export function syncSourceItems(transaction, request) {
   ];
 }
 
-/**
- * Returns what syncSourceItems would make of each entry, without writing:
- * `{ status, reservations, remainingNeed, buyLengthIn }`. `records` must be fully loaded.
- */
+/** Returns the item that syncSourceItems would make of each entry, without writing. `records` must be fully loaded. */
 export function previewCoverage(records, request) {
-  return resolveItems(records, createSourceUpdate(records, request)).map(item => {
-    const demand = item.status === 'to_buy' ? getOpenDemand(item) : { need: null, amountYards: 0 };
-    return {
-      status: item.status,
-      reservations: item.reservations,
-      remainingNeed: demand.need,
-      buyLengthIn: demand.amountYards * INCHES_PER_YARD,
-    };
-  });
+  return resolveItems(records, createSourceUpdate(records, request));
 }

@@ -28,6 +28,7 @@ const demandShape = {
 };
 
 const purchaseSchema = z.object({
+  cutType: createEnumSchema(CUT_TYPES).default('yardage'),
   widthIn: z.number().positive(),
   lengthIn: z.number().positive(),
   quantity: fabricSchema.shape.quantity,

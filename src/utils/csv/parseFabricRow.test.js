@@ -82,7 +82,7 @@ test.each([
   [{ Yards: '2-Jan' }, 'turned this into a date'],
   [{ Yards: '1/2/2027' }, 'turned this into a date'],
   [{ Cut: 'FQ', Qty: '1.5' }, 'whole number'],
-  [{ Cut: 'FQ', Qty: '1.000' }, 'could be 1 or 1000'],
+  [{ Cut: 'FQ', Qty: '1.000' }, 'could be 1000 or 1'],
   [{ Cut: 'FQ', Amount: 'F8' }, 'disagrees'],
   [{ Amount: '2 yd', Length: '1 yd' }, 'disagree'],
   [{ Cut: 'FQ', Yards: '0.4' }, 'does not fit the cut'],

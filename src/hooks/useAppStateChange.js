@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 
-/** Calls `listener` each time the app enters `targetState` ('active' or 'background'). */
+/** Calls `listener` each time the app enters `targetState` (an AppState value). */
 export function useAppStateChange(targetState, listener) {
   useEffect(() => {
     const subscription = AppState.addEventListener('change', appState => {

@@ -11,6 +11,8 @@ import { BILLING_MESSAGES } from '../../constants/billingMessages.js';
 import { COLORWAYS, SPACING } from '../../constants/theme.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useEntitlement } from '../../hooks/useEntitlement.js';
+import { useRecordCount } from '../../hooks/useRecords.js';
+import { useExportBackup } from '../backup/useExportBackup.js';
 import { PlanCard } from './PlanCard.jsx';
 import { usePlans } from './usePlans.js';
 
@@ -27,6 +29,19 @@ function RenewalTerms({ hasTrial }) {
       Renews automatically at the price shown until you cancel in your app store, at least 24 hours before
       renewal.
     </Text>
+  );
+}
+
+function ExportWorkButton() {
+  const { exportBackup, progressDialog } = useExportBackup();
+  const recordCount =
+    useRecordCount('projects') + useRecordCount('fabrics') + useRecordCount('shoppingItems');
+  if (recordCount === 0) return null;
+  return (
+    <>
+      <Button variant="outline" label="Export my saved work" onPress={exportBackup} />
+      {progressDialog}
+    </>
   );
 }
 
@@ -78,6 +93,7 @@ export function PaywallScreen({ navigation }) {
         label="Restore purchases"
         onPress={async () => setMessage(await restorePurchases())}
       />
+      <ExportWorkButton />
       <View style={styles.links}>
         {['Support', 'Terms', 'Privacy'].map(route => (
           <Button key={route} variant="text" label={route} onPress={() => navigation.navigate(route)} />

@@ -1,0 +1,202 @@
+import { createCalculatorLink, LINKS } from '../links.js';
+
+export const FINISHING_ANSWERS = [
+  {
+    id: 'basting',
+    questions: ['How do I baste a quilt?', 'What is a quilt sandwich?', 'Is spray basting better than pins?'],
+    keywords: 'safety pin layers hold together adhesive glue apart',
+    text: 'Basting holds the three layers of the quilt sandwich together while you quilt. Tape the backing face down, smooth but not stretched, then add the batting and the top. Working from the center out, put a safety pin about every 4 in, or use basting spray with a window open. Don’t baste a quilt that’s going to a longarmer.',
+  },
+  {
+    id: 'walking-foot',
+    questions: ['What is a walking foot?', 'Do I need a walking foot?', 'How do I quilt straight lines?'],
+    keywords: 'even feed presser crosshatch grid',
+    text: 'A walking foot feeds the top layer at the same pace as the bottom, so the layers don’t shift or pucker. Use it for straight-line quilting and for binding. Start near the middle with a 3 mm stitch, and follow painter’s tape or the foot’s guide bar.',
+  },
+  {
+    id: 'stitch-in-the-ditch',
+    questions: ['What is stitch in the ditch?'],
+    keywords: 'ditch sitd',
+    text: 'Stitching in the ditch is quilting right in the seam line, on its low side, so that the stitches almost vanish. It’s a good way to anchor a quilt. Use a walking foot, and keep it for seams pressed to one side; beside an open seam, quilt a little to the side.',
+  },
+  {
+    id: 'free-motion',
+    questions: ['What is free motion quilting?', 'How do I start free motion quilting?'],
+    keywords: 'fmq stipple meander darning foot feed dogs drop',
+    text: 'In free-motion quilting you drop the feed dogs, fit a darning foot and move the quilt yourself, like drawing with the needle. Even stitches come from matching your hands to the machine’s speed. Practice loops and meanders on a scrap sandwich first; grippy gloves help.',
+  },
+  {
+    id: 'hand-quilting',
+    questions: ['How do I quilt by hand?', 'What needle and thread for hand quilting?'],
+    keywords: 'hoop thimble betweens big stitch rocking',
+    text: 'Hand quilting is a running stitch through all three layers. Use a short needle called a between (size 8 to 10), hand-quilting thread, a thimble and a loosely set hoop. Pop the knot into the batting and rock the needle. For big-stitch quilting, use size 8 perle cotton. I’m partial to it.',
+  },
+  {
+    id: 'tying',
+    questions: ['How do I tie a quilt?', 'Can I tie instead of quilting?'],
+    keywords: 'tied tying yarn knots tuft',
+    text: 'Tying is quick and keeps a quilt puffy. With perle cotton or yarn, take a small stitch through all the layers and tie a square knot, about every 4 in. Choose a batting that allows that spacing, such as polyester or cotton with scrim.',
+  },
+  {
+    id: 'quilting-design',
+    questions: [
+      'How do I choose a quilting design?',
+      'What is a pantograph?',
+      'What is edge to edge quilting?',
+    ],
+    keywords: 'allover custom echo motif panto',
+    text: 'Curves soften angular piecing, and straight lines look calm and modern. Busy prints hide fancy stitching, so save that for plain areas. Edge-to-edge quilting repeats one design, called a pantograph, over the whole top; custom quilting treats each area differently and costs more.',
+  },
+  {
+    id: 'large-quilt',
+    questions: [
+      'How do I quilt a large quilt on a home machine?',
+      'Can I quilt a king on my regular sewing machine?',
+    ],
+    keywords: 'domestic big small throat harp queen bulk myself',
+    text: 'Yes, a home machine can do it. Baste well, quilt from the center outward so that no more than half is ever under the arm, and roll or puddle the rest. Support the weight on a table behind you and to your left, and use a walking foot for straight lines.',
+  },
+  {
+    id: 'marking',
+    questions: ['How do I mark quilting lines?', 'Which marking pen is safe on fabric?'],
+    keywords: 'marker chalk hera pencil frixion erasable soluble',
+    text: 'A hera marker or painter’s tape leaves nothing to remove. Chalk and water-soluble pens work well too, but test on a scrap and don’t iron over the marks. Heat-erasable ink can come back in the cold or leave a pale line.',
+  },
+  {
+    id: 'quilt-as-you-go',
+    questions: ['What is quilt as you go?'],
+    keywords: 'qayg sections',
+    text: 'With quilt as you go (QAYG), you quilt each block or section with its own batting, then join the quilted pieces, often with narrow strips over the seams. It keeps the bulk small on a home machine.',
+  },
+  {
+    id: 'thread-ends',
+    questions: ['How do I bury thread ends?', 'How do I start and stop a line of quilting?'],
+    keywords: 'tails secure knot hide',
+    text: 'Pull the bobbin thread up to the top before you start. Then either lock each end with a few tiny stitches, or leave tails, knot them close to the quilt, and use a hand needle to pop the knot into the batting.',
+  },
+  {
+    id: 'squaring-quilt',
+    questions: [
+      'How do I square up my quilt?',
+      'How do I trim a quilt before binding?',
+      'My quilt is not square',
+    ],
+    keywords: 'top crooked wonky excess after quilting',
+    text: 'Measure the width and the length in three places each; within about ½ in is square enough. After quilting, lay a large square ruler on each corner and trim, then join the corners with a long ruler. A slightly skewed quilt can be dampened, pinned square and left to dry.',
+    link: LINKS.checklist,
+  },
+  {
+    id: 'binding-method',
+    questions: ['How do I bind a quilt?', 'What is binding?', 'Should I sew binding by hand or machine?'],
+    keywords: 'attach finish edges double fold french put',
+    text: 'Binding is the strip that covers a quilt’s raw edge. Join 2½ in strips on the diagonal, press them in half lengthwise, and sew to the front with a ¼ in seam, mitering each corner. Fold it to the back and stitch by hand, or sew it to the back first and topstitch on the front by machine.',
+    link: createCalculatorLink('binding_straight'),
+  },
+  {
+    id: 'binding-width',
+    questions: ['How wide should I cut binding strips?', 'What width is best for binding?'],
+    keywords: 'narrow standard',
+    text: 'Cut double-fold binding 2½ in wide for most quilts and for machine finishing, or 2¼ in for a snug binding finished by hand. Go up to 2¾ or 3 in over minky or thick batting. Tell me your quilt’s size and I’ll count the strips.',
+    link: createCalculatorLink('binding_straight'),
+  },
+  {
+    id: 'binding-corners',
+    questions: [
+      'How do I miter binding corners?',
+      'My binding corners look messy',
+      'How do I miter corners?',
+    ],
+    keywords: 'neat sharp crisp rounded',
+    text: 'Stop sewing ¼ in from the corner and stitch off toward the point. Fold the binding straight up to make a 45° fold, then straight down along the next side, with the fold level with the edge. Sew from the top. The miter forms by itself when you turn it over.',
+  },
+  {
+    id: 'binding-joins',
+    questions: ['How do I join the ends of my binding?', 'How do I join binding strips?'],
+    keywords: 'tails diagonal overlap close connect final',
+    text: 'Leave two 10 in tails and a gap between them. Lay one tail over the other and trim so that they overlap by the cut width of the strip. Open both, cross them at right angles, right sides together, and sew on the diagonal. Strips join the same way, which spreads the bulk.',
+  },
+  {
+    id: 'bias-or-straight',
+    questions: [
+      'When do I need bias binding?',
+      'Is bias or straight grain binding better?',
+      'What is bias binding?',
+    ],
+    keywords: 'curved scalloped rounded edges difference',
+    text: 'Straight-grain binding is right for straight edges, and it’s easier and takes less fabric. Bias binding is cut at 45°, so it stretches: you need it for curves, scallops and rounded corners. It also wears a little longer, and it turns stripes diagonal.',
+    link: createCalculatorLink('binding_bias'),
+  },
+  {
+    id: 'backing-overhang',
+    questions: [
+      'How much bigger should the backing be than the top?',
+      'How much extra backing and batting does a longarmer need?',
+    ],
+    keywords: 'overhang larger overage margin each side',
+    text: 'Make the backing and the batting 4 in larger than the top on every side, so 8 in wider and 8 in longer. Some longarmers ask for up to 6 in a side, so check with yours. For quilting at home, 2 to 3 in a side will do.',
+    link: LINKS.finishPlanner,
+  },
+  {
+    id: 'piecing-backing',
+    questions: ['How do I piece a backing?', 'Should the backing seam be vertical or horizontal?'],
+    keywords: 'back panels join direction run seams',
+    text: 'Trim off the selvages, join the panels with a ½ in seam and press it open. Horizontal seams often take less fabric on smaller quilts, and vertical ones on long quilts. The Finish Planner compares every way that works for your size.',
+    link: LINKS.finishPlanner,
+  },
+  {
+    id: 'wide-back',
+    questions: ['What is wide back fabric?', 'Is a wide back better than a pieced backing?'],
+    keywords: 'seamless cheaper worth',
+    text: 'Wide-back fabric is about 108 in wide, so it backs most quilts in one piece with no seam. On a bed quilt it often costs less than piecing regular fabric. It can shrink several inches and is often cut crooked, so measure it after washing.',
+    link: LINKS.finishPlanner,
+  },
+  {
+    id: 'backing-fabric',
+    questions: [
+      'What fabric is best for the backing?',
+      'Can I use a bed sheet as backing?',
+      'What is backing?',
+    ],
+    keywords: 'back',
+    text: 'The backing is the quilt’s bottom layer. Quilting cotton is the easiest, and a busy print hides wobbly stitches. Flannel and minky are cozy. A cotton sheet works if you prewash it and its thread count is low, around 200; a tight weave is hard to needle, so ask your longarmer first.',
+  },
+  {
+    id: 'longarm-preparation',
+    questions: [
+      'How do I prepare my quilt for the longarmer?',
+      'What should I do before sending my top to be quilted?',
+    ],
+    keywords: 'longarm prep ready quilter take drop off bring',
+    text: 'Press the top and the backing, square them up, and trim loose threads. Make the backing and batting 4 in larger on each side, mark the top edge, and stay-stitch any bias or pieced edges. Don’t baste. The Longarm Checklist in the Finish Planner keeps track for each project.',
+    link: LINKS.checklist,
+  },
+  {
+    id: 'longarm-term',
+    questions: [
+      'What is a longarm?',
+      'What do longarmers usually charge?',
+      'How do I find a longarm quilter?',
+    ],
+    keywords: 'typical average going rate price fair',
+    text: 'A longarm is a large machine that moves over a quilt held on a frame, and a longarmer quilts your top on one for a fee. Edge-to-edge designs often run 2 to 3.5 cents a square inch, and custom work more. Your quilt shop or guild will know someone. Give me the size and the rate, and I’ll estimate it.',
+    link: createCalculatorLink('longarm_cost'),
+  },
+  {
+    id: 'stay-stitching',
+    questions: ['What is stay stitching?', 'What is a victory lap?'],
+    keywords: 'staystitch',
+    text: 'Stay-stitching, or a victory lap, is a line of stitching about ⅛ in from the edge, all around a finished top. It keeps seams from opening and bias edges from stretching during quilting, and the binding hides it.',
+  },
+  {
+    id: 'labels',
+    questions: ['What should I put on a quilt label?', 'How do I label a quilt?'],
+    keywords: 'sign write',
+    text: 'Put your name, the date and the place on the label, with who it’s for and how to wash it. Write on cotton with a permanent fabric pen and heat-set it, then stitch it to a back corner or catch two sides in the binding.',
+  },
+  {
+    id: 'hanging',
+    questions: ['How do I hang a quilt on the wall?', 'How do I make a hanging sleeve?'],
+    keywords: 'display rod dowel show',
+    text: 'Sew a hanging sleeve: hem the ends of a 9 in strip a little shorter than the quilt is wide, sew it into a tube, and hand stitch it across the top of the back with some slack for the rod. Shows usually ask for a 4 in sleeve. Hang the quilt out of direct sun.',
+  },
+];

@@ -1,0 +1,146 @@
+const createWordSet = words => new Set(words.trim().split(/\s+/));
+
+/** Words that say nothing about a question's subject. */
+export const STOP_WORDS = createWordSet(`
+  a able about actually advice advise after again ago ah all allow almost along also always am an and any anyone
+  anything anyway anywhere approx approximately are around as ask asked asking at awful be because become been
+  being best better bit both but by call called calls came can come comes coming could currently day dear
+  decide define definition describe did do does doing done during each either else end ended even ever every
+  exactly explain feel few figure for from get gets getting give given gives go goes going gonna good got gotten
+  great had happen happened happening has have having he hear heard hearing hello help her here hers hey hi him
+  his hmm hope how i id idea ideas if ill im in into is it its ive just kind kinda know last let lets like little
+  lot lots made make makes making may maybe me mean meaning means meant might mine most mostly much must my
+  myself need needed needs no normally not now of often oh ok okay on once one ones only onto oops or other our
+  out over people perhaps please pls plz possible possibly pretty probably proper properly question quite rather
+  really recommend recommended recommendation roughly said say saying says see seem seems she should so some
+  something sometimes sorry still such suggest suggestion suggestions suppose supposed sure tell term terrible
+  than thank thanks that thats the their them then there theres these they theyre thing things think thinking
+  this those though thought tip tips to today told too totally trick tricks tried trying typically u um up ur us
+  use used uses using usually versus very via vs wait wanna want wanted wants was way ways we well went were what
+  whats when whenever where wheres whether which while who whos why will wish with within wonder wondering would
+  x yes yesterday yet you youd your youre yours
+  aunt daughter friend granddaughter grandson husband mom mother mum nephew niece sister son wife
+`);
+
+/** Phrases that are read as one word, in the order that they are applied. */
+export const PHRASES = [
+  [/half ?squares?(?: triangles?)?|triangle squares?/, 'hst'],
+  [/(?<!fat )quarter ?squares?(?: triangles?)?|hour ?glass(?:es)?/, 'qst'],
+  [/squares? (?:in|within) (?:a )?squares?|economy blocks?|diamond in a square/, 'squareinsquare'],
+  [/flying (?:geese|goose)/, 'geese'],
+  [/fat (?:quarter|1\/4|qtr)(s?)/, 'fatquarter$1'],
+  [/fat (?:eighth|eight|8 th|1\/8)(s?)/, 'fateighth$1'],
+  [/jelly roll(s?)/, 'jellyroll$1'],
+  [/layer cake(s?)/, 'layercake$1'],
+  [
+    /(?:extra )?wide back(?:s|ing)?(?<!\d ?(?:"|in|inch|inches|cm)? wide back(?:s|ing)?)|extra wide/,
+    'wideback',
+  ],
+  [/long ?arm(?:s|er|ers|ing|ed)?/, 'longarm'],
+  [/pre (wash|cut|shr[iau]nk)(\w*)/, 'pre$1$2'],
+  [/magic (?:8|eight)/, 'magic 8 at a time'],
+  [/(?:one|1) way|(?:one|1) direction(?:al)?/, 'directional'],
+  [/(?:nine|9) patch(?:es)?/, 'ninepatch'],
+  [/(?:four|4) patch(?:es)?/, 'fourpatch'],
+  [/on point|diagonal set(?:ting)?|set diagonally/, 'onpoint'],
+  [/corner stones?/, 'cornerstones'],
+  [/width of (?:the )?fabric/, 'wof'],
+  [/(?:square|sq)\.? ?(?:inch(?:es)?|in\b\.?(?! (?:a|the|my|size|each)\b))|sqin|psi/, 'squareinch'],
+  [/free motion/, 'fmq'],
+  [/quilt as you go/, 'qayg'],
+  [/edge to edge|e 2 e/, 'pantograph'],
+  [/stay stitch(?:ing|ed)?/, 'staystitch'],
+  [/back stitch(?:ing|ed)?/, 'backstitch'],
+  [/back(?:ing|ed)? (?:(?:it|them|everything|my \w+) )?up/, 'backup'],
+  [/black (?:and|&|n) white|b ?[&/] ?w|gr[ae]y ?scale|monochrome/, 'grayscale'],
+  [/(?:t|tee) shirts?/, 'tshirt'],
+  [/y seams?|set in seams?/, 'yseam'],
+  [/wall ?hangings?/, 'wallhanging'],
+  [/80 ?[/ ] ?20/, 'blend batting'],
+  [/wi fi/, 'wifi'],
+  [/e mail/, 'email'],
+  [/(?:log|sign) in/, 'login'],
+  [/(?:ran|run|runs|running) (?:out|short)/, 'runout'],
+  [/go(?:es)? (?:well |nicely |best )?(?:with|together)|work together/, 'coordinate'],
+  [/lin(?:e|es|ed|ing) up|match(?:es|ing)? up/, 'align'],
+  [/(?:square|squaring|squared) up/, 'squareup'],
+  [/stands? out/, 'pop'],
+  [/stands? for|short for/, 'means'],
+  [/get rid of/, 'delete'],
+  [/keeps? (?:on )?(?=\w+ing\b)/, ''],
+  [/(?:ca|wo|do|does|did|is|are|was|were|could|would|should|has|have)nt|cannot/, 'not'],
+].map(([pattern, replacement]) => [new RegExp(`\\b(?:${pattern.source})\\b`, 'g'), replacement]);
+
+/** In each row, the first word stands for the others: UK spellings, abbreviations and irregular forms. */
+export const SYNONYM_ROWS = [
+  'app application piecewise',
+  'baby babies infant newborn grandbaby',
+  'backing backings',
+  'batting battings wadding batt batts filling stuffing',
+  'big large huge giant',
+  'bigger larger',
+  'bind bound',
+  'bleed bled',
+  'border boarder',
+  'break broke snap',
+  'calculator calc',
+  'cancel cancelled cancelling cancellation',
+  'catalog catalogue',
+  'center centre middle',
+  'centimeter centimetre cm cms',
+  'choose pick select',
+  'color colour',
+  'cozy cosy',
+  'delete erase',
+  'dry dried dryer drier',
+  'fabric material cloth',
+  'fateighth fe',
+  'fatquarter fq fqs',
+  'fiber fibre',
+  'foot feet ft',
+  'geese goose',
+  'gray grey',
+  'inch inches ins',
+  'lie lay lying laying',
+  'lose lost',
+  'math maths',
+  'measure measurement',
+  'meter metre mtr mtrs m',
+  'millimeter millimetre mm',
+  'minky minkee',
+  'miter mitre mitred mitring',
+  'organize organise',
+  'percent pct',
+  'phone iphone android mobile device',
+  'photo photograph picture pic image',
+  'polyester poly',
+  'press iron',
+  'run ran',
+  'sashing sash sashes sashings sashed lattice',
+  'selvage selvedge salvage',
+  'sew sewn',
+  'shrink shrank shrunk shrinkage',
+  'subscription subscribe sub membership',
+  'tie tied tying ties',
+  'wavy wave wavey waviness',
+  'yard yd yds yrd yrds',
+].map(row => row.split(' '));
+
+/** Words whose ending is part of their meaning: "backing" is not "back". */
+export const UNSTEMMED_WORDS = createWordSet(`
+  backing batting bias earring finished piecing quilting sashing setting settings sizing string unfinished
+`);
+
+/** Real words that are one typo from a quilting word, and must not be corrected to it. */
+export const EVERYDAY_WORDS = createWordSet(`
+  baking banking bath bathing batter battery beating begging betting bidding boating bonding booking bored bother
+  building cancer car cat flight hit invest lock male meeting metal model noodle price quit scandal seat sing
+  sitting smart sport spring stack stock trip
+`);
+
+/** Words that are about quilting or the app wherever they appear. */
+export const TOPIC_WORDS = createWordSet(`
+  app applique backing backstitch baste batik binding bobbin calculator cornerstone fabric fateighth fatquarter
+  flannel fmq hst jellyroll longarm minky patchwork perle piecing precut prewash qayg qst quilt quilter quilting
+  rotary sashing seam selvage sew squareinsquare stash stitch thimble wadding wideback wof yardage
+`);

@@ -1,0 +1,28 @@
+const AMOUNT_PATTERN =
+  /\b(how (much|many|big|large|wide|long)|(what|which) (\w+ )?(size|sizes|length|dimensions)|calculate|figure out|work out|yardage|meterage|amount|estimate|math|convert|enough (for|to))\b/;
+const CHOICE_PATTERN = /\b(why|which batting|best|kind|type|recommend|colou?rs?)\b/;
+const ADVICE_PATTERN = new RegExp(
+  [
+    CHOICE_PATTERN.source,
+    String.raw`\b(which|where|better|mean|means|difference|tips?|versus|vs|wrong|fix)\b`,
+    String.raw`\bhow (do|does|to|can|should|would)\b`,
+    String.raw`^(should|can|could|is|are|does|do|when)\b(?! you\b)`,
+    String.raw`^(whats|what is|what are) (an? )?(\w+ ?){1,2}\??$`,
+  ].join('|'),
+);
+const CONTINUATION_PATTERN =
+  /^(ok |okay )?(and|also|now|then|or|actually|(what|how) about|what if)\b|\b(instead|same)\b/;
+const CONFIRMATION_PATTERN = /^(yes|yeah|yep|ok|okay|sure|go (on|ahead)|ignore|leave|skip|never mind)\b/;
+
+/** Returns what kind of question `tokens` are, whatever their subject. */
+export function readQuestionForm(tokens) {
+  const text = tokens.map(token => token.text).join(' ');
+  const asksForAmount = AMOUNT_PATTERN.test(text);
+  return {
+    asksForAmount,
+    asksForAdvice: !asksForAmount && ADVICE_PATTERN.test(text),
+    asksForChoice: !asksForAmount && CHOICE_PATTERN.test(text),
+    continuesEarlier: CONTINUATION_PATTERN.test(text),
+    confirms: CONFIRMATION_PATTERN.test(text),
+  };
+}

@@ -1,0 +1,40 @@
+import { STOP_WORDS, SYNONYM_ROWS, TOPIC_WORDS, UNSTEMMED_WORDS } from './lexicon.js';
+
+/** Removes a plural, "-ing" or "-ed" ending, so that the forms of a word compare equal. */
+function stemWord(word) {
+  if (word.length <= 3 || UNSTEMMED_WORDS.has(word)) return word;
+  return word
+    .replace(/ies$/, 'y')
+    .replace(/([^su])s$/, '$1')
+    .replace(/^(.{3,})(?:ing|(?<!e)ed)$/, (_, stem) => stem.replace(/(?<=..)([bdgmnprt])\1$/, '$1'))
+    .replace(/(?<=...)e$/, '');
+}
+
+const TERM_BY_STEM = new Map(
+  SYNONYM_ROWS.flatMap(([word, ...synonyms]) => synonyms.map(synonym => [stemWord(synonym), stemWord(word)])),
+);
+
+/** Returns the term that `word` shares with its other forms and its synonyms. */
+export function getTerm(word) {
+  const stem = stemWord(word);
+  return TERM_BY_STEM.get(stem) ?? stem;
+}
+
+/** Returns the set of terms of the space-separated `words`. */
+export function createTermSet(words) {
+  return new Set(words.split(/\s+/).filter(Boolean).map(getTerm));
+}
+
+const TOPIC_TERMS = new Set([...TOPIC_WORDS].map(getTerm));
+
+export const isTopicTerm = term => TOPIC_TERMS.has(term);
+
+/** Returns the distinct terms of `tokens`, without stop words, symbols and any measurement but the quarter inch. */
+export function getContentTerms(tokens) {
+  const isUnit = (term, index) => tokens[index - 1]?.type === 'number' && term === 'inch';
+  const contentTokens = tokens.filter(
+    ({ type, text, term }, index) =>
+      (type === 'word' && !STOP_WORDS.has(text) && !isUnit(term, index)) || text === '1/4',
+  );
+  return [...new Set(contentTokens.map(token => token.term))];
+}

@@ -1,0 +1,54 @@
+import { normalizeText } from '../../../src/utils/text/normalizeText.js';
+import { PHRASES } from './lexicon.js';
+import { replaceNumberWords } from './numberWords.js';
+import { getTerm } from './terms.js';
+
+const TOKEN_PATTERN = new RegExp(
+  [
+    String.raw`(?<number>(?:\d+[ -])?\d+/\d+|\d+,\d+(?![\d.,/])|\d*\.\d+|\d+)`,
+    '(?<word>[a-z]+)',
+    `["'$£€¢%,.;:?!()@/=+-]`,
+  ].join('|'),
+  'g',
+);
+
+/** Rewrites `text` in lowercase ASCII, with a space between numbers and words. */
+function normalizeCharacters(text) {
+  const asciiText = text
+    .replace(/[¼-¾⅐-⅞]/g, ' $&')
+    .replace(/[‘’′´`]/g, "'")
+    .replace(/[“”″]|''/g, '"')
+    .normalize('NFKC')
+    .replace(/⁄/g, '/')
+    .replace(/[‐-―−]/g, '-')
+    .replace(/[×✕*]/g, ' x ')
+    .replace(/\n|\.{2,}|(?<=[a-z]{2})\.(?=\d)/gi, ', ');
+  return normalizeText(asciiText)
+    .replace(/(?<=[a-z])'(?=[a-z])/g, '')
+    .replace(/(?<=[a-z])-(?=[a-z\d])|(?<=[\d"])-(?=[a-z])|(?<=\d)(?=[a-z])|(?<=[a-z])(?=\d)/g, ' ')
+    .replace(/\b(in|cm|ft)x\b/g, '$1 x')
+    .replace(/(?<=\d) ?\/ ?(?=\d)/g, '/')
+    .replace(/(?<=\d)- (?=\d\/)/g, ' ');
+}
+
+/** Returns the words of `text` as typed, and the single words that its phrases become. */
+export function listWords(text) {
+  const typedWords = normalizeCharacters(text).match(/[a-z]+/g) ?? [];
+  return [...typedWords, ...tokenize(text).flatMap(token => (token.type === 'word' ? token.text : []))];
+}
+
+/**
+ * Splits `text` into `{ type: 'number' | 'word' | 'symbol', text, term }`, with phrases joined and number words
+ * in digits. `correctWord` is applied to each word first.
+ */
+export function tokenize(text, correctWord = word => word) {
+  const correctedText = normalizeCharacters(text).replace(/[a-z]+/g, correctWord);
+  const joinedText = PHRASES.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    correctedText,
+  );
+  return Array.from(replaceNumberWords(joinedText).matchAll(TOKEN_PATTERN), ({ 0: token, groups }) => {
+    if (groups.word) return { type: 'word', text: token, term: getTerm(token) };
+    return { type: groups.number ? 'number' : 'symbol', text: token, term: token };
+  });
+}

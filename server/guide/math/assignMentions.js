@@ -1,0 +1,100 @@
+import { STOP_WORDS } from '../language/lexicon.js';
+import { createTermSet } from '../language/terms.js';
+import { isNamedSize } from '../mentions/readMentions.js';
+import { convertMention } from './convertMention.js';
+import { ALL_CUES, getSlots } from './slots.js';
+
+const CUE_AFTER_SCORE = 4;
+const CUE_BEFORE_SCORE = 3;
+const SENTENCE_CUE_SCORE = 6;
+const TYPICAL_SCORE = 3;
+const MISSING_SCORE = 1.5;
+const REQUIRED_SCORE = 0.5;
+/** How much a cue weakens with each word between it and the number. */
+const CUE_DECAY = 0.4;
+
+/** Words that describe a size without saying what it is the size of. */
+const DESCRIPTIVE_TERMS = createTermSet(
+  `wide width long length finished finish unfinished cut size total instead ${[...STOP_WORDS].join(' ')}`,
+);
+
+function scoreCues(terms, slot, nearestScore) {
+  return terms.reduce(
+    (sum, term, index) => sum + (slot.cues.has(term) ? nearestScore / (1 + CUE_DECAY * index) : 0),
+    0,
+  );
+}
+
+/** Whether the words after `mention` say that it is something else, as "3 in borders" is not a strip width. */
+function namesAnotherThing(mention, slot, isCued) {
+  const nouns = mention.termsAfter.filter(term => !DESCRIPTIVE_TERMS.has(term));
+  if (isNamedSize(mention) || nouns.length === 0 || nouns.some(term => slot.cues.has(term))) return false;
+  // In "blocks 12 sashing 2", the noun after a number belongs to the next one.
+  if (mention.touchesNext && isCued) return false;
+  if (mention.sides) return nouns.some(term => /^(block|mattress|bed)$/.test(term));
+  if (slot.lengthField && mention.textAfter.startsWith('sq') && !mention.textAfter.startsWith('squares'))
+    return false;
+  return mention.seamState !== 'finished' && (!isCued || ALL_CUES.has(nouns[0]));
+}
+
+export function isTypical(values, slot) {
+  const [min, max] = slot.typical;
+  return [values[slot.path], values[slot.lengthPath]].every(value => !(value < min || value > max));
+}
+
+function createCandidate(mention, slot, context) {
+  const values = convertMention(mention, slot, context);
+  if (!values) return null;
+  const cueScore =
+    scoreCues(mention.termsAfter, slot, CUE_AFTER_SCORE) +
+    scoreCues(mention.termsBefore, slot, CUE_BEFORE_SCORE) +
+    (context.tokens.some(({ term }) => slot.sentenceCues.has(term)) ? SENTENCE_CUE_SCORE : 0);
+  const isCued = cueScore > 0;
+  const isUsual = isTypical(values, slot);
+  const isAsked = slot.need === 'required' || slot.need === 'deferred';
+  const isMissing = isAsked && Object.keys(values).some(path => context.knownValues[path] === undefined);
+  // Any size can be a quilt's, so that one past the limit gets the calculator's own message.
+  const isQuiltSize = mention.kind === 'size' && slot.field.projectProperty;
+
+  if (!isCued && (slot.need === 'cued' || slot.isCueRequired)) return null;
+  if (!isUsual && (slot.isTypicalRequired || (!isCued && !isQuiltSize))) return null;
+  if (namesAnotherThing(mention, slot, isCued)) return null;
+  const score =
+    cueScore +
+    (isUsual ? TYPICAL_SCORE : 0) +
+    (isMissing ? MISSING_SCORE : 0) +
+    (slot.need === 'required' ? REQUIRED_SCORE : 0);
+  return { mention, slot, values, score };
+}
+
+/** How much is lost if a mention does not get its best slot. Typed numbers go before named sizes. */
+function getPriority([best, runnerUp]) {
+  return isNamedSize(best.mention) ? -1 / best.score : best.score - (runnerUp?.score ?? 0);
+}
+
+/**
+ * Gives each mention the slot that fits it best, and returns `{ mention, slot, values }` in the mentions' order.
+ * Only a list's slots take several mentions. `context` is `{ calculator, tokens, measure, knownValues }`.
+ */
+export function assignMentions(mentions, context) {
+  let candidateLists = mentions.map(mention =>
+    getSlots(context.calculator)
+      .flatMap(slot => createCandidate(mention, slot, context) ?? [])
+      .sort((first, second) => second.score - first.score),
+  );
+  const assignments = [];
+  for (;;) {
+    candidateLists = candidateLists.filter(candidates => candidates.length > 0);
+    if (candidateLists.length === 0) break;
+    const [chosen] = candidateLists.reduce((best, other) =>
+      getPriority(other) > getPriority(best) ? other : best,
+    );
+    assignments.push(chosen);
+    candidateLists = candidateLists.map(candidates =>
+      candidates.filter(
+        ({ mention, slot }) => mention !== chosen.mention && (slot !== chosen.slot || slot.listName),
+      ),
+    );
+  }
+  return assignments.sort((first, second) => first.mention.start - second.mention.start);
+}

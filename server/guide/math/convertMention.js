@@ -1,0 +1,109 @@
+import { INCHES_PER_UNIT, SEWING_UNIT } from '../../../src/constants/units.js';
+import { CENTS_PER_UNIT, roundCents } from '../../../src/utils/fields/money.js';
+import { EPSILON } from '../../../src/utils/measure/index.js';
+import { isNamedSize, isYardage } from '../mentions/readMentions.js';
+
+/** A rate per square inch below this is in dollars, whatever it is called: ".025 cents" is 2.5 cents. */
+const MIN_RATE_CENTS = 0.25;
+
+const convertToInches = ({ value, unit }, measure) =>
+  value * INCHES_PER_UNIT[unit ?? SEWING_UNIT[measure.units]];
+
+/** Returns what to add to a size so that it is finished or cut, as the label of the slot's field says. */
+function getSeamAdjustmentIn({ seamState }, slot, measure) {
+  if (slot.ignoresSeams) return 0;
+  if (seamState === 'cut' && slot.field.label.startsWith('Finished')) return -2 * measure.seamAllowanceIn;
+  if (seamState === 'finished' && slot.field.label.startsWith('Cut')) return 2 * measure.seamAllowanceIn;
+  return 0;
+}
+
+function convertSides([widthIn, lengthIn], slot) {
+  if (slot.field.type === 'yardage')
+    return slot.isFabric ? { [slot.path]: lengthIn, usableWidthIn: widthIn } : null;
+  if (slot.lengthField && !(slot.hasOptionalLength && widthIn === lengthIn)) {
+    return { [slot.path]: widthIn, [slot.lengthPath]: lengthIn };
+  }
+  const longSideIn = Math.max(widthIn, lengthIn);
+  const hasAspectRatio =
+    Math.abs(longSideIn - Math.min(widthIn, lengthIn) * (slot.aspectRatio ?? 1)) < EPSILON;
+  return hasAspectRatio && slot.need !== 'cued' && slot.need !== 'assumed'
+    ? { [slot.path]: longSideIn }
+    : null;
+}
+
+function convertOneSide(inches, mention, slot, knownValues) {
+  if (!slot.lengthField || slot.hasOptionalLength) {
+    const isHeight = slot.aspectRatio && /^(finished )?(tall|high)/.test(mention.textAfter);
+    return { [slot.path]: isHeight ? inches * slot.aspectRatio : inches };
+  }
+  if (slot.isSquareByDefault || /^(squares?|sq)\b/.test(mention.textAfter)) {
+    return { [slot.path]: inches, [slot.lengthPath]: inches };
+  }
+  // A length of fabric is as wide as the bolt.
+  if (slot.isFabric)
+    return mention.axis === 'width' ? null : { [slot.lengthPath]: inches, [slot.path]: undefined };
+  const lacksOnlyLength = knownValues[slot.path] !== undefined && knownValues[slot.lengthPath] === undefined;
+  const isLength = mention.axis ? mention.axis === 'length' : lacksOnlyLength;
+  const isComplete = knownValues[slot.path] !== undefined && knownValues[slot.lengthPath] !== undefined;
+  // A lone number does not say which side of a known size it replaces.
+  return isComplete && !mention.axis ? null : { [isLength ? slot.lengthPath : slot.path]: inches };
+}
+
+function convertLength(mention, slot, { calculator, measure, knownValues }) {
+  if (mention.isCount || mention.isGrid) return null;
+  if (slot.seamState && mention.seamState && slot.seamState !== mention.seamState) return null;
+  if (isYardage(mention) && !slot.isFabric && slot.field.type !== 'yardage' && !mention.axis) return null;
+
+  const presetInputs = calculator.fields
+    .find(field => field.type === 'preset')
+    ?.options.find(option => option.value === mention.sizeKey)
+    ?.getInputs(measure);
+  if (presetInputs?.[slot.path]) return presetInputs;
+  if (mention.kind === 'bed' && !slot.field.projectProperty) return null;
+
+  const convert = side => convertToInches(side, measure) + getSeamAdjustmentIn(mention, slot, measure);
+  if (mention.sides) return convertSides(mention.sides.map(convert), slot);
+  if (mention.kind !== 'number' && mention.kind !== 'length') return null;
+  if (slot.field.type === 'yardage' && !mention.unit) return null;
+  return convertOneSide(convert(mention), mention, slot, knownValues);
+}
+
+function convertCount(mention, slot) {
+  const counts = (mention.sides ?? [mention]).map(side => side.value);
+  if (mention.unit || !counts.every(Number.isInteger)) return null;
+  if (mention.kind === 'size')
+    return slot.lengthField ? { [slot.path]: counts[0], [slot.lengthPath]: counts[1] } : null;
+  if (mention.kind !== 'number' || Boolean(slot.lengthField) !== Boolean(mention.axis)) return null;
+  return { [mention.axis === 'length' ? slot.lengthPath : slot.path]: mention.value };
+}
+
+function convertNumber(mention, slot) {
+  if (slot.field.suffix === '%') return mention.kind === 'percent' ? { [slot.path]: mention.value } : null;
+  if (mention.kind !== 'money' && (mention.kind !== 'number' || mention.isCount || mention.axis)) return null;
+  const cents = mention.value < MIN_RATE_CENTS ? mention.value * CENTS_PER_UNIT : mention.value;
+  return cents <= slot.field.max ? { [slot.path]: Number(cents.toFixed(4)) } : null;
+}
+
+function convertMoney(mention, slot) {
+  // A price per yard or per bobbin is not a fee until it is multiplied.
+  const isUnitPrice = /^(\w+ )?(per|an?|\/|each)\b(?! square(foot|yard|meter))/.test(mention.textAfter);
+  return mention.kind === 'money' && !isUnitPrice ? { [slot.path]: roundCents(mention.value) } : null;
+}
+
+const CONVERTERS = {
+  length: convertLength,
+  yardage: convertLength,
+  count: convertCount,
+  number: convertNumber,
+  money: convertMoney,
+  choice: (mention, slot) => (mention.sizeKey ? { [slot.path]: mention.sizeKey } : null),
+};
+
+/**
+ * Returns the values by path that `mention` would give `slot`, or null when it cannot fill that slot.
+ * `context` is `{ calculator, measure, knownValues }`.
+ */
+export function convertMention(mention, slot, context) {
+  if (mention.error || (isNamedSize(mention) && mention.kind !== slot.namedSize)) return null;
+  return CONVERTERS[slot.field.type](mention, slot, context);
+}

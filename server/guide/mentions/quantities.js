@@ -1,0 +1,84 @@
+import { CENTS_PER_UNIT } from '../../../src/utils/fields/money.js';
+import { parseNumber } from '../../../src/utils/measure/index.js';
+import { createTermSet, getTerm } from '../language/terms.js';
+
+const UNIT_BY_TERM = new Map(
+  Object.entries({
+    '"': 'in',
+    inch: 'in',
+    "'": 'ft',
+    foot: 'ft',
+    yard: 'yd',
+    millimeter: 'mm',
+    centimeter: 'cm',
+    meter: 'm',
+  }).map(([word, unit]) => [getTerm(word), unit]),
+);
+const INCHES_PER_FOOT = 12;
+const CURRENCY_SYMBOLS = createTermSet('$ £ €');
+const CURRENCY_TERMS = createTermSet('$ £ € dollar buck usd pound quid euro');
+const CENT_TERMS = createTermSet('¢ c ct cent p pence penny');
+const PERCENT_TERMS = createTermSet('% percent');
+/** After these, "in" is a preposition: "5 in a row". */
+const PREPOSITION_OBJECTS = createTermSet('a an the my each total all');
+/** Numbers that cannot be an input: ordinals, ages, dates, thread weights and fiber contents. */
+const IRRELEVANT_SUFFIXES = createTermSet('st nd rd th year yr month week day hour wt weight ply oz');
+const FIBER_TERMS = createTermSet('cotton wool polyester bamboo linen');
+
+export const getUnit = term => UNIT_BY_TERM.get(term);
+
+function parseNumberToken(text) {
+  // A bolt labeled "44/45" is at least as wide as the first figure.
+  const boltWidth = /^(4[0-4]|5[4-9]|10[4-8])\/(4[2-5]|60|1[01]\d)$/.exec(text);
+  if (boltWidth) return { value: Number(boltWidth[1]) };
+  return parseNumber(text.replace(/^([1-9]\d?),(\d00)$/, '$1$2'));
+}
+
+function readUnit(tokens, index) {
+  const term = tokens[index]?.term;
+  if (term !== 'in') return getUnit(term);
+  return PREPOSITION_OBJECTS.has(tokens[index + 1]?.term) ? undefined : 'in';
+}
+
+/** Adds the inches that may follow `feet`, as in 5 ft 6 in. */
+function addInches(feet, tokens) {
+  const { value: inches } = tokens[feet.end]?.type === 'number' ? parseNumber(tokens[feet.end].text) : {};
+  if (!(inches < INCHES_PER_FOOT)) return feet;
+  const end = feet.end + (readUnit(tokens, feet.end + 1) === 'in' ? 2 : 1);
+  return { ...feet, value: feet.value + inches / INCHES_PER_FOOT, end };
+}
+
+function readQuantity(tokens, index) {
+  const { text } = tokens[index];
+  const number = { ...parseNumberToken(text), start: index, end: index + 2 };
+  const nextTerm = tokens[index + 1]?.term;
+  const unit = readUnit(tokens, index + 1);
+  const money = { ...number, kind: 'money', value: number.value * CENTS_PER_UNIT };
+
+  if (CURRENCY_SYMBOLS.has(tokens[index - 1]?.term)) return { ...money, start: index - 1, end: index + 1 };
+  if (CURRENCY_TERMS.has(nextTerm) && tokens[index + 2]?.type !== 'number') return money;
+  if (CENT_TERMS.has(nextTerm)) return { ...number, kind: 'money' };
+  if (PERCENT_TERMS.has(nextTerm)) {
+    return FIBER_TERMS.has(tokens[index + 2]?.term) ? null : { ...number, kind: 'percent' };
+  }
+  if (IRRELEVANT_SUFFIXES.has(nextTerm)) return null;
+  if (unit === 'ft') return addInches({ ...number, kind: 'length', unit }, tokens);
+  if (unit) return { ...number, kind: 'length', unit };
+  // Only inches are written as fractions.
+  if (text.includes('/')) return { ...number, kind: 'length', unit: 'in', end: index + 1 };
+  return { ...number, kind: 'number', end: index + 1 };
+}
+
+/**
+ * Returns `{ kind, value, unit?, error?, start, end }` for each number in `tokens`. `kind` is 'number',
+ * 'length', 'percent' or 'money' (in cents). `start` and `end` are token indexes, `end` exclusive.
+ */
+export function readQuantities(tokens) {
+  const quantities = [];
+  for (let index = 0; index < tokens.length;) {
+    const quantity = tokens[index].type === 'number' ? readQuantity(tokens, index) : null;
+    if (quantity) quantities.push(quantity);
+    index = quantity?.end ?? index + 1;
+  }
+  return quantities;
+}

@@ -1,0 +1,38 @@
+import { readQuestionForm } from './language/questionForm.js';
+import { getContentTerms } from './language/terms.js';
+import { tokenize } from './language/tokenize.js';
+import { isNamedSize, isYardage, readMentions } from './mentions/readMentions.js';
+import { correctWord, isMathTerm } from './vocabulary.js';
+
+function createOutline(tokens, mentions) {
+  const terms = tokens.map(({ type, term }) => (type === 'word' ? term : null));
+  for (const mention of mentions) {
+    terms.fill(null, mention.start, mention.end);
+    terms[mention.start] = isYardage(mention) ? 'YARDAGE' : mention.kind.toUpperCase();
+  }
+  return { outlineTerms: terms, outline: terms.filter(Boolean).join(' ') };
+}
+
+/**
+ * Parses one message. Besides the flags of readQuestionForm, it returns:
+ *   tokens, mentions  see tokenize and readMentions
+ *   terms             its distinct content terms
+ *   otherTerms        those that no calculation uses
+ *   outline           its terms, with each mention replaced by its kind: "backing for a SIZE quilt"
+ *   outlineTerms      the same by token index
+ */
+export function readMessage(text, units) {
+  const tokens = tokenize(text, correctWord);
+  const mentions = readMentions(tokens, units);
+  const numericMentions = mentions.filter(mention => !isNamedSize(mention));
+  const terms = getContentTerms(tokens);
+  return {
+    ...readQuestionForm(tokens),
+    ...createOutline(tokens, mentions),
+    tokens,
+    mentions,
+    terms,
+    otherTerms: terms.filter(term => !isMathTerm(term)),
+    hasNumbers: numericMentions.length > 0,
+  };
+}

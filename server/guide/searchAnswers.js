@@ -1,0 +1,104 @@
+import MiniSearch from 'minisearch';
+import { ANSWERS } from './answers/index.js';
+import { readQuestionForm } from './language/questionForm.js';
+import { getContentTerms, isTopicTerm } from './language/terms.js';
+import { tokenize } from './language/tokenize.js';
+
+const FIELD_WEIGHTS = { questions: 1, keywords: 0.9, text: 0.45 };
+const CANDIDATE_COUNT = 12;
+const UNKNOWN_TERM_WEIGHT = 3.5;
+/** The share of a score that depends on how fully the query contains one of the answer's questions. */
+const QUESTION_MATCH_SHARE = 0.4;
+/** "How much binding?" and "What is binding?" have the same terms, but only one asks for an amount. */
+const OTHER_FORM_FACTOR = 0.75;
+const MIN_ON_TOPIC_SCORE = 0.27;
+/** Without a quilting or app word, as in "batting average", a query must match far more closely. */
+const MIN_SCORE = 0.5;
+
+const getTextTerms = text => getContentTerms(tokenize(text));
+
+function parseQuestion(text) {
+  const tokens = tokenize(text);
+  return { terms: getContentTerms(tokens), ...readQuestionForm(tokens) };
+}
+
+const documents = ANSWERS.map((answer, id) => {
+  const parsedQuestions = answer.questions.map(parseQuestion);
+  return {
+    id,
+    answer,
+    parsedQuestions,
+    questions: parsedQuestions.flatMap(question => question.terms),
+    keywords: getTextTerms(answer.keywords),
+    text: getTextTerms(answer.text),
+  };
+});
+
+const index = new MiniSearch({
+  fields: Object.keys(FIELD_WEIGHTS),
+  stringifyField: terms => terms.join(' '),
+  tokenize: text => text.split(' '),
+  searchOptions: { boost: FIELD_WEIGHTS },
+});
+index.addAll(documents);
+
+/** For each term, the number of answers that hold it, each counted at the weight of its strongest field. */
+const documentFrequencies = new Map();
+for (const document of documents) {
+  for (const term of new Set([...document.questions, ...document.keywords, ...document.text])) {
+    const field = Object.keys(FIELD_WEIGHTS).find(name => document[name].includes(term));
+    documentFrequencies.set(term, (documentFrequencies.get(term) ?? 0) + FIELD_WEIGHTS[field]);
+  }
+}
+const SUBJECT_TERMS = new Set(documents.flatMap(({ questions, keywords }) => [...questions, ...keywords]));
+
+/** Returns the inverse document frequency of `term`, reduced when it occurs only in the text of answers. */
+function getTermWeight(term) {
+  if (!documentFrequencies.has(term)) return UNKNOWN_TERM_WEIGHT;
+  const weight = Math.log(1 + documents.length / (1 + documentFrequencies.get(term)));
+  return SUBJECT_TERMS.has(term) ? weight : weight * FIELD_WEIGHTS.text;
+}
+
+/** Returns the mean of `getValue` over `terms`, weighted by each term's rarity. */
+function getWeightedMean(terms, getValue) {
+  let weightedSum = 0;
+  let weightSum = 0;
+  for (const term of terms) {
+    const weight = getTermWeight(term);
+    weightedSum += weight * getValue(term);
+    weightSum += weight;
+  }
+  return weightSum === 0 ? 0 : weightedSum / weightSum;
+}
+
+function scoreCandidate({ id, match }, { terms, asksForAmount }) {
+  const { answer, parsedQuestions } = documents[id];
+  const getFieldWeight = term =>
+    Object.hasOwn(match, term) ? Math.max(...match[term].map(field => FIELD_WEIGHTS[field])) : 0;
+  const getQuestionCoverage = question =>
+    getWeightedMean(question.terms, term => Number(terms.includes(term))) *
+    (question.asksForAmount === asksForAmount ? 1 : OTHER_FORM_FACTOR);
+  const questionCoverage = Math.max(...parsedQuestions.map(getQuestionCoverage));
+  return {
+    answer,
+    score: getWeightedMean(terms, getFieldWeight) * (1 - QUESTION_MATCH_SHARE * (1 - questionCoverage)),
+    isSameQuestion: questionCoverage > OTHER_FORM_FACTOR,
+    subjectTerms: terms.filter(term => getFieldWeight(term) > FIELD_WEIGHTS.text),
+  };
+}
+
+/**
+ * Returns the written answers that fit `message` (see readMessage), best first, each as:
+ *   answer, score   the score is 0 to 1
+ *   isSameQuestion  whether the message contains one of the answer's own questions
+ *   subjectTerms    the message's terms that are in the answer's questions or keywords
+ */
+export function searchAnswers(message) {
+  const minScore = message.terms.some(isTopicTerm) ? MIN_ON_TOPIC_SCORE : MIN_SCORE;
+  return index
+    .search(message.terms.join(' '))
+    .slice(0, CANDIDATE_COUNT)
+    .map(candidate => scoreCandidate(candidate, message))
+    .filter(match => match.score >= minScore)
+    .sort((first, second) => second.score - first.score);
+}

@@ -8,7 +8,7 @@ const isJpeg = bytes => bytes[0] === 0xff;
 const isBmp = bytes => bytes[0] === 0x42;
 
 /** Reads an uncompressed 8-bit or 24-bit BMP. */
-function decodeBmp(bytes) {
+export function decodeBmp(bytes) {
   const header = Buffer.from(bytes);
   const [dataOffset, width, height] = [10, 18, 22].map(offset => header.readInt32LE(offset));
   const channels = header.readUInt16LE(28) / 8;

@@ -18,10 +18,10 @@ export function PinEditor({ pin, onChange, onRemove, onAddToStash, onClose }) {
       <View style={styles.row}>
         <View style={styles.title}>
           <Heading variant="strong">
-            Pin {pin.number} · {getValueLabel(pin)}, lightness {Math.round(pin.lightness)}
+            Pin {pin.number} · {getValueLabel(pin)}
           </Heading>
           <Text variant="caption" color="textMuted" aria-live="polite">
-            {describePinPosition(pin)}
+            Lightness {pin.lightness} · {describePinPosition(pin)}
           </Text>
         </View>
         <IconButton icon="close" label="Close pin options" style={styles.close} onPress={onClose} />
@@ -39,7 +39,7 @@ export function PinEditor({ pin, onChange, onRemove, onAddToStash, onClose }) {
         ))}
       </View>
       <Text variant="caption" color="textMuted">
-        Patch size: keep it on one fabric, and go large for a big print.
+        Patch size: as large as fits on the fabric
       </Text>
       <SegmentedControl
         label="Patch size"

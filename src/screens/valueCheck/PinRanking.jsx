@@ -30,14 +30,20 @@ function getCropStyle({ x, y, size }, aspectRatio) {
   };
 }
 
+/** Spreads the swatches evenly over the fewest rows, without letting one or two grow very wide. */
+function getColumnCount(pinCount, { contentWidth, fontScale }) {
+  const maxColumnCount = Math.max(2, Math.floor(contentWidth / (MIN_COLUMN_WIDTH * fontScale)));
+  const minColumnCount = Math.max(2, Math.floor(maxColumnCount / 2));
+  const rowCount = Math.ceil(pinCount / maxColumnCount);
+  return Math.max(Math.ceil(pinCount / rowCount), minColumnCount);
+}
+
 /** The pinned fabrics from light to dark, each above a gray chip of its measured lightness. */
 export function PinRanking({ headline, check, selectedNumber, onPressPin }) {
   const colors = useColors();
-  const { contentWidth, fontScale } = useLayout();
+  const layout = useLayout();
   const uri = usePhotoUri(check.originalPath);
-  const maxColumnCount = Math.max(2, Math.floor(contentWidth / (MIN_COLUMN_WIDTH * fontScale)));
-  const rowCount = Math.ceil(check.pins.length / maxColumnCount);
-  const columnCount = Math.max(Math.ceil(check.pins.length / rowCount), Math.ceil(maxColumnCount * 0.6));
+  const columnCount = getColumnCount(check.pins.length, layout);
   const Swatch = onPressPin ? Touchable : View;
 
   return (
@@ -69,7 +75,7 @@ export function PinRanking({ headline, check, selectedNumber, onPressPin }) {
                 color={isSelected ? 'primary' : 'textMuted'}
                 align="center"
               >
-                {pin.number} · {getValueLabel(pin)}
+                {[pin.number, getValueLabel(pin)].join(layout.isLargeText ? '\n' : ' · ')}
               </Text>
             </Swatch>
           );

@@ -69,14 +69,18 @@ export function ValueCheckScreen({ navigation, route }) {
 
   const cropAction = { icon: 'crop', label: 'Crop photo', disabled: isLoading, onPress: cropPhoto };
   const deleteAction = { icon: 'trash-can-outline', label: 'Delete value check', onPress: deleteCheck };
-  const footerActions = [
-    { label: 'New photo', variant: 'outline', disabled: isLoading || !picker.canPick, onPress: replacePhoto },
-    {
-      label: isSaved ? 'Save changes' : 'Save to project',
-      disabled: isLoading || !hasChanges,
-      onPress: () => (project ? saveToProject(project.id) : setIsPickingProject(true)),
-    },
-  ];
+  const newAction = {
+    label: 'New photo',
+    variant: 'outline',
+    disabled: isLoading || !picker.canPick,
+    onPress: replacePhoto,
+  };
+  const saveAction = {
+    label: isSaved ? 'Save changes' : 'Save to project',
+    disabled: isLoading,
+    onPress: () => (project ? saveToProject(project.id) : setIsPickingProject(true)),
+  };
+  const checkActions = hasChanges ? [newAction, saveAction] : [newAction];
   const [cameraAction, libraryAction] = picker.sourceActions;
   const sourceActions = [
     { ...libraryAction, icon: undefined, variant: cameraAction.disabled ? 'primary' : 'outline' },
@@ -88,7 +92,7 @@ export function ValueCheckScreen({ navigation, route }) {
       title="Value Check"
       scrollRef={scrollRef}
       headerActions={[isSaved && deleteAction, check && !isMissing && cropAction].filter(Boolean)}
-      footerActions={check || isLoading ? footerActions : sourceActions}
+      footerActions={check || isLoading ? checkActions : sourceActions}
     >
       {picker.notice && (hasFailed || !picker.canPick || (!check && !isLoading)) && (
         <Banner {...picker.notice} />

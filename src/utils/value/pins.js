@@ -15,7 +15,8 @@ const createGrid = size =>
 
 /** Where pins that are added without a pointer start: the four quarters, then a finer grid. */
 const START_POSITIONS = [...createGrid(2), ...createGrid(4)];
-const MIN_START_DISTANCE = 0.08;
+/** As a fraction of the photo. A position this far from every pin is as good as any. */
+const SUFFICIENT_CLEARANCE = 0.25;
 
 /** The square that `pin` samples, in whole units, moved inside the frame if the pin is near an edge. */
 export function getPatchRect({ x, y, size }, frame) {
@@ -44,9 +45,10 @@ export function measurePin(image, pin) {
 }
 
 function findFreePosition(pins) {
-  return START_POSITIONS.find(({ x, y }) =>
-    pins.every(pin => Math.hypot(pin.x - x, pin.y - y) > MIN_START_DISTANCE),
+  const clearances = START_POSITIONS.map(({ x, y }) =>
+    Math.min(SUFFICIENT_CLEARANCE, ...pins.map(pin => Math.hypot(pin.x - x, pin.y - y))),
   );
+  return START_POSITIONS[clearances.indexOf(Math.max(...clearances))];
 }
 
 /** The new pin takes the lowest unused number and the last pin's size. A full list is returned unchanged. */

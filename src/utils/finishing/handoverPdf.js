@@ -3,6 +3,7 @@ import { MOTIF_GRID, MOTIFS } from '../diagram/motifs.js';
 import { createRect } from '../diagram/shapes.js';
 import {
   createBox,
+  createChecklistItem,
   createDiagramBlock,
   createDrawing,
   createHeading,
@@ -21,14 +22,17 @@ import { calculateBatting, calculateEstimate, getChosenBacking, getChosenBatting
 import { checkSquareness, LENGTH_FIELDS, WIDTH_FIELDS } from './squareness.js';
 
 const LOGO_SIZE = 54;
+const MAX_SHORT_NAME_LENGTH = 32;
+const LONG_NAME_STYLE = { ...TEXT_STYLES.title, size: 19 };
 const LABEL_WIDTH = 54;
-const SIDE_COLUMN_WIDTH = 236;
+const SIDE_COLUMN_WIDTH = 240;
 const COLUMN_GAP = 24;
 const DIAGRAM_HEIGHT = 170;
-const CHECKBOX_SIZE = 10;
 const WRITING_LINE_HEIGHT = 15;
 /** A wish with more typed lines than this is run together, so that it stays on the page. */
 const MAX_WISH_LINES = 12;
+/** A longer checklist takes the room of the longarmer's lines. */
+const MAX_ITEMS_WITH_RECEIPT = 16;
 
 const createColumns = (mainBlocks, sideBlocks) =>
   createRow([createStack(mainBlocks), createStack(sideBlocks)], {
@@ -50,8 +54,8 @@ function createFact(label, value, details) {
   ]);
 }
 
-/** An empty wish prints as a line to write on. */
-function createWish(label, text) {
+/** A labeled `text`. An empty one prints as a line to write on. */
+function createEntry(label, text) {
   const writingLine = createDrawing(WRITING_LINE_HEIGHT + 4, (canvas, { x, y, width }) =>
     canvas.drawLine(x, y + WRITING_LINE_HEIGHT, x + width, y + WRITING_LINE_HEIGHT, {
       stroke: LIGHT_COLORS.outline,
@@ -73,7 +77,10 @@ function createHeader(project) {
   );
   const titles = createStack([
     createText('Longarm handover sheet', { ...TEXT_STYLES.strong, color: LIGHT_COLORS.danger }),
-    createText(project.name, TEXT_STYLES.title),
+    createText(
+      project.name,
+      project.name.length > MAX_SHORT_NAME_LENGTH ? LONG_NAME_STYLE : TEXT_STYLES.title,
+    ),
   ]);
   return createRow([logo, createBox(titles, { top: 2 })], { widths: [LOGO_SIZE], gap: 14 });
 }
@@ -116,29 +123,18 @@ function createOrderSection(inputs, measure) {
   return createColumns(
     [
       createHeading('Quilting wishes'),
-      createWish('From', inputs.contact),
-      createWish('Thread', inputs.thread),
-      createWish('Pattern', inputs.pattern),
-      createWish('Notes', inputs.notes),
+      createEntry('From', inputs.contact),
+      createEntry('Thread', inputs.thread),
+      createEntry('Pattern', inputs.pattern),
+      createEntry('Notes', inputs.notes),
     ],
     [
       createHeading('Cost estimate'),
       createBox(createText(estimate.headline, TEXT_STYLES.answer), { bottom: 4 }),
       ...estimate.steps.map(createStep),
-      createText('The quilter’s own estimate, not a quote.', TEXT_STYLES.caption),
+      createText('The maker’s own estimate, not a quote.', TEXT_STYLES.caption),
     ],
   );
-}
-
-function createChecklistItem({ text, done }) {
-  const checkbox = createDrawing(CHECKBOX_SIZE, (canvas, { x, y }) => {
-    canvas.drawRect(x, y, CHECKBOX_SIZE, CHECKBOX_SIZE, { stroke: LIGHT_COLORS.primary, thickness: 0.8 });
-    if (!done) return;
-    const paint = { stroke: LIGHT_COLORS.success, thickness: 1.5 };
-    canvas.drawLine(x + 2, y + 5, x + 4.5, y + 8, paint);
-    canvas.drawLine(x + 4, y + 8, x + 8.2, y + 2, paint);
-  });
-  return createRow([createBox(checkbox, { top: 2 }), createText(text)], { widths: [CHECKBOX_SIZE], gap: 7 });
 }
 
 /** Two columns, read downward. Each row is a block, so that a very long list can run onto another page. */
@@ -152,6 +148,12 @@ function createChecklistSection(items) {
   return [createHeading(`Checklist: ${getChecklistProgress(items).summary}`), ...rows];
 }
 
+/** Lines for the longarmer to fill in at drop-off. */
+function createReceiptSection() {
+  const lines = ['Received', 'Ready by', 'Quote'].map(label => createEntry(label, ''));
+  return [createHeading('For the longarmer'), createRow(lines, { gap: COLUMN_GAP })];
+}
+
 /** Resolves to the result of `renderPdf`. `inputs` are described in finishPlan.js, and `time` is epoch milliseconds. */
 export function createHandoverPdf({ project, inputs, checklist, measure, time, readFont }) {
   return renderPdf({
@@ -161,6 +163,7 @@ export function createHandoverPdf({ project, inputs, checklist, measure, time, r
       createLayersSection(inputs, measure),
       createOrderSection(inputs, measure),
       ...createChecklistSection(checklist),
+      ...(checklist.length <= MAX_ITEMS_WITH_RECEIPT ? createReceiptSection() : []),
     ],
     footerText: `Planned with Piecewise · ${formatDate(time)}`,
     units: measure.units,

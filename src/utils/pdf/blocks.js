@@ -3,8 +3,11 @@ import { createText, TEXT_STYLES } from './textBlock.js';
 
 /*
  * A block is `{ layOut(width, fonts), keepWithNext?, startsPage? }`. `layOut` returns
- * `{ height, draw(canvas, x, y) }`, in points. A page break falls only between top-level blocks.
+ * `{ height, draw(canvas, x, y) }`, in points. A block belongs to one document, and a page break falls
+ * only between top-level blocks.
  */
+
+const CHECKBOX_SIZE = 10;
 
 const sumValues = values => values.reduce((sum, value) => sum + value, 0);
 
@@ -85,11 +88,23 @@ export function createRow(blocks, { widths = [], gap = 12 } = {}) {
 /** A section heading over a stitch line. It stays on the page of the block that follows it. */
 export function createHeading(text) {
   const heading = createStack([createText(text, TEXT_STYLES.heading), createStitchLine(2)]);
-  return { ...createBox(heading, { top: 14, bottom: 6 }), keepWithNext: true };
+  return { ...createBox(heading, { top: 18, bottom: 7 }), keepWithNext: true };
 }
 
 /** One step of a result, `{ text, result? }`, with the result in bold. */
 export function createStep({ text, result }) {
   const spans = result ? [{ text: `${text}: ` }, { text: result, font: 'semibold' }] : text;
   return createBox(createText(spans), { bottom: 4 });
+}
+
+/** A checkbox beside `text`, which is the content of createText. */
+export function createChecklistItem({ text, done }) {
+  const checkbox = createDrawing(CHECKBOX_SIZE, (canvas, { x, y }) => {
+    canvas.drawRect(x, y, CHECKBOX_SIZE, CHECKBOX_SIZE, { stroke: LIGHT_COLORS.primary, thickness: 0.8 });
+    if (!done) return;
+    const paint = { stroke: LIGHT_COLORS.success, thickness: 1.5 };
+    canvas.drawLine(x + 2, y + 5, x + 4.5, y + 8, paint);
+    canvas.drawLine(x + 4, y + 8, x + 8.2, y + 2, paint);
+  });
+  return createRow([createBox(checkbox, { top: 2 }), createText(text)], { widths: [CHECKBOX_SIZE], gap: 7 });
 }

@@ -2,6 +2,7 @@ import {
   beginText,
   endText,
   moveText,
+  PDFHexString,
   PDFName,
   rgb,
   setFillingColor,
@@ -17,9 +18,10 @@ function convertColor(hex) {
 
 /**
  * Wraps a pdf-lib `page` in coordinates that run right and down from (`left`, `top`), at `scale` points a unit.
- * Colors are #RRGGBB. A paint is `{ fill?, stroke?, thickness?, isDashed? }`.
+ * `images` are embedded images by name. Colors are #RRGGBB.
+ * A paint is `{ fill?, stroke?, thickness?, isDashed? }`.
  */
-export function createCanvas(page, { left, top, scale }) {
+export function createCanvas(page, { left, top, scale, images }) {
   const originY = page.getHeight() - top;
 
   function drawPath(path, { fill, stroke, thickness = 0.5, isDashed = false }) {
@@ -58,14 +60,22 @@ export function createCanvas(page, { left, top, scale }) {
         ],
         paint,
       ),
-    drawText(text, x, baseline, { typeface, size, color }) {
+    drawImage(name, x, y, width, height) {
+      page.drawImage(images[name], {
+        x: left + x * scale,
+        y: originY - (y + height) * scale,
+        width: width * scale,
+        height: height * scale,
+      });
+    },
+    drawGlyphs(hexCodes, x, baseline, { typeface, size, color }) {
       page.node.setFontDictionary(PDFName.of(typeface.name), typeface.getFontRef());
       page.pushOperators(
         beginText(),
         setFillingColor(convertColor(color)),
         setFontAndSize(typeface.name, size * scale),
         moveText(left + x * scale, originY - baseline * scale),
-        showText(typeface.encodeText(text)),
+        showText(PDFHexString.of(hexCodes)),
         endText(),
       );
     },

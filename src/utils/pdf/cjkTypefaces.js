@@ -1,4 +1,4 @@
-import { PDFHexString, PDFString } from 'pdf-lib';
+import { PDFString } from 'pdf-lib';
 
 const SERIF_SYMBOLIC_FLAGS = 6;
 
@@ -58,12 +58,6 @@ function registerFont({ context }, { fontName, ordering, encoding }) {
   });
 }
 
-function encodeUcs2(text) {
-  return PDFHexString.of(
-    Array.from(text, character => character.charCodeAt(0).toString(16).padStart(4, '0')).join(''),
-  );
-}
-
 /** The typeface (see fonts.js) of `language`, a key of CJK_COLLECTIONS. It joins `document` only when drawn. */
 export function createCjkTypeface(document, language) {
   const collection = CJK_COLLECTIONS[language];
@@ -76,6 +70,6 @@ export function createCjkTypeface(document, language) {
     },
     hasCharacter: character => collection.pattern.test(character),
     getAdvance: () => 1,
-    encodeText: encodeUcs2,
+    encodeCharacter: character => character.charCodeAt(0).toString(16).padStart(4, '0'),
   };
 }

@@ -2,7 +2,7 @@ import { DIAGRAM_LINES, DIAGRAM_TONES } from '../../constants/theme.js';
 import { createBox, createStack } from './blocks.js';
 import { createText, TEXT_STYLES } from './textBlock.js';
 
-const SIDE_LABEL_WIDTH = 46;
+const SIDE_LABEL_WIDTH = 38;
 const LABEL_GAP = 4;
 const LINE_WEIGHT_RATIO = 0.6;
 const TALL_SHAPE_HEIGHT = 60;

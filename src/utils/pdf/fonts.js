@@ -9,17 +9,8 @@ const MISSING_GLYPH = '□';
 const INVISIBLE_CHARACTERS =
   /[^\n -~\u00a0-\uffff]|[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069]|[\ufe00-\ufe0f]/g;
 
-// Without substitutions, each character is one glyph, and the width of a string is the sum of its advances.
-const FONT_FEATURES = {
-  liga: false,
-  clig: false,
-  calt: false,
-  ccmp: false,
-  locl: false,
-  frac: false,
-  numr: false,
-  dnom: false,
-};
+// pdf-lib applies no glyph positioning, and text is encoded one character at a time, so these would only cost time.
+const DISABLED_FEATURES = ['ccmp', 'locl', 'liga', 'frac', 'numr', 'dnom', 'kern', 'mark', 'mkmk'];
 
 /** Composes accents, turns every line break into \n and every tab into a space, and drops invisible characters. */
 export function normalizePrintedText(text) {
@@ -30,17 +21,18 @@ export function normalizePrintedText(text) {
     .replace(INVISIBLE_CHARACTERS, '');
 }
 
-/** A typeface is `{ name, getFontRef(), hasCharacter(character), getAdvance(character), encodeText(text) }`. */
+/** A typeface is `{ name, getFontRef(), hasCharacter(character), getAdvance(character), encodeCharacter(character) }`. */
 async function embedTypeface(document, name, fontBytes) {
   const metrics = fontkit.create(fontBytes);
-  const pdfFont = await document.embedFont(fontBytes, { subset: true, features: { ...FONT_FEATURES } });
+  const features = Object.fromEntries(DISABLED_FEATURES.map(tag => [tag, false]));
+  const pdfFont = await document.embedFont(fontBytes, { subset: true, features });
   return {
     name,
     getFontRef: () => pdfFont.ref,
     hasCharacter: character => metrics.hasGlyphForCodePoint(character.codePointAt(0)),
     getAdvance: character =>
       metrics.glyphForCodePoint(character.codePointAt(0)).advanceWidth / metrics.unitsPerEm,
-    encodeText: text => pdfFont.encodeText(text),
+    encodeCharacter: character => pdfFont.encodeText(character).asString(),
   };
 }
 
@@ -59,12 +51,18 @@ export async function embedFonts(document, readFont) {
 
   function findGlyph(character, candidates) {
     const typeface = candidates.find(candidate => candidate.hasCharacter(character));
-    if (typeface) return { character, typeface, advance: typeface.getAdvance(character) };
+    if (typeface)
+      return {
+        character,
+        typeface,
+        advance: typeface.getAdvance(character),
+        hexCode: typeface.encodeCharacter(character),
+      };
     missingCharacters.add(character);
     return findGlyph(MISSING_GLYPH, candidates);
   }
 
-  /** Returns a glyph `{ character, typeface, advance }` for each character of one line. `advance` is in ems. */
+  /** Returns a glyph `{ character, typeface, advance, hexCode }` for each character of one line. `advance` is in ems. */
   function shapeText(text, fontKey) {
     // Japanese draws some Han characters differently from Chinese.
     const hanTypeface = hasKana(text) ? japanese : chinese;

@@ -1,6 +1,7 @@
 // pdf-lib and fontkit are large: reach this module only through `await import()`.
 export {
   createBox,
+  createChecklistItem,
   createDrawing,
   createHeading,
   createRow,

@@ -27,6 +27,15 @@ function layOutOnePage(blocks, fonts, area) {
   return null;
 }
 
+async function embedImages(document, jpegs) {
+  const images = {};
+  for (const [name, bytes] of Object.entries(jpegs)) {
+    // pdf-lib reads a JPEG from the start of its buffer, whatever the view's byteOffset, so it gets a copy.
+    images[name] = await document.embedJpg(new Uint8Array(bytes));
+  }
+  return images;
+}
+
 function createFooter(footerText, pageNumber, pageCount) {
   const pageLabel = pageCount > 1 ? `Page ${pageNumber} of ${pageCount}` : '';
   return createRow(
@@ -42,14 +51,24 @@ function createFooter(footerText, pageNumber, pageCount) {
  * Flows `blocks` (see blocks.js) onto pages. Resolves to `{ bytes, pageCount, missingCharacters }`.
  *   units           'imperial' prints on US Letter and 'metric' on A4
  *   readFont        `services.files.readFont`
+ *   jpegs           JPEG bytes by name, for the canvas's `drawImage`
  *   prefersOnePage  shrinks the content to one page, unless that would make it too small to read
  */
-export async function renderPdf({ title, blocks, footerText, units, readFont, prefersOnePage = false }) {
+export async function renderPdf({
+  title,
+  blocks,
+  footerText,
+  units,
+  readFont,
+  jpegs = {},
+  prefersOnePage = false,
+}) {
   const document = await PDFDocument.create();
   document.setTitle(title, { showInWindowTitleBar: true });
   document.setCreator('Piecewise');
   document.setLanguage('en-US');
   const fonts = await embedFonts(document, readFont);
+  const images = await embedImages(document, jpegs);
 
   const [pageWidth, pageHeight] = PAGE_SIZES[units];
   const area = { width: pageWidth - 2 * PAGE_MARGIN, height: pageHeight - 2 * PAGE_MARGIN - FOOTER_GAP };
@@ -59,7 +78,7 @@ export async function renderPdf({ title, blocks, footerText, units, readFont, pr
   for (const [pageIndex, layouts] of pages.entries()) {
     await yieldToEventLoop();
     const page = document.addPage([pageWidth, pageHeight]);
-    drawStacked(layouts, createCanvas(page, { left: PAGE_MARGIN, top: PAGE_MARGIN, scale }), {
+    drawStacked(layouts, createCanvas(page, { left: PAGE_MARGIN, top: PAGE_MARGIN, scale, images }), {
       x: 0,
       y: 0,
       gap: 0,

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import jpeg from 'jpeg-js';
 import { readFont, readPdfPages } from '../../../test/support/pdfFiles.js';
 import { createDrawing, createHeading, createText, renderPdf, TEXT_STYLES } from './index.js';
 
@@ -53,7 +54,7 @@ test('flows long content onto numbered pages', async () => {
 
 test('moves a heading to the page of the block that follows it', async () => {
   const { pages } = await renderBlocks([
-    createDrawing(655, () => {}),
+    createDrawing(650, () => {}),
     createHeading('Cutting'),
     ...createLines(1),
   ]);
@@ -68,9 +69,20 @@ test('adds a page rather than shrink text past reading', async () => {
   expect((await renderBlocks(createLines(80), { prefersOnePage: true })).pageCount).toBe(2);
 });
 
+test('embeds a JPEG that is a view into a larger buffer', async () => {
+  const { data } = jpeg.encode({ width: 2, height: 2, data: new Uint8Array(16) });
+  const jpegs = { photo: Uint8Array.of(0, ...data).subarray(1) };
+  const { bytes } = await renderBlocks(
+    [createDrawing(20, canvas => canvas.drawImage('photo', 0, 0, 20, 20))],
+    { jpegs },
+  );
+  expect(Buffer.from(bytes).includes(data)).toBe(true);
+});
+
 describe('wrapped text', () => {
   const monospaceFonts = {
-    shapeText: text => Array.from(text, character => ({ character, typeface: 'monospace', advance: 1 })),
+    shapeText: text =>
+      Array.from(text, character => ({ character, typeface: 'monospace', advance: 1, hexCode: character })),
   };
   const textArbitrary = fc.string({
     unit: fc.constantFrom('a', 'b', 'é', '桜', ' ', '\n'),
@@ -83,7 +95,7 @@ describe('wrapped text', () => {
     const lines = [];
     createText(text, { ...TEXT_STYLES.body, size: 1 })
       .layOut(width, monospaceFonts)
-      .draw({ drawText: line => lines.push(line) }, 0, 0);
+      .draw({ drawGlyphs: line => lines.push(line) }, 0, 0);
     return lines;
   }
 

@@ -52,10 +52,10 @@ function breakLines(glyphs, maxAdvance) {
 function groupRuns(glyphs) {
   const runs = [];
   let offset = 0;
-  for (const { character, typeface, advance } of glyphs) {
+  for (const { hexCode, typeface, advance } of glyphs) {
     const lastRun = runs[runs.length - 1];
-    if (lastRun?.typeface === typeface) lastRun.text += character;
-    else runs.push({ text: character, typeface, offset });
+    if (lastRun?.typeface === typeface) lastRun.hexCodes += hexCode;
+    else runs.push({ hexCodes: hexCode, typeface, offset });
     offset += advance;
   }
   return runs;
@@ -67,9 +67,12 @@ function groupRuns(glyphs) {
  */
 export function createText(content, { font, size, color, align = 'left' } = TEXT_STYLES.body) {
   const spans = (Array.isArray(content) ? content : [{ text: content }]).map(span => ({ font, ...span }));
+  let paragraphs;
   return {
     layOut(width, fonts) {
-      const lines = shapeParagraphs(spans, fonts).flatMap(glyphs => breakLines(glyphs, width / size));
+      // Fitting one page lays a block out at several widths.
+      paragraphs ??= shapeParagraphs(spans, fonts);
+      const lines = paragraphs.flatMap(glyphs => breakLines(glyphs, width / size));
       return {
         height: lines.length * size * LINE_HEIGHT_RATIO,
         lineCount: lines.length,
@@ -77,8 +80,8 @@ export function createText(content, { font, size, color, align = 'left' } = TEXT
           lines.forEach((glyphs, lineIndex) => {
             const lineX = x + (width - sumAdvances(glyphs) * size) * ALIGNMENT_FACTORS[align];
             const baseline = y + size * (lineIndex * LINE_HEIGHT_RATIO + BASELINE_RATIO);
-            for (const { text, typeface, offset } of groupRuns(glyphs)) {
-              canvas.drawText(text, lineX + offset * size, baseline, { typeface, size, color });
+            for (const { hexCodes, typeface, offset } of groupRuns(glyphs)) {
+              canvas.drawGlyphs(hexCodes, lineX + offset * size, baseline, { typeface, size, color });
             }
           });
         },

@@ -107,7 +107,7 @@ export function createCuttingDiagrams(layout, { formatLength }) {
     width: needIn,
     height: fabricWidthIn,
     shapes: createCutShapes(layout),
-    caption: `${formatLength(needIn)} of fabric, ${formatLength(fabricWidthIn)} wide`,
+    caption: `Cut from ${formatLength(needIn)} of fabric`,
     description: `The fabric cut into ${method === 'diagonal' ? '2 triangles' : formatCount(lengths.length, 'length')}`,
   };
   return method === 'diagonal' ? [boltDiagram, createSlideDiagram(layout)] : [boltDiagram];

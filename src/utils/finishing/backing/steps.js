@@ -110,7 +110,7 @@ function listDiagonalSteps(layout, measure) {
       text: 'With both right side up, slide one along the cut so that each narrow point sticks out',
       result: measure.formatLength(layout.slideIn),
     },
-    createSewStep('Pin well, as bias edges stretch, and sew', 1, measure),
+    createSewStep('Pin the stretchy bias edges well and sew', 1, measure),
     createTrimStep('Cut off both points, then trim opposite edges equally', layout, measure),
   ];
 }

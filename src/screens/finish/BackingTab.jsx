@@ -1,3 +1,4 @@
+import { memo, useDeferredValue } from 'react';
 import { DeclaredFields } from '../../components/fields/DeclaredFields.jsx';
 import { CalculationDetails } from '../../components/results/CalculationResult.jsx';
 import { CollapsibleSection, Section } from '../../components/Section.jsx';
@@ -18,7 +19,7 @@ function describeFabric({ inputs, measure }) {
   return parts.filter(Boolean).join(' · ');
 }
 
-function SewingInstructions({ layout, measure }) {
+const SewingInstructions = memo(function SewingInstructions({ layout, measure }) {
   return (
     <Section title="Cut and sew the back">
       <CalculationDetails
@@ -29,7 +30,7 @@ function SewingInstructions({ layout, measure }) {
       />
     </Section>
   );
-}
+});
 
 /** The calculator's answer with a line for the binding. The sections below it replace its tip and sewing steps. */
 function createAnswer(backing, binding, measure) {
@@ -41,6 +42,7 @@ function createAnswer(backing, binding, measure) {
 
 export function BackingTab({ form, backing, binding }) {
   const { layout } = backing;
+  const deferredLayout = useDeferredValue(layout) ?? layout;
 
   return (
     <>
@@ -57,7 +59,7 @@ export function BackingTab({ form, backing, binding }) {
       </CollapsibleSection>
       <ResultOrPrompt result={layout ? createAnswer(backing, binding, form.measure) : backing} />
       {layout && <BackOptions form={form} chosenLayout={layout} />}
-      {layout && <SewingInstructions layout={layout} measure={form.measure} />}
+      {layout && <SewingInstructions layout={deferredLayout} measure={form.measure} />}
       <Section title="Binding">
         <DeclaredFields {...form.getFieldProps(BINDING_FIELDS, binding.errors)} />
         <ResultOrPrompt result={binding} testID="binding-answer" />

@@ -42,8 +42,9 @@ function getTabResults(tab, { getResult }) {
 }
 
 function ProjectSize({ form, onEdit }) {
+  const { isLargeText } = useLayout();
   return (
-    <View style={styles.sizeRow}>
+    <View style={[styles.sizeRow, !isLargeText && styles.compactRow]}>
       <Text>
         Quilt top:{' '}
         <Text variant="strong">{form.measure.formatSize(form.inputs.widthIn, form.inputs.lengthIn)}</Text>
@@ -63,13 +64,11 @@ function FinishPlanner({ project, tab, navigation }) {
   function getFooterActions() {
     if (tab === 'checklist') {
       const openHandover = () => navigation.navigate('HandoverSheet', { projectId: project.id });
-      return project
-        ? [{ label: 'Handover sheet', icon: 'file-document-outline', onPress: openHandover }]
-        : [];
+      return project ? [{ label: 'Handover sheet', onPress: openHandover }] : [];
     }
     const disabled = Object.values(results).some(result => result.errors);
     const addAction = {
-      label: tab === 'backing' ? 'Add both to list' : 'Add to list',
+      label: 'Add to list',
       disabled,
       onPress: () => addRolesToList(Object.keys(results)),
     };
@@ -142,7 +141,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginVertical: -SPACING.md,
   },
+  compactRow: { marginVertical: -SPACING.md },
   sizeButton: { paddingHorizontal: SPACING.xs },
 });

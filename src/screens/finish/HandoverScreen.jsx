@@ -1,20 +1,42 @@
+import { ListCard } from '../../components/Card.jsx';
 import { EmptyState } from '../../components/EmptyState.jsx';
 import { DeclaredFields } from '../../components/fields/DeclaredFields.jsx';
 import { TextField } from '../../components/fields/TextField.jsx';
-import { PerleNote } from '../../components/perle/PerleNote.jsx';
+import { Steps } from '../../components/results/Steps.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { CollapsibleSection, Section } from '../../components/Section.jsx';
+import { Text } from '../../components/Text.jsx';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useSharePdf } from '../../hooks/useSharePdf.js';
+import { getChecklistProgress } from '../../utils/finishing/checklist.js';
 import { ESTIMATE_FIELDS, WISH_FIELDS } from '../../utils/finishing/fields.js';
-import { calculateEstimate } from '../../utils/finishing/finishPlan.js';
+import { calculateEstimate, getChosenBacking, getChosenBatting } from '../../utils/finishing/finishPlan.js';
 import { ResultOrPrompt } from './ResultOrPrompt.jsx';
+import { summarizeResults } from './summarizeResults.js';
 import { useChecklist } from './useChecklist.js';
 import { useFinishForm } from './useFinishForm.js';
 
 const MAIN_ESTIMATE_FIELDS = ESTIMATE_FIELDS.filter(field => !field.advanced);
 const OTHER_ESTIMATE_FIELDS = ESTIMATE_FIELDS.filter(field => field.advanced);
+
+function SheetSummary({ project, form: { inputs, measure }, checklist }) {
+  const { backWidthIn, backLengthIn } = getChosenBacking(inputs, measure).values;
+  const facts = [
+    { text: 'Top', result: measure.formatSize(inputs.widthIn, inputs.lengthIn) },
+    { text: 'Back', result: measure.formatSize(backWidthIn, backLengthIn) },
+    { text: 'Batting', result: getChosenBatting(inputs).name },
+    { text: 'Checklist', result: getChecklistProgress(checklist).summary },
+  ];
+  return (
+    <Section title={project.name}>
+      <Text color="textMuted">A one-page PDF to hand over with the quilt.</Text>
+      <ListCard>
+        <Steps steps={facts} />
+      </ListCard>
+    </Section>
+  );
+}
 
 function Handover({ project }) {
   const { clock } = useServices();
@@ -30,18 +52,18 @@ function Handover({ project }) {
   }
 
   const shareAction = {
-    label: 'Print or share PDF',
-    icon: 'printer-outline',
+    label: 'Print or share',
     disabled: Boolean(estimate.errors),
     onPress: () => sharePdf({ name: `${project.name} handover`, createPdf }),
   };
 
   return (
-    <Screen title="Handover sheet" footerActions={[shareAction]}>
-      <PerleNote>
-        One page to go with {project.name}: its sizes, back, batting and checklist, plus whatever you add
-        here.
-      </PerleNote>
+    <Screen
+      title="Handover sheet"
+      keyboardSummary={summarizeResults({ Estimate: estimate })}
+      footerActions={[shareAction]}
+    >
+      <SheetSummary project={project} form={form} checklist={checklist} />
       <Section title="Quilting wishes">
         {WISH_FIELDS.map(({ name, ...fieldProps }) => (
           <TextField

@@ -1,6 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController } from 'fastify';
 import { createGuide } from './guide/index.js';
+import { disableKeepAliveOnClose } from './http/disableKeepAliveOnClose.js';
 import { getClientAddress } from './http/getClientAddress.js';
 import { handleError, handleNotFound } from './http/errors.js';
 import { logResponse, serializeError } from './http/logging.js';
@@ -41,6 +42,7 @@ export async function createServer({ config, openStore, mailTransport, logStream
     mailTransport.close();
   });
 
+  disableKeepAliveOnClose(server);
   server.addHook('onResponse', logResponse);
   server.removeContentTypeParser('text/plain');
   server.setErrorHandler(handleError);

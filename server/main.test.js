@@ -53,13 +53,18 @@ describeWithDatabase('server process', () => {
     const { database, variables } = await createDeployment();
     const server = await startServerProcess(variables);
     const lock = await database.lockTable('support_requests');
-    const isAcknowledged = submitRequest(server, 'in-progress');
+    // Like a reverse proxy, fetch keeps its connection open for as long as the server allows.
+    const response = fetch(`${server.baseUrl}/support`, {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: JSON.stringify(SUPPORT_SUBMISSION),
+    });
     await lock.waitForBlockedQuery();
 
     const exitCode = server.stopProcess('SIGTERM');
     await waitUntil(() => server.getOutput().includes('Shutting down'));
     await lock.release();
-    expect([await isAcknowledged, await exitCode]).toEqual([true, 0]);
+    expect([(await response).status, await exitCode]).toEqual([201, 0]);
   });
 
   test('it accepts the resend of a request whose database connection was terminated', async () => {

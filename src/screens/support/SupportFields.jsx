@@ -15,7 +15,9 @@ function DiagnosticsPreview({ diagnostics }) {
       {listDiagnostics(diagnostics).map(({ label, value }) => (
         <View key={label} style={styles.diagnostic}>
           <Text color="textMuted">{label}</Text>
-          <Text variant="strong">{value}</Text>
+          <Text testID="diagnostic-value" variant="strong">
+            {value}
+          </Text>
         </View>
       ))}
     </StitchedRows>

@@ -1,1 +1,3 @@
-export const PLAN_ROUTES = {};
+import { QuiltPlanScreen } from './QuiltPlanScreen.jsx';
+
+export const PLAN_ROUTES = { QuiltPlan: QuiltPlanScreen };

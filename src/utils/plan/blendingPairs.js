@@ -85,7 +85,7 @@ function listAdjacentTiles(design, { tiles }) {
 }
 
 /** The pairs of fabric keys that share a seam. Fabrics mixed in one part are meant to read as one, and are skipped. */
-export function listTouchingPairs(design, grid) {
+export function listTouchingPairs({ design, grid }) {
   const pairs = new Map();
   function addPairs(firstTile, secondTile, partPairs) {
     for (const [firstPart, secondPart] of partPairs) {
@@ -106,9 +106,9 @@ export function listTouchingPairs(design, grid) {
 }
 
 /** The pairs of touching `fabrics` that blend, the closest in value first. */
-export function listBlendingPairs(design, grid, fabrics) {
+export function listBlendingPairs({ design, grid, fabrics }) {
   const getGap = ([first, second]) => Math.abs(getHexLightness(first.color) - getHexLightness(second.color));
-  return listTouchingPairs(design, grid)
+  return listTouchingPairs({ design, grid })
     .map(keys => Object.values(fabrics).filter(fabric => keys.includes(fabric.key)))
     .filter(pair => classifyGap(getGap(pair)) === 'blends')
     .sort((first, second) => getGap(first) - getGap(second));

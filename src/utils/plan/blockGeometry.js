@@ -3,6 +3,7 @@ import { createCache } from './createCache.js';
 import { UNIT_TYPES } from './unitTypes.js';
 
 const getCachedPatches = createCache();
+const getCachedTurnability = createCache();
 
 /** Rotates a point of the unit square clockwise about its center by `turn` quarter turns. */
 function rotatePoint([x, y], turn) {
@@ -50,5 +51,10 @@ export function isBlockTurnable(blockKey) {
       .map(({ part, points }) => `${part} ${points.map(String).sort()}`)
       .sort()
       .join();
-  return serializePatches(0) !== serializePatches(1);
+  return getCachedTurnability(blockKey, () => serializePatches(0) !== serializePatches(1));
+}
+
+/** The design's block, or else its alternate, if a turn changes it. */
+export function findTurnableBlockKey({ blockKey, alternateKey }) {
+  return [blockKey, alternateKey].find(key => key && isBlockTurnable(key));
 }

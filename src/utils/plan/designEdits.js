@@ -20,6 +20,7 @@ const STARTER_DESIGN = {
   borderWidthsIn: [],
   arrangement: 'aligned',
   turns: {},
+  buysFatQuarters: false,
   fabrics: STARTER_FABRICS,
 };
 
@@ -32,6 +33,8 @@ function findMinimum(values, getCost) {
 }
 
 export const getPositionKey = ({ row, column }) => `${row},${column}`;
+
+export const isSameDesign = (first, second) => JSON.stringify(first) === JSON.stringify(second);
 
 /** Applies `edit`, then refits the rows and columns if the design has a target size. */
 export function applyEdit(design, edit, measure) {
@@ -65,9 +68,11 @@ function createBlockPairEdit(design, blocks, units) {
   return { ...blocks, blockIn: findMinimum(sizes, blockIn => Math.abs(blockIn - design.blockIn)) };
 }
 
+/** Choosing the alternate as the block exchanges the two. */
 export function createBlockEdit(design, blockKey, units) {
+  const alternateKey = blockKey === design.alternateKey ? design.blockKey : design.alternateKey;
   return {
-    ...createBlockPairEdit(design, { blockKey, alternateKey: design.alternateKey }, units),
+    ...createBlockPairEdit(design, { blockKey, alternateKey }, units),
     ...createArrangementEdit(BLOCKS[blockKey].arrangement ?? 'aligned'),
   };
 }
@@ -88,4 +93,10 @@ export function createTurnEdit({ turns }, position) {
 
 export function createFabricEdit({ fabrics }, part, choices) {
   return { fabrics: { ...fabrics, [part]: choices } };
+}
+
+/** Sets the width of the border at `index`, which may be one past the last. A width of 0 removes it. */
+export function createBorderEdit({ borderWidthsIn }, index, widthIn) {
+  const widthsIn = [...borderWidthsIn.slice(0, index), widthIn, ...borderWidthsIn.slice(index + 1)];
+  return { borderWidthsIn: widthsIn.filter(width => width > 0) };
 }

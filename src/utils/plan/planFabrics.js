@@ -1,5 +1,8 @@
 import { BORDER_PARTS, PART_LABELS } from '../../constants/quiltPlan.js';
 import { getFabricColor } from '../stash/fabricColor.js';
+import { sortFabrics } from '../stash/queryFabrics.js';
+
+const MAX_SUGGESTED_FABRICS = 60;
 
 /** Parts whose choices have the same key are cut from the same fabric. */
 export const getFabricKey = choice => choice.stashId ?? choice.color;
@@ -16,6 +19,19 @@ export function createStashChoice(fabric) {
     color: getFabricColor(fabric),
     colorFamily: fabric.colorFamily,
   };
+}
+
+/** Removes `choice` from `choices`, or adds it. */
+export function toggleChoice(choices, choice) {
+  const otherChoices = choices.filter(other => getFabricKey(other) !== getFabricKey(choice));
+  return otherChoices.length < choices.length ? otherChoices : [...choices, choice];
+}
+
+/** The stash fabrics offered without a search: those linked to the project, then the newest. */
+export function listSuggestedFabrics(stashFabrics, projectId) {
+  const newestFabrics = sortFabrics(stashFabrics, 'newest');
+  const linkedFabrics = newestFabrics.filter(fabric => fabric.projectIds.includes(projectId));
+  return Array.from(new Set([...linkedFabrics, ...newestFabrics.slice(0, MAX_SUGGESTED_FABRICS)]));
 }
 
 /** The borders and the binding, innermost first. */

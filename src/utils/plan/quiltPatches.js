@@ -101,7 +101,7 @@ function createGridTransform(design, gridSize, center) {
 }
 
 /** A sliced task that returns every finished patch of the bound quilt: `{ width, height, patches }`, in inches. */
-export function* listQuiltPatches(design, grid, measure) {
+export function* listQuiltPatches({ design, grid }, measure) {
   const { width, height, center, strips } = layOutFrames(getCenterSize(design), listFrames(design));
   const xOffsets = listTrackOffsets(grid.columns, design);
   const yOffsets = listTrackOffsets(grid.rows, design);

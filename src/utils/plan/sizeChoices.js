@@ -3,9 +3,12 @@ import { SIZE_CHOICES } from '../../constants/quiltPlan.js';
 import { INCHES_PER_UNIT, SEWING_UNIT } from '../../constants/units.js';
 import { isAtMost, roundCutSize, roundUpToStep } from '../measure/index.js';
 import { listBlockUnits } from './blockGeometry.js';
+import { createCache } from './createCache.js';
 
 /** A square on point has an irrational side. It counts as cuttable when a ruler mark is this close. */
 const MAX_DIAGONAL_ERROR_IN = 1 / 16;
+
+const getCachedSizes = createCache();
 
 const convertToInches = (size, units) => size * INCHES_PER_UNIT[SEWING_UNIT[units]];
 
@@ -27,10 +30,21 @@ function isCuttable(blockKey, blockIn, units) {
   );
 }
 
+function listCuttableSizes(blockKey, units) {
+  return getCachedSizes(`${blockKey} ${units}`, () =>
+    listSizeChoices('block', units).filter(blockIn => isCuttable(blockKey, blockIn, units)),
+  );
+}
+
 /** The finished sizes at which a ruler can cut every piece of the block and of its alternate. */
 export function listBlockSizes({ blockKey, alternateKey }, units) {
-  const blockKeys = [blockKey, alternateKey].filter(Boolean);
-  return listSizeChoices('block', units).filter(blockIn =>
-    blockKeys.every(key => isCuttable(key, blockIn, units)),
+  const alternateSizes = listCuttableSizes(alternateKey ?? blockKey, units);
+  return listCuttableSizes(blockKey, units).filter(blockIn => alternateSizes.includes(blockIn));
+}
+
+/** The other blocks that share a size with `blockKey`. */
+export function listAlternateKeys(blockKey, units) {
+  return Object.keys(BLOCKS).filter(
+    alternateKey => alternateKey !== blockKey && listBlockSizes({ blockKey, alternateKey }, units).length > 0,
   );
 }

@@ -33,6 +33,7 @@ export const UNIT_TYPES = {
     name: 'half-square triangle',
     method: 'Pair two squares, sew on both sides of a diagonal and cut between the seams. A pair makes 2.',
     isReversible: true,
+    describeFabrics: (first, second) => `${first} and ${second}`,
     polygons: [
       definePolygon(0, TOP_LEFT, TOP_RIGHT, BOTTOM_LEFT),
       definePolygon(1, TOP_RIGHT, BOTTOM_RIGHT, BOTTOM_LEFT),
@@ -47,6 +48,7 @@ export const UNIT_TYPES = {
     method:
       'Make 2 half-square triangles from a pair of squares. Pair those, opposite fabrics facing, and sew and cut across the seam the same way. A pair makes 2.',
     isReversible: true,
+    describeFabrics: (first, second) => `${first} and ${second}`,
     polygons: [
       definePolygon(1, TOP_LEFT, TOP_RIGHT, CENTER),
       definePolygon(0, TOP_RIGHT, BOTTOM_RIGHT, CENTER),
@@ -61,6 +63,7 @@ export const UNIT_TYPES = {
   goose: {
     name: 'flying geese unit',
     method: 'Use the no-waste method: one large goose square and four small sky squares make 4.',
+    describeFabrics: (goose, sky) => `${goose} geese, ${sky} sky`,
     polygons: [
       definePolygon(0, TOP, BOTTOM_RIGHT, BOTTOM_LEFT),
       definePolygon(1, TOP_LEFT, TOP, BOTTOM_LEFT),
@@ -77,6 +80,7 @@ export const UNIT_TYPES = {
   squareInSquare: {
     name: 'square-in-a-square unit',
     method: 'Cut the corner squares once on the diagonal. Sew a triangle to each side of a center.',
+    describeFabrics: (center, corners) => `${center} centers, ${corners} corners`,
     polygons: [
       definePolygon(0, TOP, RIGHT, BOTTOM, LEFT),
       definePolygon(1, TOP_LEFT, TOP, LEFT),

@@ -1,4 +1,5 @@
 import { cropImage } from '../../image/cropImage.js';
+import { readResizedImage } from '../../photos/photoImages.js';
 import { createCache } from '../createCache.js';
 
 /** The long edge that a fabric's thumbnail is decoded at. Decoding takes time in proportion to the pixels. */
@@ -9,25 +10,25 @@ const CROP_RATIO = 0.8;
 const getCachedPrint = createCache(48);
 
 async function readPrint(services, name) {
-  const { readResizedImage } = await import('../../photos/photoImages.js');
   const photo = await readResizedImage(services, name, DECODED_EDGE);
   const edge = Math.ceil(CROP_RATIO * Math.min(photo.width, photo.height));
   const left = Math.floor((photo.width - edge) / 2);
   const top = Math.floor((photo.height - edge) / 2);
-  return { name, image: cropImage(photo, { left, top, width: edge, height: edge }) };
+  return cropImage(photo, { left, top, width: edge, height: edge });
 }
 
-/** Resolves to the print of each of `fabrics` that has a readable photo, by key. The others are drawn plain. */
+export function listPrintNames(fabrics) {
+  return Object.values(fabrics).flatMap(fabric => fabric.stashFabric?.thumbnailPath ?? []);
+}
+
+/** Resolves to a square image for each thumbnail of `fabrics`, by file name. An unreadable one is null. */
 export async function loadPrints(services, fabrics) {
   const prints = {};
-  for (const { key, stashFabric } of Object.values(fabrics)) {
-    const name = stashFabric?.thumbnailPath;
-    if (!name) continue;
-    try {
-      prints[key] = await getCachedPrint(name, () => readPrint(services, name));
-    } catch (error) {
+  for (const name of listPrintNames(fabrics)) {
+    prints[name] = await getCachedPrint(name, () => readPrint(services, name)).catch(error => {
       console.warn(`Failed to read fabric thumbnail ${name}`, error);
-    }
+      return null;
+    });
   }
   return prints;
 }

@@ -3,15 +3,15 @@ import { rasterizePatches } from './rasterize.js';
 import { createPaints } from './textures.js';
 
 /** A sliced task that returns the whole quilt as one image, `longEdge` pixels on its longer side. */
-export function* renderQuiltImage({ design, grid, measure }, appearance, longEdge) {
-  const quilt = yield* listQuiltPatches(design, grid, measure);
-  const pixelsPerInch = longEdge / Math.max(quilt.width, quilt.height);
-  const width = Math.round(quilt.width * pixelsPerInch);
-  const height = Math.round(quilt.height * pixelsPerInch);
-  const patches = transformPatches(quilt.patches, point => [
-    (point[0] * width) / quilt.width,
-    (point[1] * height) / quilt.height,
+export function* renderQuiltImage(quilt, longEdge, measure) {
+  const drawing = yield* listQuiltPatches(quilt, measure);
+  const pixelsPerInch = longEdge / Math.max(drawing.width, drawing.height);
+  const width = Math.round(drawing.width * pixelsPerInch);
+  const height = Math.round(drawing.height * pixelsPerInch);
+  const patches = transformPatches(drawing.patches, point => [
+    (point[0] * width) / drawing.width,
+    (point[1] * height) / drawing.height,
   ]);
-  const paints = createPaints(appearance, pixelsPerInch);
+  const paints = createPaints(quilt, pixelsPerInch);
   return yield* rasterizePatches({ width, height, patches }, fabricKey => paints[fabricKey].getTexture());
 }

@@ -71,16 +71,17 @@ function createStripLayer(design, { part, ...box }, paints) {
 }
 
 /**
- * Lays out the quilt within `maxSize`, in pixels. `appearance` is `{ fabrics, prints, isGray }`.
+ * Lays out `quilt` (see resolveQuilt, plus the `prints` and `isGray` of createPaints) within `maxSize`, in pixels.
  *   strips   the borders and binding, each a box with a `color` or `uri`
  *   center   the box inside them, which crops `gridBox`
  *   gridBox  relative to `center`, and turned 45° clockwise about its own center when `isRotated`
  *   chunks   boxes relative to `gridBox`, each with a `uri`
  */
-export function createQuiltPicture(design, grid, appearance, maxSize) {
+export function createQuiltPicture(quilt, maxSize) {
+  const { design, grid } = quilt;
   const sizeIn = layOutFrames(getCenterSize(design), listFrames(design));
   const pixelsPerInch = Math.min(maxSize.width / sizeIn.width, maxSize.height / sizeIn.height);
-  const paints = createPaints(appearance, pixelsPerInch);
+  const paints = createPaints(quilt, pixelsPerInch);
 
   const { scaledDesign, frames } = scaleDesign(design, pixelsPerInch);
   const exactSize = getCenterSize(scaledDesign);
@@ -95,6 +96,7 @@ export function createQuiltPicture(design, grid, appearance, maxSize) {
     width,
     height,
     center,
+    paints,
     xOffsets,
     yOffsets,
     isRotated: isOnPoint(design),

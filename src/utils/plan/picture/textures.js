@@ -71,12 +71,13 @@ function createPrintPaint({ name, image }, pixelsPerInch, isGray) {
   });
 }
 
-/** The paint for each key of `fabrics`. `prints` holds `{ name, image }` for the keys whose photo has loaded. */
+/** The paint for each key of `fabrics`. One whose thumbnail is not in `prints` (see loadPrints) is plain. */
 export function createPaints({ fabrics, prints = {}, isGray = false }, pixelsPerInch) {
-  return Object.fromEntries(
-    Object.entries(fabrics).map(([key, fabric]) => [
-      key,
-      prints[key] ? createPrintPaint(prints[key], pixelsPerInch, isGray) : createSolidPaint(fabric, isGray),
-    ]),
-  );
+  function createFabricPaint(fabric) {
+    const name = fabric.stashFabric?.thumbnailPath;
+    return prints[name]
+      ? createPrintPaint({ name, image: prints[name] }, pixelsPerInch, isGray)
+      : createSolidPaint(fabric, isGray);
+  }
+  return Object.fromEntries(Object.entries(fabrics).map(([key, fabric]) => [key, createFabricPaint(fabric)]));
 }

@@ -26,9 +26,11 @@ export function getTileImage(tile, { width, height }, paints) {
   });
 }
 
+export const encodeImageUri = image => `data:image/png;base64,${fromByteArray(encodePng(image))}`;
+
 /** A data URI of the image that `createPixels` returns. It is called only when `key` is not cached. */
 export function getImageUri(key, createPixels) {
-  return getCachedUri(key, () => `data:image/png;base64,${fromByteArray(encodePng(createPixels()))}`);
+  return getCachedUri(key, () => encodeImageUri(createPixels()));
 }
 
 export function getTileUri(tile, size, paints) {

@@ -48,6 +48,7 @@ const designSchema = z.object({
   arrangement: createEnumSchema(ARRANGEMENT_LABELS),
   // Clockwise quarter turns added to the arrangement, by "row,column".
   turns: z.record(z.string().regex(/^\d+,\d+$/), z.number().int().min(0).max(3)),
+  buysFatQuarters: z.boolean(),
   fabrics: z.record(createEnumSchema(PART_LABELS), z.array(fabricChoiceSchema).min(1).max(MAX_MIXED_FABRICS)),
 });
 
@@ -58,4 +59,5 @@ export const quiltPlanSchema = createRecordSchema({
   // Each key contains its step's text, so a step that changes is no longer ticked.
   completedStepKeys: z.array(z.string()).default([]),
   thumbnailPath: createNullableSchema(photoNameSchema),
+  isThumbnailStale: z.boolean().default(true),
 });

@@ -1,0 +1,66 @@
+import { memo, useCallback, useMemo, useState } from 'react';
+import { Card } from '../../../components/Card.jsx';
+import { LoadingState } from '../../../components/EmptyState.jsx';
+import { Section } from '../../../components/Section.jsx';
+import { Heading, Text } from '../../../components/Text.jsx';
+import { useRecord } from '../../../hooks/useRecords.js';
+import { useMeasure } from '../../../hooks/useSettings.js';
+import { useSlicedTask } from '../../../hooks/useSlicedTask.js';
+import { useTransaction } from '../../../hooks/useTransaction.js';
+import { createCuttingGuide, describeCuttingRules } from '../../../utils/plan/cuttingGuide.js';
+import { setStepCompleted } from '../../../utils/plan/planChanges.js';
+import { createSewingGuide } from '../../../utils/plan/sewingGuide.js';
+import { FabricCutting } from './FabricCutting.jsx';
+import { StepChecklist } from './StepChecklist.jsx';
+
+export const CutTab = memo(function CutTab({ projectId, quilt, supplies }) {
+  const measure = useMeasure();
+  const runTransaction = useTransaction();
+  const completedKeys = useRecord('quiltPlans', projectId)?.completedStepKeys ?? [];
+  const [openKeys, setOpenKeys] = useState([supplies[0].key]);
+  const { result: cuttingGuide } = useSlicedTask(
+    useCallback(() => createCuttingGuide(supplies, measure), [supplies, measure]),
+  );
+  const sewingGuide = useMemo(() => createSewingGuide(quilt, measure), [quilt, measure]);
+
+  function changeStep(stepKey, isCompleted) {
+    runTransaction(transaction =>
+      setStepCompleted(transaction, { projectId, design: quilt.design, stepKey, isCompleted }, measure),
+    );
+  }
+
+  function toggleFabric(key) {
+    setOpenKeys(openKeys.includes(key) ? openKeys.filter(openKey => openKey !== key) : [...openKeys, key]);
+  }
+
+  if (!cuttingGuide) return <LoadingState label="Working out your fabric" />;
+  return (
+    <>
+      <Section title="Cut">
+        <Text variant="caption" color="textMuted">
+          {describeCuttingRules(measure)}
+        </Text>
+        {cuttingGuide.map(supply => (
+          <FabricCutting
+            key={supply.key}
+            supply={supply}
+            isOpen={openKeys.includes(supply.key)}
+            completedKeys={completedKeys}
+            onToggle={() => toggleFabric(supply.key)}
+            onStepChange={changeStep}
+          />
+        ))}
+      </Section>
+      <Section title="Sew">
+        {sewingGuide.map(({ title, steps }) => (
+          <Card key={title}>
+            <Heading level={3} variant="strong" color="primary">
+              {title}
+            </Heading>
+            <StepChecklist steps={steps} completedKeys={completedKeys} onChange={changeStep} />
+          </Card>
+        ))}
+      </Section>
+    </>
+  );
+});

@@ -1,0 +1,65 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { BLOCKS, PIECED_BLOCKS } from '../../../constants/blocks.js';
+import { SPACING } from '../../../constants/theme.js';
+import { useFeedback } from '../../../hooks/useFeedback.js';
+import { useLayout } from '../../../hooks/useLayout.js';
+import { useMeasure } from '../../../hooks/useSettings.js';
+import { createBlockEdit } from '../../../utils/plan/designEdits.js';
+import { BlockPicture } from './BlockPicture.jsx';
+import { PictureChoice } from './PictureChoice.jsx';
+
+const BLOCK_KEYS = Object.keys(PIECED_BLOCKS);
+const MIN_COLUMN_WIDTH = 86;
+const PICTURE_SIZE = 62;
+const INITIAL_ROW_COUNT = 3;
+
+export function BlockPanel({ quilt: { design }, header, onEdit }) {
+  const { units } = useMeasure();
+  const { contentWidth, fontScale } = useLayout();
+  const { showToast } = useFeedback();
+  const columnCount = Math.max(1, Math.floor(contentWidth / (MIN_COLUMN_WIDTH * fontScale)));
+
+  function selectBlock(blockKey) {
+    // Choosing the current block again keeps its turns.
+    const edit = blockKey === design.blockKey ? {} : createBlockEdit(design, blockKey, units);
+    if (design.alternateKey && edit.alternateKey === null)
+      showToast(
+        `${BLOCKS[design.alternateKey].name} has no size in common with it, so it no longer alternates.`,
+      );
+    onEdit(edit);
+  }
+
+  const renderBlock = ({ item: blockKey }) => (
+    <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
+      <PictureChoice
+        label={BLOCKS[blockKey].name}
+        isSelected={blockKey === design.blockKey}
+        onPress={() => selectBlock(blockKey)}
+      >
+        <BlockPicture blockKey={blockKey} size={PICTURE_SIZE} />
+      </PictureChoice>
+    </View>
+  );
+
+  return (
+    <FlatList
+      // FlatList cannot change its column count while mounted.
+      key={columnCount}
+      role="radiogroup"
+      aria-label="Block"
+      data={BLOCK_KEYS}
+      keyExtractor={blockKey => blockKey}
+      renderItem={renderBlock}
+      numColumns={columnCount}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      maxToRenderPerBatch={1}
+      ListHeaderComponent={header}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.sm },
+  cell: { paddingVertical: SPACING.xs, paddingHorizontal: 1 },
+});

@@ -1,0 +1,99 @@
+import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADII, SPACING } from '../../../constants/theme.js';
+import { useColors } from '../../../hooks/useColors.js';
+import { useFeedback } from '../../../hooks/useFeedback.js';
+import { useLayout } from '../../../hooks/useLayout.js';
+import { listBlendingPairs } from '../../../utils/plan/blendingPairs.js';
+import { isBlockTurnable } from '../../../utils/plan/blockGeometry.js';
+import { createTurnEdit } from '../../../utils/plan/designEdits.js';
+import { BlockPanel } from './BlockPanel.jsx';
+import { BordersPanel } from './BordersPanel.jsx';
+import { FabricsPanel } from './FabricsPanel.jsx';
+import { LayoutPanel } from './LayoutPanel.jsx';
+import { QuiltCaption } from './QuiltCaption.jsx';
+import { QuiltPicture } from './QuiltPicture.jsx';
+import { SizePanel } from './SizePanel.jsx';
+import { ToolBar } from './ToolBar.jsx';
+
+const TOOLS = {
+  block: { label: 'Block', icon: 'star-four-points-outline', Panel: BlockPanel },
+  size: { label: 'Size', icon: 'ruler-square', Panel: SizePanel },
+  layout: { label: 'Layout', icon: 'rhombus-split-outline', Panel: LayoutPanel },
+  borders: { label: 'Borders', icon: 'checkbox-intermediate', Panel: BordersPanel },
+  fabrics: { label: 'Fabrics', icon: 'palette-swatch-outline', Panel: FabricsPanel },
+};
+
+/** The header, tabs, caption and tool bar. The picture takes a share of the height that they leave. */
+const FIXED_HEIGHT = 300;
+const PICTURE_HEIGHT_RATIO = 0.58;
+const MIN_PICTURE_HEIGHT = 80;
+
+export const DesignTab = memo(function DesignTab({ projectId, quilt, tool, onToolChange, onEdit }) {
+  const colors = useColors();
+  const { height, contentWidth, isLargeText } = useLayout();
+  const { showToast } = useFeedback();
+  const [isGray, setIsGray] = useState(false);
+  const [markedPosition, setMarkedPosition] = useState(null);
+  const [lastTurn, setLastTurn] = useState(null);
+  const blendingPairs = useMemo(() => listBlendingPairs(quilt), [quilt]);
+  const { Panel } = TOOLS[useDeferredValue(tool)];
+  const pictureHeight = Math.max(
+    MIN_PICTURE_HEIGHT,
+    Math.round((height - FIXED_HEIGHT) * PICTURE_HEIGHT_RATIO),
+  );
+
+  function turnBlock({ row, column, tile }) {
+    if (!isBlockTurnable(tile.blockKey)) {
+      showToast('This block looks the same whichever way it is turned.');
+      return;
+    }
+    setLastTurn({ row, column, id: (lastTurn?.id ?? 0) + 1 });
+    onEdit(createTurnEdit(quilt.design, { row, column }));
+  }
+
+  const caption = (
+    <QuiltCaption quilt={quilt} blendingPairs={blendingPairs} isGray={isGray} onGrayChange={setIsGray} />
+  );
+  return (
+    <>
+      <View style={[styles.stage, { height: pictureHeight }]}>
+        <QuiltPicture
+          quilt={quilt}
+          isGray={isGray}
+          maxWidth={contentWidth}
+          maxHeight={pictureHeight}
+          markedPosition={tool === 'layout' ? markedPosition : null}
+          lastTurn={lastTurn}
+          onBlockPress={turnBlock}
+        />
+      </View>
+      {!isLargeText && <View style={styles.caption}>{caption}</View>}
+      <View style={[styles.sheet, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+        <Panel
+          projectId={projectId}
+          quilt={quilt}
+          header={isLargeText ? caption : null}
+          markedPosition={markedPosition}
+          onMark={setMarkedPosition}
+          onTurn={turnBlock}
+          onEdit={onEdit}
+        />
+      </View>
+      <ToolBar tools={TOOLS} value={tool} onChange={onToolChange} />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  stage: { alignItems: 'center', justifyContent: 'center', marginTop: SPACING.sm },
+  caption: { paddingHorizontal: SPACING.lg },
+  sheet: {
+    flex: 1,
+    marginTop: SPACING.xs,
+    marginHorizontal: SPACING.sm,
+    borderRadius: RADII.lg,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,24 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACING } from '../../../constants/theme.js';
+
+export const PANEL_PADDING = SPACING.md;
+
+/** The scrolling body of a tool. `header` holds what large text displaces from above it. */
+export function Panel({ header, children }) {
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      {header}
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Lays steppers two to a row, or one when they do not fit. */
+export function StepperRow(props) {
+  return <View style={styles.row} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  content: { padding: PANEL_PADDING, gap: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+});

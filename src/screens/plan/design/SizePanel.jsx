@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { Chip } from '../../../components/Chip.jsx';
+import { ListRow } from '../../../components/ListRow.jsx';
+import { MAX_BLOCKS_PER_SIDE } from '../../../constants/quiltPlan.js';
+import { useLayout } from '../../../hooks/useLayout.js';
+import { useMeasure } from '../../../hooks/useSettings.js';
+import { listBlockSizes } from '../../../utils/plan/sizeChoices.js';
+import { StandardSizeDialog } from '../../projects/StandardSizeDialog.jsx';
+import { ChoiceStrip } from './ChoiceStrip.jsx';
+import { Panel, StepperRow } from './Panel.jsx';
+import { CountStepper } from './Stepper.jsx';
+
+const CHIP_PADDING = 36;
+const CHIP_TEXT_WIDTH = 48;
+
+export function SizePanel({ quilt: { design }, header, onEdit }) {
+  const measure = useMeasure();
+  const { fontScale } = useLayout();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const blockSizes = listBlockSizes(design, measure.units);
+  const { targetSize } = design;
+
+  function fitSize(size) {
+    setIsDialogOpen(false);
+    onEdit({ targetSize: size });
+  }
+
+  return (
+    <Panel header={header}>
+      <ChoiceStrip
+        label="Finished block size"
+        items={blockSizes}
+        itemWidth={CHIP_PADDING + CHIP_TEXT_WIDTH * fontScale}
+        selectedIndex={blockSizes.indexOf(design.blockIn)}
+        renderItem={blockIn => (
+          <Chip
+            role="radio"
+            label={measure.formatLength(blockIn)}
+            isSelected={blockIn === design.blockIn}
+            onPress={() => onEdit({ blockIn })}
+          />
+        )}
+      />
+      <StepperRow>
+        <CountStepper
+          label="Across"
+          value={design.across}
+          max={MAX_BLOCKS_PER_SIDE}
+          onChange={across => onEdit({ across, targetSize: null })}
+        />
+        <CountStepper
+          label="Down"
+          value={design.down}
+          max={MAX_BLOCKS_PER_SIDE}
+          onChange={down => onEdit({ down, targetSize: null })}
+        />
+      </StepperRow>
+      <ListRow
+        icon="bed-outline"
+        title="Fit a bed"
+        subtitle={
+          targetSize
+            ? `Rows and columns adjust to stay near ${measure.formatSize(targetSize.widthIn, targetSize.lengthIn)}`
+            : 'Choose a size, and the rows and columns follow'
+        }
+        onPress={() => setIsDialogOpen(true)}
+      />
+      {isDialogOpen && (
+        <StandardSizeDialog measure={measure} onSelect={fitSize} onDismiss={() => setIsDialogOpen(false)} />
+      )}
+    </Panel>
+  );
+}

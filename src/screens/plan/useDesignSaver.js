@@ -1,0 +1,62 @@
+import { useCallback, useEffect, useRef } from 'react';
+import { useRecordStore } from '../../hooks/useRecords.js';
+import { useServices } from '../../hooks/useServices.js';
+import { useMeasure } from '../../hooks/useSettings.js';
+import { useTransaction } from '../../hooks/useTransaction.js';
+import { runInSlices } from '../../utils/async/slices.js';
+import { yieldToEventLoop } from '../../utils/async/timing.js';
+import { refreshThumbnail } from '../../utils/plan/picture/refreshThumbnail.js';
+import { isPlanListed, savePlan, updateListedItems } from '../../utils/plan/planChanges.js';
+import { planTopCuts } from '../../utils/plan/planEntries.js';
+
+const THUMBNAIL_DELAY_MS = 1000;
+
+const waitForPaint = () => new Promise(resolve => requestAnimationFrame(resolve)).then(yieldToEventLoop);
+
+/**
+ * Returns `{ saveDesign, cancelSave }`. `saveDesign(design)` writes the plan, the project's size and the listed
+ * items in one transaction, and resolves to whether it did. A later call supersedes it. The save and the thumbnail
+ * that follows it both finish after the screen has closed.
+ */
+export function useDesignSaver(projectId) {
+  const services = useServices();
+  const store = useRecordStore();
+  const measure = useMeasure();
+  const runTransaction = useTransaction();
+  const controllerRef = useRef(null);
+  const timerRef = useRef(null);
+
+  const scheduleThumbnail = useCallback(() => {
+    clearTimeout(timerRef.current);
+    timerRef.current = setTimeout(() => {
+      // After a failure the thumbnail stays stale, and is drawn when the plan is next opened.
+      refreshThumbnail({ services, store, measure }, projectId).catch(error =>
+        console.warn('Failed to save the plan thumbnail', error),
+      );
+    }, THUMBNAIL_DELAY_MS);
+  }, [services, store, measure, projectId]);
+  useEffect(scheduleThumbnail, [scheduleThumbnail]);
+
+  const cancelSave = useCallback(() => controllerRef.current?.abort(), []);
+
+  const saveDesign = useCallback(
+    async design => {
+      cancelSave();
+      controllerRef.current = new AbortController();
+      const { signal } = controllerRef.current;
+      await waitForPaint();
+      const cutPlans =
+        isPlanListed(store, projectId) && (await runInSlices(planTopCuts(design, measure), signal));
+      if (signal.aborted) return false;
+      const commit = await runTransaction(transaction => [
+        ...savePlan(transaction, { projectId, design }, measure),
+        ...(cutPlans ? updateListedItems(transaction, { projectId, design, cutPlans }, measure) : []),
+      ]);
+      scheduleThumbnail();
+      return commit !== null;
+    },
+    [cancelSave, measure, projectId, runTransaction, scheduleThumbnail, store],
+  );
+
+  return { saveDesign, cancelSave };
+}

@@ -1,0 +1,75 @@
+import { describeCutPlan, fitPieces, searchStripLayout } from '../cutting/index.js';
+import { isAtMost } from '../measure/index.js';
+import { getOpenDemand } from '../shopping/coverage.js';
+import { planPurchase } from '../shopping/purchaseChanges.js';
+import { formatCutCount, isPrecut } from '../stash/fabricAmount.js';
+
+/*
+ * A source is fabric that some of a supply's pieces are cut from: `{ origin, cutType, lengthIn, need, layouts? }`.
+ * Without `layouts` (see fitPieces), all of `need` is cut from one length.
+ */
+
+function createPurchaseSource(item, measure) {
+  const { need } = getOpenDemand(item);
+  const { widthIn, lengthIn, quantity } = planPurchase(item, measure);
+  const source = { origin: 'that you buy', cutType: item.cutType, lengthIn, need };
+  if (!isPrecut(item.cutType)) return source;
+  const { layouts } = fitPieces({ pieces: need.pieces, cuts: [{ widthIn, lengthIn, count: quantity }] });
+  return { ...source, layouts };
+}
+
+function listSources(item, measure) {
+  const ownedSources = item.allocations.map(({ fabric, purchase, need, layouts }) => ({
+    origin: fabric ? 'in your stash' : 'that you bought',
+    cutType: (fabric ?? item).cutType,
+    lengthIn: (fabric ?? purchase).lengthIn,
+    need,
+    layouts,
+  }));
+  return item.status === 'to_buy' ? [...ownedSources, createPurchaseSource(item, measure)] : ownedSources;
+}
+
+function getSectionTitle({ origin, cutType, lengthIn }, { copyCount, sheet }, measure) {
+  if (cutType === 'yardage' && copyCount === 1) return `From the yardage ${origin}`;
+  const copies = cutType === 'yardage' ? `${copyCount} lengths` : formatCutCount(copyCount, cutType);
+  const subject = `${sheet && copyCount > 1 ? 'each of ' : ''}${copies} ${origin}`;
+  return sheet && !isAtMost(lengthIn, sheet.lengthIn)
+    ? `From the ${measure.formatLength(sheet.lengthIn)} left of ${subject}`
+    : `From ${subject}`;
+}
+
+function* planWholeLength(need, supply) {
+  const { pieces, fabricWidthIn: usableWidthIn, directional } = need;
+  const isPlanned = need === supply.item.need && supply.cutPlan;
+  const plan = isPlanned ? supply.cutPlan : yield* searchStripLayout({ pieces, usableWidthIn, directional });
+  return plan.error ? [] : [{ plan, copyCount: 1, sheet: null }];
+}
+
+function* listSections(supply, measure) {
+  const sections = [];
+  for (const source of listSources(supply.item, measure)) {
+    for (const layout of source.layouts ?? (yield* planWholeLength(source.need, supply))) {
+      const { diagram, legend, steps } = describeCutPlan(layout.plan, measure);
+      const keyPrefix = [supply.key, sections.length, layout.copyCount].join(':');
+      sections.push({
+        title: getSectionTitle(source, layout, measure),
+        diagram,
+        legend,
+        steps: steps.map(({ text }) => ({ key: `${keyPrefix}:${text}`, text })),
+      });
+      yield;
+    }
+  }
+  return sections;
+}
+
+/**
+ * A sliced task that returns those of `supplies` that are cut into pieces, each with `sections` of
+ * `{ title, diagram, legend, steps }`: first for the fabric that is owned, then for what is still to buy.
+ */
+export function* createCuttingGuide(supplies, measure) {
+  const guide = [];
+  for (const supply of supplies.filter(({ fabric }) => fabric))
+    guide.push({ ...supply, sections: yield* listSections(supply, measure) });
+  return guide;
+}

@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useNavigateBack } from '../../hooks/useNavigateBack.js';
 import { useRecordStore } from '../../hooks/useRecords.js';
+import { useServices } from '../../hooks/useServices.js';
 import { useMeasure } from '../../hooks/useSettings.js';
 import { useSharePdf } from '../../hooks/useSharePdf.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
+import { encodeQuiltJpeg } from '../../utils/plan/picture/quiltJpeg.js';
 import { removePlan, savePlan } from '../../utils/plan/planChanges.js';
 import { createListRequests } from '../../utils/plan/planEntries.js';
 import { isListCurrent } from '../../utils/plan/planSupplies.js';
@@ -16,6 +18,7 @@ import { useAddToList } from '../shopping/useAddToList.jsx';
 export function usePlanActions({ projectId, quilt, plan, supplies, cancelSave }) {
   const navigation = useNavigation();
   const navigateBack = useNavigateBack();
+  const services = useServices();
   const store = useRecordStore();
   const measure = useMeasure();
   const runTransaction = useTransaction();
@@ -42,7 +45,8 @@ export function usePlanActions({ projectId, quilt, plan, supplies, cancelSave })
       name: `${project.name} pattern`,
       async createPdf(readFont) {
         const { createPatternPdf } = await import('../../utils/plan/pattern/patternPdf.js');
-        return createPatternPdf({ records: store, project, quilt, measure, readFont });
+        const quiltJpeg = await encodeQuiltJpeg({ services, measure }, quilt);
+        return createPatternPdf({ records: store, project, quilt, quiltJpeg, measure, readFont });
       },
     });
   }

@@ -1,7 +1,7 @@
 import { describeCutPlan, fitPieces, searchStripLayout } from '../cutting/index.js';
 import { isAtMost } from '../measure/index.js';
 import { getOpenDemand } from '../shopping/coverage.js';
-import { planPurchase } from '../shopping/purchaseChanges.js';
+import { planPurchase } from '../shopping/planPurchase.js';
 import { formatCutCount, isPrecut } from '../stash/fabricAmount.js';
 
 /*
@@ -11,9 +11,9 @@ import { formatCutCount, isPrecut } from '../stash/fabricAmount.js';
 
 function createPurchaseSource(item, measure) {
   const { need } = getOpenDemand(item);
-  const { widthIn, lengthIn, quantity } = planPurchase(item, measure);
-  const source = { origin: 'that you buy', cutType: item.cutType, lengthIn, need };
-  if (!isPrecut(item.cutType)) return source;
+  const { cutType, widthIn, lengthIn, quantity } = planPurchase(item, measure);
+  const source = { origin: 'that you buy', cutType, lengthIn, need };
+  if (!isPrecut(cutType)) return source;
   const { layouts } = fitPieces({ pieces: need.pieces, cuts: [{ widthIn, lengthIn, count: quantity }] });
   return { ...source, layouts };
 }
@@ -21,7 +21,7 @@ function createPurchaseSource(item, measure) {
 function listSources(item, measure) {
   const ownedSources = item.allocations.map(({ fabric, purchase, need, layouts }) => ({
     origin: fabric ? 'in your stash' : 'that you bought',
-    cutType: (fabric ?? item).cutType,
+    cutType: (fabric ?? purchase).cutType,
     lengthIn: (fabric ?? purchase).lengthIn,
     need,
     layouts,
@@ -72,4 +72,8 @@ export function* createCuttingGuide(supplies, measure) {
   for (const supply of supplies.filter(({ fabric }) => fabric))
     guide.push({ ...supply, sections: yield* listSections(supply, measure) });
   return guide;
+}
+
+export function describeCuttingRules({ seamAllowanceIn, formatLength }) {
+  return `Sizes include ${formatLength(seamAllowanceIn)} seam allowances. Cut strips across the width of the fabric.`;
 }

@@ -1,5 +1,5 @@
 import { BLOCKS } from '../../constants/blocks.js';
-import { STARTER_FABRICS } from '../../constants/quiltPlan.js';
+import { BORDER_PARTS, STARTER_FABRICS } from '../../constants/quiltPlan.js';
 import { countBlocksToFit, measureTop, validateTopSize } from './quiltSize.js';
 import { listBlockSizes, listSizeChoices } from './sizeChoices.js';
 
@@ -95,8 +95,20 @@ export function createFabricEdit({ fabrics }, part, choices) {
   return { fabrics: { ...fabrics, [part]: choices } };
 }
 
+/** The borders outside the one removed move inward with their fabrics. */
+function createBorderRemoval({ borderWidthsIn, fabrics }, index) {
+  const sourceParts = [...BORDER_PARTS.filter((_, other) => other !== index), BORDER_PARTS[index]];
+  const borderEntries = BORDER_PARTS.map((part, position) => [part, fabrics[sourceParts[position]]]);
+  return {
+    borderWidthsIn: borderWidthsIn.filter((_, other) => other !== index),
+    fabrics: { ...fabrics, ...Object.fromEntries(borderEntries) },
+  };
+}
+
 /** Sets the width of the border at `index`, which may be one past the last. A width of 0 removes it. */
-export function createBorderEdit({ borderWidthsIn }, index, widthIn) {
-  const widthsIn = [...borderWidthsIn.slice(0, index), widthIn, ...borderWidthsIn.slice(index + 1)];
-  return { borderWidthsIn: widthsIn.filter(width => width > 0) };
+export function createBorderEdit(design, index, widthIn) {
+  if (widthIn === 0) return createBorderRemoval(design, index);
+  const borderWidthsIn = [...design.borderWidthsIn];
+  borderWidthsIn[index] = widthIn;
+  return { borderWidthsIn };
 }

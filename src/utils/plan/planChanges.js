@@ -1,16 +1,17 @@
+import { createFinishSource } from '../finishing/listEntries.js';
 import { updateProject } from '../projects/projectChanges.js';
 import { applyPendingChanges } from '../shopping/applyPendingChanges.js';
 import { listSourceItems, syncSourceItems } from '../shopping/syncSourceItems.js';
 import { deleteRecord, putRecord } from '../storage/changes.js';
 import { isSameDesign } from './designEdits.js';
-import { createListRequests, getFinishingSource, getTopSource } from './planEntries.js';
+import { createListRequests, createTopSource } from './planEntries.js';
 import { measureTop } from './quiltSize.js';
 
 const hasItems = (records, source) => listSourceItems(records, source).length > 0;
 
 /** Whether a change to the design must also update the shopping list. */
 export function isPlanListed(records, projectId) {
-  return hasItems(records, getTopSource(projectId)) || hasItems(records, getFinishingSource(projectId));
+  return hasItems(records, createTopSource(projectId)) || hasItems(records, createFinishSource(projectId));
 }
 
 /** Creates or updates the plan, and sets the project's size to that of the bordered top. */
@@ -57,6 +58,6 @@ export function updateListedItems(transaction, plan, measure) {
 export function removePlan(transaction, projectId) {
   return [
     deleteRecord('quiltPlans', projectId),
-    ...syncSourceItems(transaction, { source: getTopSource(projectId), projectId, entries: [] }),
+    ...syncSourceItems(transaction, { source: createTopSource(projectId), projectId, entries: [] }),
   ];
 }

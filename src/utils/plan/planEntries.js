@@ -1,7 +1,8 @@
-import { CUT_TYPES } from '../../constants/fabrics.js';
-import { layOutOneSize, searchStripLayout } from '../cutting/index.js';
+import { searchStripLayout } from '../cutting/index.js';
 import { getFinishingNeeds } from '../finishing/finishPlan.js';
+import { createFinishSource } from '../finishing/listEntries.js';
 import { createFabricNeed } from '../needs/fabricNeed.js';
+import { listSourceItems } from '../shopping/syncSourceItems.js';
 import { classifyLightness, getHexLightness } from '../value/lightness.js';
 import { getPartFabricKey } from './planFabrics.js';
 import { createQuiltGrid } from './quiltGrid.js';
@@ -11,8 +12,7 @@ import { getTopPieces } from './topPieces.js';
 
 export const BINDING_ROLE = 'Binding';
 
-export const getTopSource = projectId => ({ type: 'quiltPlan', id: projectId });
-export const getFinishingSource = projectId => ({ type: 'finishPlan', id: projectId });
+export const createTopSource = projectId => ({ type: 'quiltPlan', id: projectId });
 
 /** A sliced task that returns the cutting plan of each fabric in the top, by fabric key. */
 export function* planTopCuts(design, measure) {
@@ -20,13 +20,6 @@ export function* planTopCuts(design, measure) {
   for (const [key, pieces] of Object.entries(getTopPieces(design, createQuiltGrid(design), measure)))
     cutPlans[key] = yield* searchStripLayout({ pieces, usableWidthIn: measure.usableWidthIn });
   return cutPlans;
-}
-
-function fitsFatQuarter({ widthIn, lengthIn }) {
-  const { widthIn: fabricWidthIn, lengthIn: fabricLengthIn } = CUT_TYPES.fat_quarter;
-  return (
-    layOutOneSize({ fabricWidthIn, fabricLengthIn, pieceWidthIn: widthIn, pieceLengthIn: lengthIn }).count > 0
-  );
 }
 
 function getFabricDetails({ color, colorFamily, stashFabric }) {
@@ -38,35 +31,58 @@ function getFabricDetails({ color, colorFamily, stashFabric }) {
   };
 }
 
-function createTopEntry(design, fabric, { lengthIn, usableWidthIn, pieces }) {
+function createTopEntry({ design, fabric, role }, { lengthIn, usableWidthIn, pieces }) {
+  // Borders would need a seam every 22 in, so their fabric is bought by the yard.
+  const isFatQuarters = design.buysFatQuarters && !pieces.some(piece => piece.joinable);
   return {
-    need: createFabricNeed({ role: fabric.role, lengthIn, fabricWidthIn: usableWidthIn, pieces }),
+    need: createFabricNeed({ role, lengthIn, fabricWidthIn: usableWidthIn, pieces }),
     description: fabric.name,
-    cutType: design.buysFatQuarters && pieces.every(fitsFatQuarter) ? 'fat_quarter' : 'yardage',
+    cutType: isFatQuarters ? 'fat_quarter' : 'yardage',
     ...getFabricDetails(fabric),
   };
 }
 
 /**
- * The `top` and `finishing` requests for syncSourceItems, and the resolved `fabrics` that they are for. The back,
- * binding and batting are listed under the Finish Planner's source, so that neither screen lists them twice.
+ * A unique role for each of `fabrics`, which ties it to its shopping item. A stash fabric that was bought for one of
+ * `listedItems` takes over that item, so that it is not listed again when it replaces the plain color.
+ */
+function assignRoles(fabrics, listedItems) {
+  const roles = [];
+  for (const { key, chosenName } of fabrics) {
+    const boughtRole = listedItems.find(item => item.purchases.some(({ fabricId }) => fabricId === key))
+      ?.source.role;
+    const baseRole =
+      boughtRole && !fabrics.some(other => other.chosenName === boughtRole) ? boughtRole : chosenName;
+    let role = baseRole;
+    for (let number = 2; roles.includes(role); number++) role = `${baseRole} (${number})`;
+    roles.push(role);
+  }
+  return roles;
+}
+
+/**
+ * The `top` and `finishing` requests for syncSourceItems, with the fabric of each top entry and of the binding. The
+ * back, binding and batting are listed under the Finish Planner's source, so that neither screen lists them twice.
  */
 export function createListRequests(records, { projectId, design, cutPlans }, measure) {
   const { fabrics } = resolveQuilt(records, design);
-  const topEntries = Object.values(fabrics)
-    .filter(fabric => cutPlans[fabric.key] && !cutPlans[fabric.key].error)
-    .map(fabric => createTopEntry(design, fabric, cutPlans[fabric.key]));
+  const source = createTopSource(projectId);
+  const topFabrics = Object.values(fabrics).filter(({ key }) => cutPlans[key] && !cutPlans[key].error);
+  const roles = assignRoles(topFabrics, listSourceItems(records, source));
+  const topEntries = topFabrics.map((fabric, index) =>
+    createTopEntry({ design, fabric, role: roles[index] }, cutPlans[fabric.key]),
+  );
 
-  const { widthIn, lengthIn } = measureTop(design, measure);
   const bindingFabric = fabrics[getPartFabricKey(design, 'binding')];
-  const finishingEntries = getFinishingNeeds(records, projectId, { widthIn, lengthIn }).map(need =>
-    need.role === BINDING_ROLE
-      ? { need, description: `${need.role}: ${bindingFabric.name}`, ...getFabricDetails(bindingFabric) }
-      : { need },
+  const finishingEntries = getFinishingNeeds(records, projectId, measureTop(design, measure)).map(entry =>
+    entry.need.role === BINDING_ROLE
+      ? { ...entry, description: `${bindingFabric.name} binding`, ...getFabricDetails(bindingFabric) }
+      : entry,
   );
   return {
-    fabrics,
-    top: { source: getTopSource(projectId), projectId, entries: topEntries },
-    finishing: { source: getFinishingSource(projectId), projectId, entries: finishingEntries },
+    topFabrics,
+    bindingFabric,
+    top: { source, projectId, entries: topEntries },
+    finishing: { source: createFinishSource(projectId), projectId, entries: finishingEntries },
   };
 }

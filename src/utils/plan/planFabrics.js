@@ -49,29 +49,34 @@ export function listUsedParts(design, grid) {
   return Object.keys(PART_LABELS).filter(part => parts.includes(part));
 }
 
+function resolveFabric(records, choice) {
+  const stashFabric = records.getRecord('fabrics', choice.stashId);
+  const { name, color, colorFamily } = stashFabric ? createStashChoice(stashFabric) : choice;
+  const isDeleted = choice.stashId !== null && !stashFabric;
+  return {
+    key: getFabricKey(choice),
+    name,
+    chosenName: choice.name,
+    color,
+    colorFamily,
+    stashFabric,
+    isDeleted,
+    parts: [],
+  };
+}
+
 /**
- * The fabrics of `parts` by key, each `{ key, name, color, colorFamily, stashFabric, isDeleted, role, parts }`.
- * A stash fabric shows its current name and color. `role` identifies the fabric's shopping item: it is unique,
- * and is not affected by renaming the stash fabric.
+ * The fabrics of `parts` by key, each `{ key, name, chosenName, color, colorFamily, stashFabric, isDeleted, parts }`.
+ * A stash fabric has its current `name` and `color`. Renaming it does not change `chosenName`.
  */
 export function resolveFabrics(records, design, parts) {
   const fabrics = {};
   for (const part of parts) {
     for (const choice of design.fabrics[part]) {
       const key = getFabricKey(choice);
-      fabrics[key] ??= resolveFabric(records, choice, Object.values(fabrics));
+      fabrics[key] ??= resolveFabric(records, choice);
       fabrics[key].parts.push(part);
     }
   }
   return fabrics;
-}
-
-function resolveFabric(records, choice, earlierFabrics) {
-  const stashFabric = records.getRecord('fabrics', choice.stashId);
-  const { name, color, colorFamily } = stashFabric ? createStashChoice(stashFabric) : choice;
-  const usedRoles = earlierFabrics.map(fabric => fabric.role);
-  let role = choice.name;
-  for (let number = 2; usedRoles.includes(role); number++) role = `${choice.name} (${number})`;
-  const isDeleted = choice.stashId !== null && !stashFabric;
-  return { key: getFabricKey(choice), name, color, colorFamily, stashFabric, isDeleted, role, parts: [] };
 }

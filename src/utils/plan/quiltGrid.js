@@ -132,3 +132,8 @@ export function getCellBox({ xOffsets, yOffsets }, gridRow, gridColumn) {
   const y = yOffsets[gridRow];
   return { x, y, width: xOffsets[gridColumn + 1] - x, height: yOffsets[gridRow + 1] - y };
 }
+
+/** The block at `position`, `{ row, column }`, or undefined when there is none or `position` is missing. */
+export function findBlock(grid, position) {
+  return grid.blocks.find(({ row, column }) => row === position?.row && column === position?.column);
+}

@@ -72,6 +72,9 @@ export function layOutFrames(centerSize, frames) {
   return { width: box.width, height: box.height, center, strips };
 }
 
+/** The result of layOutFrames for the whole quilt, in inches. */
+export const layOutQuilt = design => layOutFrames(getCenterSize(design), listFrames(design));
+
 function listEdgeTriangles(design, { width, height }, measure) {
   const set = getBlockSet(design);
   const depth = getSettingTriangleCuts(set, 0, measure).shortSideIn / Math.SQRT2;
@@ -90,33 +93,46 @@ function listEdgeTriangles(design, { width, height }, measure) {
   return [...topAndLeft, ...transformPatches(topAndLeft, ([x, y]) => [width - x, height - y])];
 }
 
-/** Returns a function from a point of the grid to its position in `center`. */
-function createGridTransform(design, gridSize, center) {
-  if (!isOnPoint(design)) return point => [center.x + point[0], center.y + point[1]];
-  // Clamping folds the outer tip of a halved cornerstone onto the edge, which leaves its triangle.
-  return point => [
+/** Returns `listCellPatches(tile, gridRow, gridColumn)`, which positions a tile's patches on the quilt. */
+function createCellPlacer({ design, grid }) {
+  const { center } = layOutQuilt(design);
+  const xOffsets = listTrackOffsets(grid.columns, design);
+  const yOffsets = listTrackOffsets(grid.rows, design);
+  const gridSize = xOffsets[xOffsets.length - 1];
+  const placeStraight = point => [center.x + point[0], center.y + point[1]];
+  // Clamping moves the outer tip of a halved cornerstone onto the edge, which leaves its triangle.
+  const placeOnPoint = point => [
     center.x + clampValue(center.width / 2 + (point[0] - point[1]) / Math.SQRT2, center.width),
     center.y + clampValue(center.height / 2 + (point[0] + point[1] - gridSize) / Math.SQRT2, center.height),
   ];
+  return function listCellPatches(tile, gridRow, gridColumn) {
+    const patches = listTilePatches(tile, getCellBox({ xOffsets, yOffsets }, gridRow, gridColumn));
+    return transformPatches(patches, isOnPoint(design) ? placeOnPoint : placeStraight);
+  };
+}
+
+/** The corners of each block on the quilt, in inches. */
+export function listBlockOutlines(quilt) {
+  const listCellPatches = createCellPlacer(quilt);
+  const plainTile = createPartTile(quilt.design, 'plain');
+  return quilt.grid.blocks.map(
+    block => listCellPatches(plainTile, block.gridRow, block.gridColumn)[0].points,
+  );
 }
 
 /** A sliced task that returns every finished patch of the bound quilt: `{ width, height, patches }`, in inches. */
-export function* listQuiltPatches({ design, grid }, measure) {
-  const { width, height, center, strips } = layOutFrames(getCenterSize(design), listFrames(design));
-  const xOffsets = listTrackOffsets(grid.columns, design);
-  const yOffsets = listTrackOffsets(grid.rows, design);
-  const transformPoint = createGridTransform(design, xOffsets[xOffsets.length - 1], center);
-
+export function* listQuiltPatches(quilt, measure) {
+  const { design, grid } = quilt;
+  const { width, height, center, strips } = layOutQuilt(design);
   const patches = strips.flatMap(strip => listTilePatches(createPartTile(design, strip.part), strip));
   if (isOnPoint(design)) {
     const triangles = listEdgeTriangles(design, center, measure);
     patches.push(...transformPatches(triangles, ([x, y]) => [center.x + x, center.y + y]));
   }
+  const listCellPatches = createCellPlacer(quilt);
   for (const [row, tiles] of grid.tiles.entries()) {
     tiles.forEach((tile, column) => {
-      if (tile.part === 'setting') return;
-      const tilePatches = listTilePatches(tile, getCellBox({ xOffsets, yOffsets }, row, column));
-      patches.push(...transformPatches(tilePatches, transformPoint));
+      if (tile.part !== 'setting') patches.push(...listCellPatches(tile, row, column));
     });
     yield;
   }

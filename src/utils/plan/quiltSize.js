@@ -24,6 +24,11 @@ export function measureTop(design, measure) {
   return getBorderCuts({ ...getSetSize(getBlockSet(design), measure), borders }, measure);
 }
 
+export function formatTopSize(design, measure) {
+  const { widthIn, lengthIn } = measureTop(design, measure);
+  return measure.formatSize(widthIn, lengthIn);
+}
+
 /** The number of blocks along one side that brings the bordered top nearest to `targetIn`. */
 export function countBlocksToFit(design, targetIn, measure) {
   const getSpanIn = across => measureTop({ ...design, across }, measure).widthIn;

@@ -11,7 +11,7 @@ import { useMeasure } from '../../../hooks/useSettings.js';
 import { formatCount } from '../../../utils/measure/index.js';
 import { findTurnableBlockKey } from '../../../utils/plan/blockGeometry.js';
 import { describeBlending, getDesignTitle } from '../../../utils/plan/describeDesign.js';
-import { measureTop } from '../../../utils/plan/quiltSize.js';
+import { formatTopSize } from '../../../utils/plan/quiltSize.js';
 
 function getNote(design, [pair]) {
   if (pair) return `${pair[0].name} and ${pair[1].name} blend`;
@@ -23,7 +23,6 @@ export function QuiltCaption({ quilt: { design, grid }, blendingPairs, isGray, o
   const measure = useMeasure();
   const { isLargeText } = useLayout();
   const { showPrompt } = useFeedback();
-  const { widthIn, lengthIn } = measureTop(design, measure);
   const hasBlending = blendingPairs.length > 0;
   // A caption of constant height keeps the controls under it from moving between two taps.
   const numberOfLines = isLargeText ? undefined : 1;
@@ -40,7 +39,7 @@ export function QuiltCaption({ quilt: { design, grid }, blendingPairs, isGray, o
     <View style={[styles.caption, isLargeText && styles.wrapped]}>
       <View aria-live="polite" style={isLargeText ? styles.wideText : styles.text}>
         <Text testID="quilt-size" numberOfLines={numberOfLines}>
-          <Text variant="strong">{measure.formatSize(widthIn, lengthIn)}</Text>
+          <Text variant="strong">{formatTopSize(design, measure)}</Text>
           {` · ${formatCount(grid.blocks.length, 'block')}`}
         </Text>
         <Text variant="caption" color={hasBlending ? 'danger' : 'textMuted'} numberOfLines={numberOfLines}>

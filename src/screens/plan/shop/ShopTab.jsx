@@ -7,7 +7,7 @@ import { PerleNote } from '../../../components/perle/PerleNote.jsx';
 import { AnswerCard } from '../../../components/results/AnswerCard.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { useMeasure } from '../../../hooks/useSettings.js';
-import { describeBuyingRules, summarizeSupplies } from '../../../utils/plan/planSupplies.js';
+import { describeBuyingRules, summarizeSupplies } from '../../../utils/plan/describeSupplies.js';
 import { joinPhrases } from '../../../utils/text/joinPhrases.js';
 import { SupplyTable } from './SupplyTable.jsx';
 

@@ -5,7 +5,7 @@ import { SPACING } from '../../../constants/theme.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useRecordStore } from '../../../hooks/useRecords.js';
 import { useMeasure } from '../../../hooks/useSettings.js';
-import { AMOUNT_LABELS, describeAmounts } from '../../../utils/plan/planSupplies.js';
+import { AMOUNT_LABELS, describeAmounts } from '../../../utils/plan/describeSupplies.js';
 import { IconTile } from '../IconTile.jsx';
 import { PlanSwatch } from '../PlanSwatch.jsx';
 

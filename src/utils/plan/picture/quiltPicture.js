@@ -1,6 +1,6 @@
 import { createCache } from '../createCache.js';
 import { createPartTile, getCellBox, listTrackOffsets } from '../quiltGrid.js';
-import { getCenterSize, layOutFrames, listFrames } from '../quiltPatches.js';
+import { getCenterSize, layOutFrames, layOutQuilt, listFrames } from '../quiltPatches.js';
 import { isOnPoint } from '../quiltSize.js';
 import { copyImage, createImage } from './rasterize.js';
 import { createPaints } from './textures.js';
@@ -79,7 +79,7 @@ function createStripLayer(design, { part, ...box }, paints) {
  */
 export function createQuiltPicture(quilt, maxSize) {
   const { design, grid } = quilt;
-  const sizeIn = layOutFrames(getCenterSize(design), listFrames(design));
+  const sizeIn = layOutQuilt(design);
   const pixelsPerInch = Math.min(maxSize.width / sizeIn.width, maxSize.height / sizeIn.height);
   const paints = createPaints(quilt, pixelsPerInch);
 

@@ -1,11 +1,8 @@
-import { runInSlices } from '../../async/slices.js';
 import { deleteUnreferencedPhotos } from '../../photos/photoFiles.js';
-import { saveJpeg } from '../../photos/photoImages.js';
 import { putRecord } from '../../storage/changes.js';
 import { isSameDesign } from '../designEdits.js';
 import { resolveQuilt } from '../resolveQuilt.js';
-import { loadPrints } from './prints.js';
-import { renderQuiltImage } from './quiltImage.js';
+import { saveQuiltJpeg } from './quiltJpeg.js';
 
 const THUMBNAIL_EDGE = 320;
 
@@ -14,9 +11,7 @@ export async function refreshThumbnail({ services, store, measure }, projectId) 
   const plan = store.getRecord('quiltPlans', projectId);
   if (!plan?.isThumbnailStale) return;
   const quilt = resolveQuilt(store, plan.design);
-  const prints = await loadPrints(services, quilt.fabrics);
-  const image = await runInSlices(renderQuiltImage({ ...quilt, prints }, THUMBNAIL_EDGE, measure));
-  const thumbnailPath = await saveJpeg(services, image);
+  const thumbnailPath = await saveQuiltJpeg({ services, measure }, quilt, THUMBNAIL_EDGE);
   try {
     await store.runTransaction(({ getRecord }) => {
       const currentPlan = getRecord('quiltPlans', projectId);

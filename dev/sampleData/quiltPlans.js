@@ -16,7 +16,7 @@ function listSampleEdits(store) {
       project: BABY_STARS,
       fabrics: {
         main: chooseFabrics('Blue Dot', 'Midnight Spot'),
-        accent: chooseFabrics('Madder Stripe', 'Butter Gingham'),
+        accent: chooseFabrics('Butter Gingham', 'Madder Stripe'),
         binding: chooseFabrics('Midnight Spot'),
       },
     },

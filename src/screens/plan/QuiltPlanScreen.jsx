@@ -1,23 +1,23 @@
-import { lazy, Suspense } from 'react';
+import { useEffect, useState } from 'react';
 import { EmptyState, LoadingState } from '../../components/EmptyState.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { useRecord, useRecordStoreState } from '../../hooks/useRecords.js';
 
-// The editor imports the image codecs, which stay out of the start-up path.
-const PlanEditor = lazy(async () => ({ default: (await import('./PlanEditor.jsx')).PlanEditor }));
-
-function LoadingScreen() {
-  return (
-    <Screen title="Quilt plan">
-      <LoadingState label="Laying out your quilt" />
-    </Screen>
-  );
+/** The editor imports the image codecs, so it is loaded on first use. Returns undefined until then. */
+function usePlanEditor() {
+  const [{ PlanEditor, error }, setOutcome] = useState({});
+  useEffect(() => {
+    import('./PlanEditor.jsx').then(setOutcome, loadError => setOutcome({ error: loadError }));
+  }, []);
+  if (error) throw error;
+  return PlanEditor;
 }
 
 /** Route parameters: `projectId`. */
 export function QuiltPlanScreen({ navigation, route }) {
   const project = useRecord('projects', route.params?.projectId);
   const isStashLoaded = useRecordStoreState(state => state.isFullyLoaded);
+  const PlanEditor = usePlanEditor();
 
   if (!project) {
     return (
@@ -31,10 +31,12 @@ export function QuiltPlanScreen({ navigation, route }) {
       </Screen>
     );
   }
-  if (!isStashLoaded) return <LoadingScreen />;
-  return (
-    <Suspense fallback={<LoadingScreen />}>
-      <PlanEditor key={project.id} projectId={project.id} />
-    </Suspense>
-  );
+  if (!PlanEditor || !isStashLoaded) {
+    return (
+      <Screen title="Quilt plan">
+        <LoadingState label="Laying out your quilt" />
+      </Screen>
+    );
+  }
+  return <PlanEditor key={project.id} projectId={project.id} />;
 }

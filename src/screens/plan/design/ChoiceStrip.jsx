@@ -27,7 +27,7 @@ export function ChoiceStrip({ label, role = 'radiogroup', items, itemWidth, sele
         getItemLayout={(_, index) => ({ index, length: itemWidth, offset: index * itemWidth })}
         initialScrollIndex={initialIndex}
         initialNumToRender={visibleCount + 1}
-        windowSize={3}
+        maxToRenderPerBatch={visibleCount}
         showsHorizontalScrollIndicator={false}
         style={styles.list}
         contentContainerStyle={styles.content}

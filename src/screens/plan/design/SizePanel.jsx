@@ -60,7 +60,7 @@ export function SizePanel({ quilt: { design }, header, onEdit }) {
         title="Fit a bed"
         subtitle={
           targetSize
-            ? `Rows and columns adjust to stay near ${measure.formatSize(targetSize.widthIn, targetSize.lengthIn)}`
+            ? `Keeping the top near ${measure.formatSize(targetSize.widthIn, targetSize.lengthIn)}`
             : 'Choose a size, and the rows and columns follow'
         }
         onPress={() => setIsDialogOpen(true)}

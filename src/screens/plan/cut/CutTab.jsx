@@ -36,7 +36,7 @@ export const CutTab = memo(function CutTab({ projectId, quilt, supplies }) {
   if (!cuttingGuide) return <LoadingState label="Working out your fabric" />;
   return (
     <>
-      <Section title="Cut">
+      <Section title="Cut the fabric">
         <Text variant="caption" color="textMuted">
           {describeCuttingRules(measure)}
         </Text>
@@ -51,7 +51,7 @@ export const CutTab = memo(function CutTab({ projectId, quilt, supplies }) {
           />
         ))}
       </Section>
-      <Section title="Sew">
+      <Section title="Sew it together">
         {sewingGuide.map(({ title, steps }) => (
           <Card key={title}>
             <Heading level={3} variant="strong" color="primary">

@@ -27,7 +27,7 @@ export const ShopTab = memo(function ShopTab({ projectId, quilt, supplies, onEdi
       )}
       <SwitchRow
         label="Buy fat quarters"
-        hint="For each fabric in the top whose pieces fit on them."
+        hint="Wherever the pieces fit on them"
         value={quilt.design.buysFatQuarters}
         onChange={buysFatQuarters => onEdit({ buysFatQuarters })}
       />

@@ -1,0 +1,105 @@
+import { useState } from 'react';
+import { SwitchRow } from '../../../components/fields/SwitchRow.jsx';
+import { FabricPickerDialog } from '../../../components/stash/FabricPickerDialog.jsx';
+import { MAX_MIXED_FABRICS, MIXABLE_PARTS, PART_LABELS, SOLIDS } from '../../../constants/quiltPlan.js';
+import { useFeedback } from '../../../hooks/useFeedback.js';
+import { useLayout } from '../../../hooks/useLayout.js';
+import { createFabricEdit } from '../../../utils/plan/designEdits.js';
+import { createStashChoice, getFabricKey, toggleChoice } from '../../../utils/plan/planFabrics.js';
+import { PlanSwatch } from '../PlanSwatch.jsx';
+import { ChoiceStrip } from './ChoiceStrip.jsx';
+import { IconTile } from '../IconTile.jsx';
+import { PictureChoice } from './PictureChoice.jsx';
+
+const SOLID_CHOICES = Object.values(SOLIDS);
+const STASH_ITEM_WIDTH = 78;
+const SOLID_ITEM_WIDTH = 66;
+const STASH_SWATCH_SIZE = 52;
+const SOLID_SWATCH_SIZE = 40;
+const SEARCH_ITEM = 'search';
+
+/** Chooses the fabric of one `part`, or a mix of several. */
+export function PartFabrics({ design, part, stashFabrics, onEdit }) {
+  const { fontScale } = useLayout();
+  const { showToast } = useFeedback();
+  const choices = design.fabrics[part];
+  const [isMixRequested, setIsMixRequested] = useState(choices.length > 1);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const isMixing = isMixRequested || choices.length > 1;
+  const mixHint = isMixing ? ': tap to add to the mix or remove' : '';
+  const isChosen = key => choices.some(choice => getFabricKey(choice) === key);
+
+  function selectChoice(choice) {
+    setIsSearchOpen(false);
+    const nextChoices = isMixing ? toggleChoice(choices, choice) : [choice];
+    if (nextChoices.length > MAX_MIXED_FABRICS) showToast(`A mix takes up to ${MAX_MIXED_FABRICS} fabrics.`);
+    else if (nextChoices.length > 0) onEdit(createFabricEdit(design, part, nextChoices));
+  }
+
+  function changeMixing(isOn) {
+    setIsMixRequested(isOn);
+    if (!isOn) onEdit(createFabricEdit(design, part, choices.slice(0, 1)));
+  }
+
+  const renderChoice = (choice, swatch) => (
+    <PictureChoice
+      role={isMixing ? 'checkbox' : 'radio'}
+      label={choice.name}
+      numberOfLines={1}
+      isSelected={isChosen(getFabricKey(choice))}
+      onPress={() => selectChoice(choice)}
+    >
+      {swatch}
+    </PictureChoice>
+  );
+  const renderStashItem = item =>
+    item === SEARCH_ITEM ? (
+      <PictureChoice role="button" label="Search" onPress={() => setIsSearchOpen(true)}>
+        <IconTile icon="magnify" size={STASH_SWATCH_SIZE} />
+      </PictureChoice>
+    ) : (
+      renderChoice(
+        createStashChoice(item),
+        <PlanSwatch fabric={{ stashFabric: item }} size={STASH_SWATCH_SIZE} />,
+      )
+    );
+
+  return (
+    <>
+      {stashFabrics.length > 0 && (
+        <ChoiceStrip
+          label={`Your stash${mixHint}`}
+          role="group"
+          items={[SEARCH_ITEM, ...stashFabrics]}
+          itemWidth={STASH_ITEM_WIDTH * fontScale}
+          selectedIndex={1 + stashFabrics.findIndex(fabric => isChosen(fabric.id))}
+          renderItem={renderStashItem}
+        />
+      )}
+      <ChoiceStrip
+        label={`Plain colors${mixHint || ', for fabric not yet bought'}`}
+        role="group"
+        items={SOLID_CHOICES}
+        itemWidth={SOLID_ITEM_WIDTH * fontScale}
+        selectedIndex={SOLID_CHOICES.findIndex(solid => isChosen(getFabricKey(solid)))}
+        renderItem={solid => renderChoice(solid, <PlanSwatch fabric={solid} size={SOLID_SWATCH_SIZE} />)}
+      />
+      {MIXABLE_PARTS.includes(part) && (
+        <SwitchRow
+          label="Mix several fabrics"
+          hint="The blocks take turns with them, for a scrappy look."
+          value={isMixing}
+          onChange={changeMixing}
+        />
+      )}
+      {isSearchOpen && (
+        <FabricPickerDialog
+          title={`Fabric for ${PART_LABELS[part].toLowerCase()}`}
+          excludedIds={choices.map(choice => choice.stashId)}
+          onSelect={fabric => selectChoice(createStashChoice(fabric))}
+          onDismiss={() => setIsSearchOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -15,6 +15,7 @@ import { useTransaction } from '../../hooks/useTransaction.js';
 import { createOptions } from '../../utils/fields/options.js';
 import { deleteProject, updateProject } from '../../utils/projects/projectChanges.js';
 import { ProjectFinishing } from '../finish/ProjectFinishing.jsx';
+import { ProjectPlan } from '../plan/ProjectPlan.jsx';
 import { ProjectFabrics } from '../stash/ProjectFabrics.jsx';
 import { ProjectValueChecks } from '../valueCheck/ProjectValueChecks.jsx';
 import { ProjectCalculations } from './ProjectCalculations.jsx';
@@ -84,6 +85,7 @@ export function ProjectScreen({ navigation, route }) {
       ]}
     >
       <ProjectSummary project={project} />
+      <ProjectPlan projectId={projectId} />
       <ProjectFinishing projectId={projectId} />
       <ProjectFabrics projectId={projectId} />
       <ProjectValueChecks projectId={projectId} />

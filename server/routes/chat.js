@@ -1,5 +1,4 @@
 import { MAX_REPLY_LENGTH } from '../../src/constants/chat.js';
-import { DEFAULT_SETTINGS } from '../../src/constants/settings.js';
 import { chatRequestSchema } from '../../src/utils/api/chatSchemas.js';
 import { parseBody } from '../http/errors.js';
 import { getClientAddress } from '../http/getClientAddress.js';
@@ -15,7 +14,7 @@ export function registerChatRoute(server, { config, store, guide }) {
     const { log } = request;
     const { text, link } = await guide.answerChat({
       messages,
-      settings: { ...DEFAULT_SETTINGS, ...settings },
+      settings,
       reserveModelCall: () =>
         reserveModelCall({
           store,

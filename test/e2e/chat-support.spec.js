@@ -1,4 +1,4 @@
-import { expect, getButton, getField, getText, startTrial, test } from './fixtures.js';
+import { expect, getAnswer, getButton, getField, getText, startTrial, test } from './fixtures.js';
 import { expectNoAxeViolations, expectNoHorizontalOverflow } from './screenChecks.js';
 
 const QUESTION = 'How do I cancel my subscription?';
@@ -56,6 +56,13 @@ test.describe('chat', () => {
   test.beforeEach(async ({ page }) => {
     await startTrial(page);
     await page.goto('/chat');
+  });
+
+  test('a starter question’s reply links to a calculator with the same answer', async ({ page }) => {
+    await getButton(page, /half-square triangles/).click();
+    await expect(getReplies(page)).toContainText(/4⅞ in[^]*suggestion/);
+    await getReplies(page).getByRole('button').click();
+    await expect(getAnswer(page)).toContainText('4⅞ in');
   });
 
   test('a slow reply shows the typing indicator and fails after 20 s', async ({ page }) => {

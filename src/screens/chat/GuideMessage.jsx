@@ -10,6 +10,7 @@ import { StitchLine } from '../../components/StitchLine.jsx';
 import { Text } from '../../components/Text.jsx';
 import { SPACING } from '../../constants/theme.js';
 import { useLayout } from '../../hooks/useLayout.js';
+import { splitHeadline } from '../../utils/chat/splitHeadline.js';
 
 const AVATAR_SIZE = 36;
 
@@ -43,9 +44,17 @@ function ReplyLink({ label, route, params }) {
 }
 
 export const GuideMessage = memo(function GuideMessage({ message: { text, link } }) {
+  const { headline, body } = splitHeadline(text);
   return (
     <GuideBubble testID="guide-message" avatar={<Perle size={AVATAR_SIZE} />}>
-      <Text selectable>{text}</Text>
+      <View>
+        {headline && (
+          <Text selectable variant="title" color="primary">
+            {headline}
+          </Text>
+        )}
+        <Text selectable>{body}</Text>
+      </View>
       {link && <ReplyLink {...link} />}
     </GuideBubble>
   );

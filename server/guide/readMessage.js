@@ -5,7 +5,9 @@ import { isNamedSize, isYardage, readMentions } from './mentions/readMentions.js
 import { correctWord, isMathTerm } from './vocabulary.js';
 
 function createOutline(tokens, mentions) {
-  const terms = tokens.map(({ type, term }) => (type === 'word' ? term : null));
+  // "No sashing" does not make sashing the subject.
+  const isNegated = index => /^(no|not|without)$/.test(tokens[index - 1]?.text);
+  const terms = tokens.map(({ type, term }, index) => (type === 'word' && !isNegated(index) ? term : null));
   for (const mention of mentions) {
     terms.fill(null, mention.start, mention.end);
     terms[mention.start] = isYardage(mention) ? 'YARDAGE' : mention.kind.toUpperCase();

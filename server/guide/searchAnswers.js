@@ -11,9 +11,12 @@ const UNKNOWN_TERM_WEIGHT = 3.5;
 const QUESTION_MATCH_SHARE = 0.4;
 /** "How much binding?" and "What is binding?" have the same terms, but only one asks for an amount. */
 const OTHER_FORM_FACTOR = 0.75;
-const MIN_ON_TOPIC_SCORE = 0.27;
-/** Without a quilting or app word, as in "batting average", a query must match far more closely. */
-const MIN_SCORE = 0.5;
+const MIN_SCORE = 0.25;
+const MIN_SCORE_WITHOUT_TOPIC = 0.35;
+const MIN_ONE_TERM_COVERAGE = 0.5;
+const MIN_SUBJECT_WEIGHT = 3.2;
+/** How much an answer counts toward a term's frequency when only its text has the term. */
+const TEXT_FREQUENCY = 0.1;
 
 const getTextTerms = text => getContentTerms(tokenize(text));
 
@@ -42,12 +45,11 @@ const index = new MiniSearch({
 });
 index.addAll(documents);
 
-/** For each term, the number of answers that hold it, each counted at the weight of its strongest field. */
 const documentFrequencies = new Map();
-for (const document of documents) {
-  for (const term of new Set([...document.questions, ...document.keywords, ...document.text])) {
-    const field = Object.keys(FIELD_WEIGHTS).find(name => document[name].includes(term));
-    documentFrequencies.set(term, (documentFrequencies.get(term) ?? 0) + FIELD_WEIGHTS[field]);
+for (const { questions, keywords, text } of documents) {
+  for (const term of new Set([...questions, ...keywords, ...text])) {
+    const frequency = questions.includes(term) || keywords.includes(term) ? 1 : TEXT_FREQUENCY;
+    documentFrequencies.set(term, (documentFrequencies.get(term) ?? 0) + frequency);
   }
 }
 const SUBJECT_TERMS = new Set(documents.flatMap(({ questions, keywords }) => [...questions, ...keywords]));
@@ -82,9 +84,24 @@ function scoreCandidate({ id, match }, { terms, asksForAmount }) {
   return {
     answer,
     score: getWeightedMean(terms, getFieldWeight) * (1 - QUESTION_MATCH_SHARE * (1 - questionCoverage)),
+    questionCoverage,
     isSameQuestion: questionCoverage > OTHER_FORM_FACTOR,
     subjectTerms: terms.filter(term => getFieldWeight(term) > FIELD_WEIGHTS.text),
   };
+}
+
+function isConfident({ score, questionCoverage, subjectTerms }, { terms }) {
+  const unknownCount = terms.filter(term => !documentFrequencies.has(term)).length;
+  // Without a quilting or app word, as in "how do I wash my car", most of the message must match.
+  if (!terms.some(isTopicTerm)) {
+    const isMostlyMatched = subjectTerms.length > unknownCount && score >= MIN_SCORE_WITHOUT_TOPIC;
+    const isEnoughAlone =
+      questionCoverage >= (terms.length === 1 ? MIN_ONE_TERM_COVERAGE : OTHER_FORM_FACTOR);
+    return isMostlyMatched && (subjectTerms.length > 1 || isEnoughAlone);
+  }
+  // An unknown word may be the real subject, so beside one a match on common words alone is no answer.
+  const subjectWeight = subjectTerms.reduce((sum, term) => sum + getTermWeight(term), 0);
+  return score >= MIN_SCORE && (unknownCount === 0 || subjectWeight >= MIN_SUBJECT_WEIGHT);
 }
 
 /**
@@ -94,11 +111,10 @@ function scoreCandidate({ id, match }, { terms, asksForAmount }) {
  *   subjectTerms    the message's terms that are in the answer's questions or keywords
  */
 export function searchAnswers(message) {
-  const minScore = message.terms.some(isTopicTerm) ? MIN_ON_TOPIC_SCORE : MIN_SCORE;
   return index
     .search(message.terms.join(' '))
     .slice(0, CANDIDATE_COUNT)
     .map(candidate => scoreCandidate(candidate, message))
-    .filter(match => match.score >= minScore)
+    .filter(match => isConfident(match, message))
     .sort((first, second) => second.score - first.score);
 }

@@ -10,7 +10,7 @@ import { REGION_WORDS } from './mentions/namedSizes.js';
 import { SMALL_TALK_WORDS } from './smallTalk.js';
 
 const MEASURING_WORDS = `inch foot yard centimeter millimeter meter metric cent dollar buck pound quid pence euro
-  many size buy cost change without calculate convert amount dimensions`;
+  many size buy cost change without calculate convert amount dimensions same instead number enough quilt total add regular normal`;
 
 const listDeclaredPhrases = ({ title, label, keywords = [], fields = [], options = [] }) => [
   title ?? label,
@@ -29,7 +29,7 @@ const mathWords = [
 const MATH_TERMS = new Set(mathWords.map(getTerm));
 
 /** Whether `term` can be part of a calculation's inputs. */
-export const isMathTerm = term => MATH_TERMS.has(term);
+export const isMathTerm = term => MATH_TERMS.has(term) || /^\d/.test(term);
 
 export const correctWord = createSpellChecker({
   words: [

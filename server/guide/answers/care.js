@@ -6,12 +6,16 @@ export const CARE_ANSWERS = [
       'Can a quilt go in the dryer?',
       'How do I care for a finished quilt?',
     ],
-    keywords: 'clean launder dry detergent washing machine tumble temperature handmade',
+    keywords: 'clean launder dry detergent washing machine tumble temperature handmade washer laundry soap',
     text: 'Wash a quilt in cold water on a gentle cycle, with mild detergent and no bleach. Add a few color catchers the first time. Take it out promptly, then tumble on low or dry it flat. Don’t hang it wet: the weight strains the stitches.',
   },
   {
     id: 'storing',
-    questions: ['How should I store quilts?', 'How do I keep a quilt from fading?'],
+    questions: [
+      'How should I store quilts?',
+      'How do I keep a quilt from fading?',
+      'Where should I keep quilts?',
+    ],
     keywords: 'storage fold plastic bag closet sun moths long term away',
     text: 'Store a quilt clean, somewhere dark, cool and dry: flat on a spare bed, or in a cotton pillowcase or acid-free box. Avoid plastic, bare wood, attics and basements. Refold it a different way every few months, and keep it out of direct sun.',
   },

@@ -3,7 +3,12 @@ import { LINKS } from '../links.js';
 export const COLOR_ANSWERS = [
   {
     id: 'value-term',
-    questions: ['What is value in quilting?', 'Why does value matter more than color?'],
+    questions: [
+      'What is value in quilting?',
+      'Why does value matter more than color?',
+      'What does value mean?',
+      'What are lights, mediums and darks?',
+    ],
     keywords: 'light medium dark tone hue fabric important',
     text: 'Value is how light or dark a fabric is, whatever its color. It’s the contrast between light, medium and dark that makes a pattern show, and it’s relative: a medium looks dark beside cream. Value Check shows your fabrics in black and white, so you can see it.',
     link: LINKS.valueCheck,
@@ -14,9 +19,11 @@ export const COLOR_ANSWERS = [
       'How do I choose colors for a quilt?',
       'How do I pick fabrics that go together?',
       'What colors go with blue?',
+      'How do I choose colors?',
+      'How do I choose fabrics?',
     ],
     keywords:
-      'palette scheme coordinate wheel complementary analogous combination focus pull match green yellow navy pink purple orange teal',
+      'palette scheme coordinate wheel complementary analogous combination focus pull match green yellow navy pink purple orange teal red brown gray black',
     text: 'Start with one print that you love and pull colors from it. Neighbors on the color wheel feel calm, and a little of the opposite color adds spark. Then make sure that you have light, medium and dark values: a photo in Value Check will show whether there’s enough contrast.',
     link: LINKS.valueCheck,
   },
@@ -26,6 +33,8 @@ export const COLOR_ANSWERS = [
       'Why does my quilt look flat and muddy?',
       'The pattern disappears in my blocks',
       'How do I make the design pop?',
+      'My design does not show up',
+      'Everything blends together in my quilt',
     ],
     keywords: 'dull boring mushy washed out lost stand star',
     text: 'That’s nearly always too many fabrics of medium value. The colors differ, but without light and dark there’s no contrast, and the shapes blend. Photograph them in Value Check, then swap one of each blending pair for something clearly lighter or darker.',

@@ -3,8 +3,15 @@ import { createCalculatorLink, LINKS } from '../links.js';
 export const MISHAP_ANSWERS = [
   {
     id: 'wavy-borders',
-    questions: ['Why are my borders wavy?', 'My borders will not lie flat', 'The edges of my quilt ripple'],
-    keywords: 'wave ruffle flare frill lettuce fullness',
+    questions: [
+      'Why are my borders wavy?',
+      'My borders will not lie flat',
+      'The edges of my quilt ripple',
+      'How do I prevent wavy borders?',
+      'My borders ruffle',
+      'My quilt top will not lie flat',
+    ],
+    keywords: 'wave ruffle flare frill lettuce fullness floppy baggy wobbly pucker friendly frilly',
     text: 'Wavy borders are longer than the quilt’s middle, usually from sewing on a long strip and trimming it afterward. Take them off, measure the top through the center, and cut both borders to that measurement. Pin the ends, middle and quarters, and ease the rest to fit.',
     link: createCalculatorLink('borders'),
   },
@@ -14,8 +21,11 @@ export const MISHAP_ANSWERS = [
       'My fabric bled in the wash',
       'The red dye ran into the white',
       'How do I stop colors from running?',
+      'Will red fabric bleed?',
+      'The colors ran in my quilt',
+      'How do I fix a bleed?',
     ],
-    keywords: 'bleed color catcher colorfast pink quilt',
+    keywords: 'bleed color catcher colorfast pink quilt navy leak transfer test vinegar stained',
     text: 'Don’t dry or iron it, since heat sets the dye. Wash it again with several color catchers. If the bleed stays, soak the quilt for about 12 hours, fully submerged, in a bathtub of hot water with dish soap or Synthrapol, then rinse well. An antique needs a conservator instead. Next time, prewash strong colors.',
   },
   {
@@ -24,13 +34,20 @@ export const MISHAP_ANSWERS = [
       'Why are my blocks too small?',
       'My blocks came out the wrong size',
       'My blocks are all different sizes',
+      'My block does not measure what it should',
+      'My blocks are a quarter inch short',
     ],
-    keywords: 'smaller short uneven measure instead should undersized inconsistent bigger same',
+    keywords:
+      'smaller short uneven measure instead should undersized inconsistent bigger same 1/4 keep coming under off',
     text: 'It’s almost always the seam allowance: a hair too wide adds up over many seams. Try a scant ¼ in, and check that pressing leaves no fold at the seam. You can ease in about ⅛ in; for more, frame the blocks with strips and trim them all to one size.',
   },
   {
     id: 'lost-points',
-    questions: ['Why are my triangle points cut off?', 'How do I keep my points sharp?'],
+    questions: [
+      'Why are my triangle points cut off?',
+      'How do I keep my points sharp?',
+      'I keep losing my points',
+    ],
     keywords: 'lose losing chopped blunt tips star disappear',
     text: 'A point needs ¼ in of fabric beyond it, or the seam allowance swallows it. Check that when you trim. Then pin, and sew with the point on top, so that you can see where the earlier seams cross, and pass one thread outside that X.',
   },
@@ -40,6 +57,8 @@ export const MISHAP_ANSWERS = [
       'Why does my quilt pucker?',
       'I have tucks on the back of my quilt',
       'My layers shift when I quilt',
+      'The backing bunched up while quilting',
+      'My seams pucker',
     ],
     keywords: 'pleats wrinkles folds bunch backing gather quilting',
     text: 'Puckers come from layers shifting. Baste more closely, about every 4 in, with the backing taped smooth but not stretched. Use a walking foot, ease the presser-foot pressure, and quilt from the center out. Tiny puckers vanish in the crinkle after a wash.',
@@ -58,8 +77,16 @@ export const MISHAP_ANSWERS = [
   },
   {
     id: 'tension',
-    questions: ['How do I fix my tension?', 'Thread is bunching up underneath', 'I get loops on the back'],
-    keywords: 'bobbin bird nest eyelash tangle loose jam stitches showing',
+    questions: [
+      'How do I fix my tension?',
+      'Thread is bunching up underneath',
+      'I get loops on the back',
+      'There is a knot of thread under my fabric',
+      'My bobbin thread shows on top',
+      'I get a bird nest under the fabric',
+    ],
+    keywords:
+      'bobbin bird nest eyelash tangle loose jam stitches showing mess clump snarl knotting underside loopy',
     text: 'Loops or a nest underneath mean trouble on top: rethread with the presser foot up, then raise the top tension a little. If bobbin thread shows on top, lower it. Eyelashes on free-motion curves mean that your hands are outrunning the needle. Test on a scrap sandwich.',
   },
   {

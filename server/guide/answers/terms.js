@@ -6,6 +6,7 @@ export const TERM_ANSWERS = [
     questions: [
       'What is the difference between finished and unfinished size?',
       'What does finished size mean?',
+      'Does the size include the seam allowance?',
     ],
     keywords: 'cut block enter',
     text: 'Finished size is what shows once a piece is sewn in on all sides. Unfinished, or cut, size includes the ¼ in seam allowances, so it’s ½ in larger: a 12 in finished block measures 12½ in on your table.',

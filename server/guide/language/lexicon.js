@@ -5,7 +5,7 @@ export const STOP_WORDS = createWordSet(`
   a able about actually advice advise after again ago ah all allow almost along also always am an and any anyone
   anything anyway anywhere approx approximately are around as ask asked asking at awful be because become been
   being best better bit both but by call called calls came can come comes coming could currently day dear
-  decide define definition describe did do does doing done during each either else end ended even ever every
+  decide define definition describe did do does doing done during each either else end ended ending even ever every
   exactly explain feel few figure for from get gets getting give given gives go goes going gonna good got gotten
   great had happen happened happening has have having he hear heard hearing hello help her here hers hey hi him
   his hmm hope how i id idea ideas if ill im in into is it its ive just kind kinda know last let lets like little
@@ -13,12 +13,16 @@ export const STOP_WORDS = createWordSet(`
   myself need needed needs no normally not now of often oh ok okay on once one ones only onto oops or other our
   out over people perhaps please pls plz possible possibly pretty probably proper properly question quite rather
   really recommend recommended recommendation roughly said say saying says see seem seems she should so some
-  something sometimes sorry still such suggest suggestion suggestions suppose supposed sure tell term terrible
+  something sometimes sorry still such suggest suggestion suggestions suppose supposed sure take takes taking tell term terrible
   than thank thanks that thats the their them then there theres these they theyre thing things think thinking
   this those though thought tip tips to today told too totally trick tricks tried trying typically u um up ur us
   use used uses using usually versus very via vs wait wanna want wanted wants was way ways we well went were what
   whats when whenever where wheres whether which while who whos why will wish with within wonder wondering would
   x yes yesterday yet you youd your youre yours
+  absolutely alright annoying anybody asap bad badly basically certain completely confused constantly correct
+  correctly curious difficult easily especially everyone fine finally frustrated frustrating generally honestly
+  hopeless horrible ideal ideally issue issues lady lately many neatly nice nicely nicer noticed perfect perfectly
+  quickly recently simply slightly somehow struggle struggling stuff trouble ugh weird worried worry
   aunt daughter friend granddaughter grandson husband mom mother mum nephew niece sister son wife
 `);
 
@@ -46,6 +50,9 @@ export const PHRASES = [
   [/corner stones?/, 'cornerstones'],
   [/width of (?:the )?fabric/, 'wof'],
   [/(?:square|sq)\.? ?(?:inch(?:es)?|in\b\.?(?! (?:a|the|my|size|each)\b))|sqin|psi/, 'squareinch'],
+  [/(?:square|sq)\.? ?(?:foot|feet|ft)/, 'squarefoot'],
+  [/(?:square|sq)\.? ?(?:yard|yd)s?/, 'squareyard'],
+  [/(?:square|sq)\.? ?(?:meters?|metres?|m)/, 'squaremeter'],
   [/free motion/, 'fmq'],
   [/quilt as you go/, 'qayg'],
   [/edge to edge|e 2 e/, 'pantograph'],
@@ -66,6 +73,10 @@ export const PHRASES = [
   [/(?:square|squaring|squared) up/, 'squareup'],
   [/stands? out/, 'pop'],
   [/stands? for|short for/, 'means'],
+  [/unsubscribe/, 'cancel subscription'],
+  [/(?:shopping|grocery|buy) list/, 'shoppinglist'],
+  [/wall quilts?|art quilts?/, 'wallhanging'],
+  [/all (?:of )?my|it all/, 'everything'],
   [/get rid of/, 'delete'],
   [/keeps? (?:on )?(?=\w+ing\b)/, ''],
   [/(?:ca|wo|do|does|did|is|are|was|were|could|would|should|has|have)nt|cannot/, 'not'],
@@ -74,6 +85,7 @@ export const PHRASES = [
 /** In each row, the first word stands for the others: UK spellings, abbreviations and irregular forms. */
 export const SYNONYM_ROWS = [
   'app application piecewise',
+  'align meet',
   'baby babies infant newborn grandbaby',
   'backing backings',
   'batting battings wadding batt batts filling stuffing',
@@ -120,6 +132,7 @@ export const SYNONYM_ROWS = [
   'selvage selvedge salvage',
   'sew sewn',
   'shrink shrank shrunk shrinkage',
+  'stripe stripes striped',
   'subscription subscribe sub membership',
   'tie tied tying ties',
   'wavy wave wavey waviness',
@@ -128,7 +141,7 @@ export const SYNONYM_ROWS = [
 
 /** Words whose ending is part of their meaning: "backing" is not "back". */
 export const UNSTEMMED_WORDS = createWordSet(`
-  backing batting bias earring finished piecing quilting sashing setting settings sizing string unfinished
+  backing batting bias care finished piecing quilting sashing setting settings sizing string stripe striped stripes unfinished
 `);
 
 /** Real words that are one typo from a quilting word, and must not be corrected to it. */
@@ -142,5 +155,5 @@ export const EVERYDAY_WORDS = createWordSet(`
 export const TOPIC_WORDS = createWordSet(`
   app applique backing backstitch baste batik binding bobbin calculator cornerstone fabric fateighth fatquarter
   flannel fmq hst jellyroll longarm minky patchwork perle piecing precut prewash qayg qst quilt quilter quilting
-  rotary sashing seam selvage sew squareinsquare stash stitch thimble wadding wideback wof yardage
+  rotary sashing seam selvage sew squareinsquare epp fpp hexie wip lqs qal rst wst lof sitd csv frixion hera stipple piecewise shoppinglist stash stitch subscription paywall scrim scant pantograph wallhanging thimble wadding wideback wof yardage
 `);

@@ -1,17 +1,17 @@
 const AMOUNT_PATTERN =
-  /\b(how (much|many|big|large|wide|long)|(what|which) (\w+ )?(size|sizes|length|dimensions)|calculate|figure out|work out|yardage|meterage|amount|estimate|math|convert|enough (for|to))\b/;
-const CHOICE_PATTERN = /\b(why|which batting|best|kind|type|recommend|colou?rs?)\b/;
+  /\b(how (much|many|big|large|wide|long)|(what|which) (\w+ )?(size|sizes|length|dimensions)|calculate|figure out|work out|(yardage|meterage|amount) (for|of|do|is|to|needed)|estimate|math|convert|enough (for|to))\b/;
+const CHOICE_PATTERN = /\b(which batting|what batting|best|kind|type|recommend|colou?rs?)\b/;
 const ADVICE_PATTERN = new RegExp(
   [
     CHOICE_PATTERN.source,
-    String.raw`\b(which|where|better|mean|means|difference|tips?|versus|vs|wrong|fix)\b`,
+    String.raw`\b(why|which|where|better|mean|means|difference|tips?|versus|vs|wrong|fix)\b`,
     String.raw`\bhow (do|does|to|can|should|would)\b`,
     String.raw`^(should|can|could|is|are|does|do|when)\b(?! you\b)`,
     String.raw`^(whats|what is|what are) (an? )?(\w+ ?){1,2}\??$`,
   ].join('|'),
 );
 const CONTINUATION_PATTERN =
-  /^(ok |okay )?(and|also|now|then|or|actually|(what|how) about|what if)\b|\b(instead|same)\b/;
+  /^(ok |okay )?(and|also|now|then|or|actually)\b|\b(instead|same|(what|how) about|what if)\b/;
 const CONFIRMATION_PATTERN = /^(yes|yeah|yep|ok|okay|sure|go (on|ahead)|ignore|leave|skip|never mind)\b/;
 
 /** Returns what kind of question `tokens` are, whatever their subject. */

@@ -29,12 +29,15 @@ const TOPIC_TERMS = new Set([...TOPIC_WORDS].map(getTerm));
 
 export const isTopicTerm = term => TOPIC_TERMS.has(term);
 
-/** Returns the distinct terms of `tokens`, without stop words, symbols and any measurement but the quarter inch. */
+/** Numbers that name a subject: the quarter-inch seam and narrow binding. */
+const SUBJECT_NUMBERS = ['1/4', '2.25', '2 1/4'];
+
+/** Returns the distinct terms of `tokens`, without stop words, symbols and measurements. */
 export function getContentTerms(tokens) {
   const isUnit = (term, index) => tokens[index - 1]?.type === 'number' && term === 'inch';
   const contentTokens = tokens.filter(
     ({ type, text, term }, index) =>
-      (type === 'word' && !STOP_WORDS.has(text) && !isUnit(term, index)) || text === '1/4',
+      (type === 'word' && !STOP_WORDS.has(text) && !isUnit(term, index)) || SUBJECT_NUMBERS.includes(text),
   );
   return [...new Set(contentTokens.map(token => token.term))];
 }

@@ -26,9 +26,10 @@ function normalizeCharacters(text) {
   return normalizeText(asciiText)
     .replace(/(?<=[a-z])'(?=[a-z])/g, '')
     .replace(/(?<=[a-z])-(?=[a-z\d])|(?<=[\d"])-(?=[a-z])|(?<=\d)(?=[a-z])|(?<=[a-z])(?=\d)/g, ' ')
+    .replace(/(?<!\d)\.(?=\d)/g, ' 0.')
     .replace(/\b(in|cm|ft)x\b/g, '$1 x')
     .replace(/(?<=\d) ?\/ ?(?=\d)/g, '/')
-    .replace(/(?<=\d)- (?=\d\/)/g, ' ');
+    .replace(/(?<=\d)- (?=\d\/)| {2,}/g, ' ');
 }
 
 /** Returns the words of `text` as typed, and the single words that its phrases become. */

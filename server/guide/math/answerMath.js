@@ -89,8 +89,12 @@ async function answerRequest(request, settings) {
 
 function askAboutMention(mention, requests) {
   if (mention.error) return `I couldn’t read “${mention.text}”. ${mention.error}.`;
+  const requiredSlot = requests[0].missingSlots.find(slot => slot.need === 'required');
+  const nextStep = requiredSlot
+    ? `so I’ve left it out. ${requiredSlot.question}`
+    : 'and I won’t guess. Tell me what it measures, or say “go ahead” and I’ll leave it out.';
   return joinParagraphs([
-    `I’m not sure where “${mention.text}” fits in, and I won’t guess. Tell me what it measures, or say “go ahead” and I’ll leave it out.`,
+    `I’m not sure where “${mention.text}” fits in, ${nextStep}`,
     formatInputs(`For ${requests[0].calculator.title.toLowerCase()}, so far I have`, requests[0]),
   ]);
 }

@@ -1,6 +1,6 @@
 import { STOP_WORDS } from '../language/lexicon.js';
 import { createTermSet } from '../language/terms.js';
-import { isNamedSize } from '../mentions/readMentions.js';
+import { isNamedSize, isYardage } from '../mentions/readMentions.js';
 import { convertMention } from './convertMention.js';
 import { ALL_CUES, getSlots } from './slots.js';
 
@@ -10,6 +10,8 @@ const SENTENCE_CUE_SCORE = 6;
 const TYPICAL_SCORE = 3;
 const MISSING_SCORE = 1.5;
 const REQUIRED_SCORE = 0.5;
+/** Once the quilt's size is known, "108 wide" is more likely about the fabric. */
+const ONE_SIDE_PENALTY = 1;
 /** How much a cue weakens with each word between it and the number. */
 const CUE_DECAY = 0.4;
 
@@ -17,6 +19,8 @@ const CUE_DECAY = 0.4;
 const DESCRIPTIVE_TERMS = createTermSet(
   `wide width long length finished finish unfinished cut size total instead ${[...STOP_WORDS].join(' ')}`,
 );
+
+const SIZED_TERMS = createTermSet('block mattress bed quilt top');
 
 function scoreCues(terms, slot, nearestScore) {
   return terms.reduce(
@@ -28,10 +32,17 @@ function scoreCues(terms, slot, nearestScore) {
 /** Whether the words after `mention` say that it is something else, as "3 in borders" is not a strip width. */
 function namesAnotherThing(mention, slot, isCued) {
   const nouns = mention.termsAfter.filter(term => !DESCRIPTIVE_TERMS.has(term));
-  if (isNamedSize(mention) || nouns.length === 0 || nouns.some(term => slot.cues.has(term))) return false;
+  if (nouns.some(term => slot.otherNouns.has(term))) return true;
+  if (
+    isNamedSize(mention) ||
+    isYardage(mention) ||
+    nouns.length === 0 ||
+    nouns.some(term => slot.cues.has(term))
+  )
+    return false;
   // In "blocks 12 sashing 2", the noun after a number belongs to the next one.
   if (mention.touchesNext && isCued) return false;
-  if (mention.sides) return nouns.some(term => /^(block|mattress|bed)$/.test(term));
+  if (mention.sides) return slot.field.type !== 'count' && nouns.some(term => SIZED_TERMS.has(term));
   if (slot.lengthField && mention.textAfter.startsWith('sq') && !mention.textAfter.startsWith('squares'))
     return false;
   return mention.seamState !== 'finished' && (!isCued || ALL_CUES.has(nouns[0]));
@@ -53,23 +64,30 @@ function createCandidate(mention, slot, context) {
   const isUsual = isTypical(values, slot);
   const isAsked = slot.need === 'required' || slot.need === 'deferred';
   const isMissing = isAsked && Object.keys(values).some(path => context.knownValues[path] === undefined);
-  // Any size can be a quilt's, so that one past the limit gets the calculator's own message.
-  const isQuiltSize = mention.kind === 'size' && slot.field.projectProperty;
+  // A size of 0 or past the limit is still the quilt's, and gets the calculator's own message.
+  const isQuiltSize =
+    mention.kind === 'size' &&
+    slot.field.projectProperty &&
+    Math.max(...Object.values(values)) >= slot.typical[0];
 
   if (!isCued && (slot.need === 'cued' || slot.isCueRequired)) return null;
-  if (!isUsual && (slot.isTypicalRequired || (!isCued && !isQuiltSize))) return null;
-  if (namesAnotherThing(mention, slot, isCued)) return null;
+  if (!isUsual && (slot.isTypicalRequired || mention.kind === 'precut' || (!isCued && !isQuiltSize)))
+    return null;
+  if (!context.calculator.hasOwnUnits && namesAnotherThing(mention, slot, isCued)) return null;
+  const replacesOneSide = slot.field.projectProperty && !isMissing && Object.keys(values).length === 1;
   const score =
     cueScore +
     (isUsual ? TYPICAL_SCORE : 0) +
     (isMissing ? MISSING_SCORE : 0) +
-    (slot.need === 'required' ? REQUIRED_SCORE : 0);
+    (slot.need === 'required' ? REQUIRED_SCORE : 0) -
+    (replacesOneSide ? ONE_SIDE_PENALTY : 0);
   return { mention, slot, values, score };
 }
 
-/** How much is lost if a mention does not get its best slot. Typed numbers go before named sizes. */
+/** How much is lost if a mention does not get its best slot. A bed's name goes last: "a 50 x 65 throw". */
 function getPriority([best, runnerUp]) {
-  return isNamedSize(best.mention) ? -1 / best.score : best.score - (runnerUp?.score ?? 0);
+  if (best.mention.kind === 'bed') return -1 / best.score;
+  return best.score - (runnerUp?.score ?? 0);
 }
 
 /**

@@ -17,12 +17,16 @@ function getSeamAdjustmentIn({ seamState }, slot, measure) {
   return 0;
 }
 
-function convertSides([widthIn, lengthIn], slot) {
+function convertSides([widthIn, lengthIn], mention, slot) {
   if (slot.field.type === 'yardage')
     return slot.isFabric ? { [slot.path]: lengthIn, usableWidthIn: widthIn } : null;
   if (slot.lengthField && !(slot.hasOptionalLength && widthIn === lengthIn)) {
     return { [slot.path]: widthIn, [slot.lengthPath]: lengthIn };
   }
+  if (slot.isStripWidth)
+    return mention.kind === 'precut' && widthIn !== lengthIn
+      ? { [slot.path]: Math.min(widthIn, lengthIn) }
+      : null;
   const longSideIn = Math.max(widthIn, lengthIn);
   const hasAspectRatio =
     Math.abs(longSideIn - Math.min(widthIn, lengthIn) * (slot.aspectRatio ?? 1)) < EPSILON;
@@ -49,9 +53,18 @@ function convertOneSide(inches, mention, slot, knownValues) {
   return isComplete && !mention.axis ? null : { [isLength ? slot.lengthPath : slot.path]: inches };
 }
 
-function convertLength(mention, slot, { calculator, measure, knownValues }) {
+/** "8 in bigger" is 4 in on each side, unless the message says "each side" or "all around". */
+function isOverallDifference(mention, tokens) {
+  return (
+    /^(bigger|larger)/.test(mention.textAfter) &&
+    !tokens.some(({ text }) => /^(sides?|edges?|a?round)$/.test(text))
+  );
+}
+
+function convertLength(mention, slot, { calculator, tokens, measure, knownValues }) {
   if (mention.isCount || mention.isGrid) return null;
   if (slot.seamState && mention.seamState && slot.seamState !== mention.seamState) return null;
+  if (slot.isYardageOnly && (!isYardage(mention) || mention.axis === 'width')) return null;
   if (isYardage(mention) && !slot.isFabric && slot.field.type !== 'yardage' && !mention.axis) return null;
 
   const presetInputs = calculator.fields
@@ -62,10 +75,11 @@ function convertLength(mention, slot, { calculator, measure, knownValues }) {
   if (mention.kind === 'bed' && !slot.field.projectProperty) return null;
 
   const convert = side => convertToInches(side, measure) + getSeamAdjustmentIn(mention, slot, measure);
-  if (mention.sides) return convertSides(mention.sides.map(convert), slot);
+  if (mention.sides) return convertSides(mention.sides.map(convert), mention, slot);
   if (mention.kind !== 'number' && mention.kind !== 'length') return null;
   if (slot.field.type === 'yardage' && !mention.unit) return null;
-  return convertOneSide(convert(mention), mention, slot, knownValues);
+  const sideCount = slot.isPerSide && isOverallDifference(mention, tokens) ? 2 : 1;
+  return convertOneSide(convert(mention) / sideCount, mention, slot, knownValues);
 }
 
 function convertCount(mention, slot) {
@@ -101,7 +115,7 @@ const CONVERTERS = {
 
 /**
  * Returns the values by path that `mention` would give `slot`, or null when it cannot fill that slot.
- * `context` is `{ calculator, measure, knownValues }`.
+ * `context` is `{ calculator, tokens, measure, knownValues }`.
  */
 export function convertMention(mention, slot, context) {
   if (mention.error || (isNamedSize(mention) && mention.kind !== slot.namedSize)) return null;

@@ -1,8 +1,9 @@
 import { DEFAULT_SETTINGS } from '../../../src/constants/settings.js';
 import { getExampleInputs } from '../../../src/utils/fields/validateFields.js';
 import { createMeasureContext } from '../../../src/utils/measure/index.js';
-import { isNamedSize } from '../mentions/readMentions.js';
+import { getUnit } from '../mentions/quantities.js';
 import { assignMentions } from './assignMentions.js';
+import { getDerivedValues } from './extras.js';
 import { readOptions } from './readOptions.js';
 import { getSlots } from './slots.js';
 
@@ -65,6 +66,19 @@ function isFilled(slot, { values, inputs, measure }) {
   return hasWidth && (!needsLength || values[slot.lengthPath] !== undefined);
 }
 
+/** Reads "it's square" as the length that is still missing. */
+function readSquareReply(tokens, mentions, { widthIn, lengthIn }) {
+  const start = tokens.findIndex(token => token.text === 'square');
+  const isReply = start !== -1 && mentions.length === 0 && widthIn && !lengthIn;
+  return isReply ? [{ name: 'lengthIn', value: widthIn, start, end: start + 1 }] : [];
+}
+
+/** A bed's name only describes a quilt of a given size, and "20 blocks" or "two borders" may only repeat the inputs. */
+function isRedundant(mention, values) {
+  const impliedCounts = [values.across * values.down, values['borders.widthIn']?.length];
+  return mention.kind === 'bed' || (mention.isCount && impliedCounts.includes(mention.value));
+}
+
 /**
  * Reads one message as inputs of `calculator`, on top of the `knownValues` of earlier messages. Returns:
  *   values        what the quilter has given, by field path, with any settings
@@ -75,8 +89,12 @@ function isFilled(slot, { values, inputs, measure }) {
  *   missingSlots  what must still be asked for
  *   unassigned    the typed numbers that fit no input
  */
-export function createRequest(calculator, { tokens, mentions, confirmedUnits }, { knownValues, settings }) {
-  const options = readOptions(calculator, tokens);
+export function createRequest(
+  calculator,
+  { tokens, mentions, outlineTerms, confirmedUnits },
+  { knownValues, settings },
+) {
+  const options = [...readOptions(calculator, tokens), ...readSquareReply(tokens, mentions, knownValues)];
   const freeMentions = mentions.filter(
     mention =>
       mention.kind !== 'number' ||
@@ -94,6 +112,11 @@ export function createRequest(calculator, { tokens, mentions, confirmedUnits }, 
     ...Object.fromEntries(options.map(({ name, value }) => [name, value])),
     ...collectValues(assignments, calculator),
   };
+  const givesQuiltSize = assignments.some(({ slot }) => slot.namedSize === 'bed');
+  Object.assign(
+    values,
+    givesQuiltSize ? { across: undefined, down: undefined } : getDerivedValues(calculator, values, tokens),
+  );
   const measure = createMeasureContext({ ...settings, ...values });
   const exampleInputs = getExampleInputs(
     calculator.fields,
@@ -116,6 +139,7 @@ export function createRequest(calculator, { tokens, mentions, confirmedUnits }, 
   const request = { calculator, values, inputs, measure, options, assignments: usedAssignments };
   return {
     ...request,
+    targetUnit: outlineTerms.map(getUnit).find(Boolean),
     hasCertainUnits: Boolean(confirmedUnits),
     missingSlots: getSlots(calculator).filter(
       slot =>
@@ -124,7 +148,7 @@ export function createRequest(calculator, { tokens, mentions, confirmedUnits }, 
         !isFilled(slot, request),
     ),
     unassigned: freeMentions.filter(
-      mention => !isNamedSize(mention) && !usedAssignments.some(used => used.mention === mention),
+      mention => !isRedundant(mention, values) && !usedAssignments.some(used => used.mention === mention),
     ),
   };
 }

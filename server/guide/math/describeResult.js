@@ -1,17 +1,26 @@
-import { formatPurchase } from '../../../src/utils/measure/index.js';
+import { formatInUnit, formatPurchase } from '../../../src/utils/measure/index.js';
 import { describeExtras } from './extras.js';
 
 const MAX_STEP_COUNT = 8;
 
+function describeConversion(result, { assignments, inputs, targetUnit }) {
+  const format = unit => `${formatInUnit(inputs.lengthIn, unit)} ${unit}`;
+  const unit = assignments[0]?.mention.unit ?? inputs.unit;
+  const steps = result.steps.map(step => `• ${step.text}: ${step.result}`);
+  return [
+    `${format(unit)} is ${targetUnit && targetUnit !== unit ? format(targetUnit) : result.headline}`,
+    ...steps,
+  ];
+}
+
 /** Returns the lines of a reply that give `result`: the answer, its detail, the fabrics and the worked steps. */
 export function describeResult(result, request, settings) {
-  const { calculator, values, measure, assignments } = request;
-  if (calculator.hasOwnUnits) return [`${result.detail} = ${result.headline}`];
+  const { calculator, measure } = request;
+  if (calculator.hasOwnUnits) return describeConversion(result, request);
 
   const steps = result.steps.filter(step => step.result).slice(-MAX_STEP_COUNT);
-  const precutName = assignments.find(({ slot }) => slot.isFabric)?.mention.name;
   const items = [
-    ...describeExtras(values, result, precutName),
+    ...describeExtras(request, result),
     ...result.fabrics.map(({ role, detail, amount }) => `${role}: ${detail}. ${amount}`),
     ...steps.map(step => `${step.text}: ${step.result}`),
   ];

@@ -1,8 +1,9 @@
 import { MAX_PIECE_COUNT } from '../../../src/constants/limits.js';
 import { SETTING_FIELDS } from '../../../src/constants/settings.js';
-import { formatCount } from '../../../src/utils/measure/index.js';
+import { BLOCK_COUNT_FIELDS } from '../../../src/utils/calculators/commonFields.js';
+import { formatCount, isAtMost } from '../../../src/utils/measure/index.js';
 
-// Questions about precuts often go one step past the calculator: several precuts, or a number of pieces to reach.
+// Some common questions go one step past a calculator: "is 4 yd enough?", "how many fat quarters?"
 
 const defineCount = (name, label, keywords) => ({
   name,
@@ -19,15 +20,60 @@ const CUT_LIST_FIELDS = [
   SETTING_FIELDS.find(field => field.name === 'usableWidthIn'),
 ];
 
+const OWNED_FIELD = {
+  name: 'ownedIn',
+  type: 'yardage',
+  label: 'Fabric you have',
+  keywords: ['have', 'got', 'bought', 'enough'],
+};
+
+const EXTRA_FIELDS = {
+  cut_list: CUT_LIST_FIELDS,
+  quilt_size: BLOCK_COUNT_FIELDS,
+  ...Object.fromEntries(
+    ['backing', 'binding_straight', 'binding_bias', 'yardage'].map(key => [key, [OWNED_FIELD]]),
+  ),
+};
+
 /** Returns the inputs that a question may give beyond the declared fields of `calculator`. */
 export function getExtraFields(calculator) {
-  return calculator.key === 'cut_list' ? CUT_LIST_FIELDS : [];
+  return EXTRA_FIELDS[calculator.key] ?? [];
+}
+
+function deriveGridSize({ across, down, blockIn, sashingIn, borderIn = 0 }) {
+  if (!across || !down || !blockIn || sashingIn) return {};
+  const [widthIn, lengthIn] = [across, down].map(count => count * blockIn + 2 * borderIn);
+  return { mode: 'target', widthIn, lengthIn };
+}
+
+/** "How many from a strip?" means a strip as wide as the piece. */
+function deriveStripSize({ fabricLengthIn, pieceLengthIn }, tokens) {
+  const isFromStrip = tokens.some(({ text }) => text === 'strip' || text === 'wof');
+  return isFromStrip && !fabricLengthIn ? { fabricLengthIn: pieceLengthIn } : {};
+}
+
+const DERIVATIONS = { quilt_size: deriveGridSize, cut_list: deriveStripSize };
+
+/** Returns the declared inputs that follow from `values` and `tokens` without being stated. */
+export function getDerivedValues(calculator, values, tokens) {
+  return DERIVATIONS[calculator.key]?.(values, tokens) ?? {};
+}
+
+function describeSufficiency(ownedIn, { needIn, buyIn }) {
+  if (isAtMost(buyIn, ownedIn)) return 'is enough';
+  return isAtMost(needIn, ownedIn)
+    ? 'only just covers it, with little to spare for squaring'
+    : 'is not enough';
 }
 
 /** Returns a line of the reply for each extra input in `values`. */
-export function describeExtras({ copyCount, neededCount }, result, fabricName = 'cut') {
+export function describeExtras({ values, measure, assignments }, result) {
+  const { copyCount, neededCount, ownedIn } = values;
   const { count } = result.values;
+  const fabricName = assignments.find(({ slot }) => slot.isFabric)?.mention.name ?? 'cut';
   const lines = [];
+  if (ownedIn)
+    lines.push(`Your ${measure.formatYardage(ownedIn)} ${describeSufficiency(ownedIn, result.values)}`);
   if (copyCount)
     lines.push(`From ${formatCount(copyCount, fabricName)}: ${formatCount(copyCount * count, 'piece')}`);
   if (neededCount && count > 0) {

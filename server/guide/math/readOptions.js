@@ -8,15 +8,17 @@ const NEGATION_DISTANCE = 3;
 /** Option labels that usually mean something else in a sentence. */
 const AMBIGUOUS_LABELS = ['Square', 'Squares', 'Triangles', 'Turned', 'Standard'];
 
+/** Further phrases, by option value. */
+const OPTION_PHRASES = { pieced: ['regular', 'normal', 'ordinary', 'standard width', 'piece it'] };
+
 function listPhrases(field) {
   if (field.type === 'toggle')
     return (field.keywords ?? []).map(keyword => [keyword, { field, value: true }]);
   if (field.type !== 'choice') return [];
   return field.options.flatMap(({ value, label, keywords = [] }) =>
-    [...(AMBIGUOUS_LABELS.includes(label) ? [] : [label]), ...keywords].map(phrase => [
-      phrase,
-      { field, value },
-    ]),
+    [...(AMBIGUOUS_LABELS.includes(label) ? [] : [label]), ...keywords, ...(OPTION_PHRASES[value] ?? [])].map(
+      phrase => [phrase, { field, value }],
+    ),
   );
 }
 

@@ -1,4 +1,5 @@
-const UNIT_NOUNS = 'hst qst geese squareinsquare unit block triangle pinwheel';
+const UNIT_NOUNS = 'hst qst geese squareinsquare unit block triangle';
+const BLOCK_NAMES = 'pinwheel star sawtooth ohio churn bear basket ninepatch';
 const PIECE_NOUNS = 'square rectangle piece block patch brick';
 const FABRIC_NOUNS = 'fabric wof bolt backing back minky fleece flannel cotton cuddle';
 
@@ -8,9 +9,11 @@ const FABRIC_NOUNS = 'fabric wof bolt backing back minky fleece flannel cotton c
  *   label, question   the input's name in a reply, and how to ask for it
  *   cues              words beside a number that point to this input
  *   sentenceCues      words that point to it from anywhere in the message
+ *   otherNouns        words after a number that rule this input out
  *   typical           the usual range, in the field's unit; a number outside it needs a cue
  *   need              'required': asked for; 'deferred': asked for after the figures that do not depend on it;
- *                     'assumed': its default is a convention; 'cued': it is filled only when a cue names it
+ *                     'assumed': its default is a convention; 'optional': it has no value unless given;
+ *                     'cued': it is filled only when a cue names it
  *   implies           inputs that follow from giving this one
  *   namedSize         the kind of named size that fills it
  *   aspectRatio       width ÷ height, where one field stands for both
@@ -19,7 +22,7 @@ export const SLOT_PHRASING = {
   widthIn: {
     label: 'quilt',
     question: 'What size is the quilt? Give me its width and length, like 60 × 80.',
-    cues: 'quilt top flimsy blanket throw runner wallhanging center panel it make',
+    cues: 'quilt top flimsy blanket throw table runner placemat wallhanging center panel it make',
     typical: [8, 130],
     namedSize: 'bed',
     ignoresSeams: true,
@@ -46,6 +49,7 @@ export const SLOT_PHRASING = {
   blockIn: {
     question: 'What size are the finished blocks?',
     cues: 'square finished finish center triangle',
+    namedSize: 'precut',
     typical: [2, 30],
   },
   'quilt_size:blockIn': {
@@ -58,6 +62,7 @@ export const SLOT_PHRASING = {
     cues: 'block set setting layout grid laid arranged',
     typical: [1, 20],
   },
+  'quilt_size:across': { need: 'optional' },
   'on_point:across': { need: 'deferred' },
   sashingIn: { question: 'How wide is the finished sashing?', cues: 'strip wide between', typical: [0.5, 5] },
   borderIn: { typical: [0.5, 12] },
@@ -69,6 +74,7 @@ export const SLOT_PHRASING = {
   finishedIn: {
     question: 'What finished size do you want?',
     cues: `finish ${UNIT_NOUNS}`,
+    otherNouns: BLOCK_NAMES,
     typical: [0.5, 24],
   },
   'seam_allowance:finishedIn': {
@@ -77,6 +83,7 @@ export const SLOT_PHRASING = {
   },
   cutIn: {
     question: 'What size is the cut piece?',
+    otherNouns: BLOCK_NAMES,
     cues: `from with use start have ${PIECE_NOUNS} strip`,
     typical: [1, 24],
     namedSize: 'precut',
@@ -85,6 +92,7 @@ export const SLOT_PHRASING = {
   finishedWidthIn: {
     question: 'What finished size are the geese? Say 2 × 4, for example.',
     cues: `finish tall high ${UNIT_NOUNS}`,
+    otherNouns: BLOCK_NAMES,
     typical: [1, 24],
     aspectRatio: 2,
   },
@@ -134,11 +142,22 @@ export const SLOT_PHRASING = {
   },
   'unit_converter:lengthIn': {
     question: 'What length should I convert? Say ⅝ yd or 150 cm.',
-    cues: 'fabric seam allowance strip square block quilt',
   },
-  stripWidthIn: { cues: 'bind bias wide cut', typical: [1.25, 4], need: 'assumed', seamState: 'cut' },
+  stripWidthIn: {
+    cues: 'bind bias wide cut',
+    namedSize: 'precut',
+    isStripWidth: true,
+    typical: [1.25, 4],
+    need: 'assumed',
+    seamState: 'cut',
+  },
   'strips:stripWidthIn': { question: 'How wide are the strips cut?', typical: [0.5, 13], need: 'required' },
-  overhangIn: { cues: 'overage bigger side around round margin spare', typical: [0, 8], need: 'cued' },
+  overhangIn: {
+    cues: 'overage bigger side around round margin spare',
+    isPerSide: true,
+    typical: [0, 8],
+    need: 'cued',
+  },
   rollWidthIn: { cues: 'wide width batting', typical: [44, 130], need: 'assumed', implies: { form: 'roll' } },
   percent: { cues: 'shrink', need: 'assumed' },
   centsPerSquareInch: {
@@ -151,6 +170,7 @@ export const SLOT_PHRASING = {
     cues: 'squarefoot squareyard squaremeter',
     isCueRequired: true,
   },
+  ownedIn: { need: 'optional', isYardageOnly: true },
   minimumCents: { cues: 'min' },
   seamAllowanceIn: { cues: 'seam allowance', typical: [0.125, 1], isTypicalRequired: true },
   usableWidthIn: {

@@ -37,6 +37,7 @@ function createSlots(calculatorKey, fields, listName) {
       cues: createCueSet(cueText),
       declaredCues: createCueSet(field.keywords?.join(' , ') ?? label),
       sentenceCues: createCueSet(phrasing.sentenceCues ?? ''),
+      otherNouns: createCueSet(phrasing.otherNouns ?? ''),
       field,
       path,
       lengthField,

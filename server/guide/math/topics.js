@@ -47,6 +47,11 @@ const TOPICS = [
     values: { across: 1, down: 1 },
     pattern: matchAny('diagonal (of|measur|siz|on|for)|corner to corner'),
   },
+  {
+    keys: ['on_point'],
+    values: { across: 1, down: 1 },
+    pattern: /^(?!.*\b(SIZE|BED|quilt)\b)(?=.*\bonpoint\b).*\b(how (wid|big)|measur)\b/,
+  },
   { keys: ['on_point'], pattern: matchAny('onpoint') },
   { keys: ['square_in_square'], pattern: matchAny('squareinsquar|sia') },
   { keys: ['flying_geese'], pattern: matchAny('gees') },
@@ -59,10 +64,16 @@ const TOPICS = [
   {
     keys: ['backing'],
     group: 'finishing',
-    pattern: matchAny('backing|wideback|(?<!(come|came|get|got|go|money) )back'),
+    pattern: matchAny(
+      'backing|wideback|undersid|revers|lin(?=( fabric)? for)|(?<!(come|came|get|got|go|money) )back',
+    ),
   },
   { keys: ['binding_bias'], group: 'finishing', pattern: matchAny('bias') },
-  { keys: ['binding_straight'], group: 'finishing', pattern: /^(?!.*\bbias\b).*\b(bind|straight grain)\b/ },
+  {
+    keys: ['binding_straight'],
+    group: 'finishing',
+    pattern: /^(?!.*\bbias\b).*\b(bind|straight grain|perimeter|strip( \w+){0,4} (go|get) a?round)\b/,
+  },
   { keys: ['batting'], group: 'finishing', pattern: matchAny('batting') },
   {
     keys: ['quilt_size'],
@@ -90,6 +101,14 @@ const TOPICS = [
     pattern: matchAll(
       'block',
       'BED|SIZE (quilt|top)|(for|reach|mak|get|about)( a)? SIZE(?! (finished )?block)',
+    ),
+  },
+  {
+    keys: ['quilt_size'],
+    pattern: matchAll(
+      'SIZE',
+      '(LENGTH|NUMBER)( finished)? (block|squar)|block( are)? LENGTH',
+      'big|siz|measur',
     ),
   },
   {
@@ -122,6 +141,7 @@ const TOPICS = [
     pattern: matchAny('(standard|common|typical|usual) (quilt |bed )?siz|siz chart'),
   },
   { keys: ['longarm_cost'], pattern: matchAll('MONEY', 'SIZE|BED') },
+  { keys: ['unit_converter'], pattern: matchAll('LENGTH|YARDAGE', UNIT) },
   ...calculators.map(({ key, title }) => ({
     keys: [key],
     pattern: matchAny(

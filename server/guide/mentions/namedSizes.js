@@ -53,7 +53,7 @@ function readPrecuts(tokens) {
     .map(({ value: option, start, end }) => {
       const { fabricWidthIn, fabricLengthIn } = option.getInputs(createMeasureContext());
       const sides = createSides(fabricWidthIn, fabricLengthIn);
-      return { kind: 'precut', name: option.keywords[0], sides, start, end };
+      return { kind: 'precut', name: option.label.toLowerCase(), sides, start, end };
     });
 }
 

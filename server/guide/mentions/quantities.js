@@ -1,3 +1,4 @@
+import { INCHES_PER_UNIT } from '../../../src/constants/units.js';
 import { CENTS_PER_UNIT } from '../../../src/utils/fields/money.js';
 import { parseNumber } from '../../../src/utils/measure/index.js';
 import { createTermSet, getTerm } from '../language/terms.js';
@@ -14,7 +15,9 @@ const UNIT_BY_TERM = new Map(
     meter: 'm',
   }).map(([word, unit]) => [getTerm(word), unit]),
 );
-const INCHES_PER_FOOT = 12;
+const INCHES_PER_FOOT = INCHES_PER_UNIT.ft;
+/** "80 in cm" asks for a conversion, but "150 x 200 in cm" is too large to be inches. */
+const MAX_QUILT_SIDE_IN = 130;
 const CURRENCY_SYMBOLS = createTermSet('$ £ €');
 const CURRENCY_TERMS = createTermSet('$ £ € dollar buck usd pound quid euro');
 const CENT_TERMS = createTermSet('¢ c ct cent p pence penny');
@@ -37,7 +40,11 @@ function parseNumberToken(text) {
 function readUnit(tokens, index) {
   const term = tokens[index]?.term;
   if (term !== 'in') return getUnit(term);
-  return PREPOSITION_OBJECTS.has(tokens[index + 1]?.term) ? undefined : 'in';
+  const nextTerm = tokens[index + 1]?.term;
+  const namesOwnUnit =
+    getUnit(nextTerm) === 'in' ||
+    (getUnit(nextTerm) === 'cm' && Number(tokens[index - 1].text) > MAX_QUILT_SIDE_IN);
+  return PREPOSITION_OBJECTS.has(nextTerm) || namesOwnUnit ? undefined : 'in';
 }
 
 /** Adds the inches that may follow `feet`, as in 5 ft 6 in. */

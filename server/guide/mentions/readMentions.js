@@ -4,6 +4,8 @@ import { readQuantities } from './quantities.js';
 import { joinSizes } from './sizes.js';
 
 const MAX_CONTEXT_TOKENS = 5;
+const MAX_PRECUT_GAP_TOKENS = 3;
+const PRECUT_TOLERANCE = 0.12;
 const CLAUSE_ENDS = ', . ; ? ! + and with but plus if so';
 const BEFORE_BOUNDARIES = createTermSet(CLAUSE_ENDS);
 const AFTER_BOUNDARIES = createTermSet(
@@ -18,6 +20,12 @@ function takeTerms(tokens, isBoundary) {
 
 /** Returns 'finished' or 'cut' when the words around a size say whether it includes seams. */
 function readSeamState(textBefore, textAfter) {
+  if (
+    /^(square|strip|piece|rectangle|block)s? (will )?(finish(es)?|end up|be (once|after|when))\b/.test(
+      textAfter,
+    )
+  )
+    return 'cut';
   if (/^(\w+ )?(\( )?finished\b(?! (at|size is))/.test(textAfter)) return 'finished';
   if (
     /^(\w+ )?(\( |, )?(unfinished|raw|(including|with) (the )?seams?|before sewing)\b|^cut\b/.test(textAfter)
@@ -37,7 +45,10 @@ function addContext(mention, { tokens, previous, next }) {
   // The period of an abbreviated unit, and the "for" of "$20 for batting", do not end the phrase.
   const skippedTerm = mention.kind === 'money' ? 'for' : tokens[mention.end - 1].text === 'in' && '.';
   const phraseTokens = tokensAfter.slice(tokensAfter[0]?.term === skippedTerm ? 1 : 0);
-  const termsAfter = takeTerms(phraseTokens, term => AFTER_BOUNDARIES.has(term));
+  const termsAfter = takeTerms(
+    phraseTokens,
+    term => AFTER_BOUNDARIES.has(term) || (term === 'per' && mention.unit),
+  );
   const [textBefore, textAfter] = [tokensBefore, tokensAfter].map(joinText);
 
   const isInteger = mention.kind === 'number' && Number.isInteger(mention.value);
@@ -59,6 +70,18 @@ function addContext(mention, { tokens, previous, next }) {
   };
 }
 
+/** Whether `size` spells out the precut beside it, as in "5 in charms" and "fat quarter (18 x 21)". */
+function isSizeOfPrecut(size, precut) {
+  const gap = Math.max(size.start - precut.end, precut.start - size.end);
+  const isSide = ({ value }) =>
+    precut.sides.some(side => Math.abs(side.value - value) <= side.value * PRECUT_TOLERANCE);
+  return (
+    precut.kind === 'precut' &&
+    gap <= (size.sides ? MAX_PRECUT_GAP_TOKENS : 0) &&
+    (size.sides ?? [size]).every(isSide)
+  );
+}
+
 /**
  * Returns the quantities, sizes and named sizes in `tokens`, in order. Each also has its `text`, the
  * `termsBefore` and `termsAfter` of its phrase (nearest first), `isCount` and `seamState`.
@@ -68,7 +91,8 @@ export function readMentions(tokens, units) {
   const quantities = readQuantities(tokens).filter(
     quantity => !namedSizes.some(({ start, end }) => quantity.start >= start && quantity.start < end),
   );
-  const mentions = [...joinSizes(quantities, tokens), ...namedSizes];
+  const sizes = joinSizes(quantities, tokens);
+  const mentions = [...sizes, ...namedSizes.filter(name => !sizes.some(size => isSizeOfPrecut(size, name)))];
   mentions.sort((first, second) => first.start - second.start);
   // Right to left, since a count takes its noun from the mention after it.
   for (let index = mentions.length - 1; index >= 0; index -= 1) {

@@ -10,6 +10,7 @@ const TIMES_TERMS = createTermSet('x by');
 const MAX_GAP_TOKENS = 6;
 /** Two numbers this large, side by side, are a quilt's size even with no "by" between them. */
 const MIN_QUILT_SIDE = 20;
+const MIN_BLOCK_SIDE = 6;
 
 const findAxis = term => Object.keys(AXIS_TERMS).find(axis => AXIS_TERMS[axis].has(term));
 const canBeSide = quantity => quantity?.kind === 'number' || quantity?.kind === 'length';
@@ -64,11 +65,19 @@ function createSize(tokens, first, second) {
   ];
   const { unit } = sides[0];
   const isSmall = sides.every(({ value }) => value < MIN_QUILT_SIDE);
+  // "4 x 5 blocks" counts blocks, and "12 x 12 blocks" measures them.
+  const precedesBlocks =
+    tokens[end]?.text === 'blocks' ||
+    (tokens[end]?.type === 'number' && /^(blocks|squares)$/.test(tokens[end + 2]?.text));
+  const countsBlocks = precedesBlocks && (first.value !== second.value || first.value < MIN_BLOCK_SIDE);
   return {
     kind: 'size',
     sides: first.axis === 'length' || (!first.axis && second.axis === 'width') ? sides.reverse() : sides,
     unit,
-    isGrid: !unit && isSmall && tokens.slice(first.start, end).some(({ term }) => GRID_TERMS.has(term)),
+    isGrid:
+      !unit &&
+      isSmall &&
+      (countsBlocks || tokens.slice(first.start, end).some(({ term }) => GRID_TERMS.has(term))),
     error: first.error ?? second.error,
     start: first.start,
     end,

@@ -1,0 +1,128 @@
+import { createSize, expectCalculation, expectNoFigures, expectText } from './expectations.js';
+
+/** Model-written questions, each with the check on its reply. An array is a conversation. */
+export const QUESTION_SET_5 = [
+  ['backing for 2 quilts, both 50x60', expectNoFigures(/2 quilts/)],
+  ['backing for a 60x80 and a 40x50', expectNoFigures(/40 x 50|60 x 80/)],
+  ['binding for 60x80 after I add 4 inch borders', expectNoFigures(/4 inch border/)],
+  ['backing for a quilt of 5x6 blocks', expectNoFigures(/5 x 6/)],
+  ['binding for 60x80, 21/2 inch strips', expectNoFigures(/2 1\/2/)],
+  ['binding for a 60x80 that finishes at half an inch', expectNoFigures(/1\/2/)],
+  ['I have 300 inches of edge to bind, how many strips', expectNoFigures(/size/)],
+  ['backing for a 72 inch quilt', expectNoFigures(/length/)],
+  [['backing for a 72 inch quilt', "it's square"], expectCalculation('backing', createSize(72, 72))],
+  ['backing for 180x220', expectNoFigures(/centimeters/)],
+  ['backing for 250x80', expectNoFigures(/200/)],
+  ["6' x 7'6\" quilt backing", expectCalculation('backing', createSize(72, 90))],
+  ['backing for 60"W x 80"L', expectCalculation('backing', createSize(60, 80))],
+  ['backing, 60 1/2 x 80 1/2', expectCalculation('backing', createSize(60.5, 80.5))],
+  [
+    'backing for 60 in. by 80 in. with 3 in. overhang',
+    expectCalculation('backing', { ...createSize(60, 80), overhangIn: 3 }),
+  ],
+  [
+    'I want the backing 8 inches bigger than my 60x80 top overall',
+    expectText(/overhang each side 4 in|not sure where/),
+  ],
+  ['backing for a 90x90 out of 108', expectCalculation('backing', { ...createSize(90, 90), type: 'wide' })],
+  [
+    'I have 108" backing. Quilt is 80x92. How much do I buy?',
+    expectCalculation('backing', { ...createSize(80, 92), type: 'wide' }),
+  ],
+  [['wide back for 80x90', 'and regular fabric?'], expectCalculation('backing', { type: 'pieced' })],
+  [
+    ['backing 90x100 with 108 wide', 'backing for 36x48'],
+    expectCalculation('backing', { ...createSize(36, 48), type: 'pieced' }),
+  ],
+  [['backing for 40x50 in 60" minky', 'and the binding?'], expectText(/40 in of usable/)],
+  ['how much minky for the back of a 40x50', expectText(/5[68] in|60 in|wide/)],
+  ["backing for 60x80 at $12 a yard, what's the cost", expectText(/60\.00|not sure where/)],
+  ['backing for a UK double', expectCalculation('backing', createSize(84, 90))],
+  [['backing for a twin', 'and a king?'], expectCalculation('backing', createSize(106, 95))],
+  ['how do I calculate binding', expectText(/size/)],
+  ['how do I work out backing for 58 x 66', expectCalculation('backing', createSize(58, 66))],
+  ['can you do the binding for 50x70', expectCalculation('binding_straight', createSize(50, 70))],
+  ['is half a yard enough to bind a 50x60', expectText(/7 strips/, /only just/)],
+  ['straight grain binding, not bias, for 60x60', expectCalculation('binding_straight', createSize(60, 60))],
+  ['24 hsts at 3 inches', expectCalculation('hst', { finishedIn: 3, count: 24 })],
+  ['hst 3x3 finished', expectCalculation('hst', { finishedIn: 3 })],
+  ['what size squares to make two 3 inch HSTs', expectCalculation('hst', { finishedIn: 3 })],
+  ['I need HSTs that trim to 3.5', expectCalculation('hst', { finishedIn: 3 })],
+  ["hst's from a layer cake, what size will they be", expectCalculation('seam_allowance', { cutIn: 10 })],
+  ['if I cut 4 inch squares what size hsts will I get', expectCalculation('seam_allowance', { cutIn: 4 })],
+  ['eight-at-a-time HSTs finishing 2.5"', expectCalculation('hst', { finishedIn: 2.5, atATime: 8 })],
+  ['3 inch and 4 inch HSTs', expectText(/not sure where|4⅞/)],
+  ['half square triangles for a 12 inch pinwheel block', expectNoFigures(/size/)],
+  ['flying geese 3x5', expectNoFigures(/3 x 5/)],
+  ['flying geese that are 2 inches tall', expectCalculation('flying_geese', { finishedWidthIn: 4 })],
+  ['setting triangles for 12.5" unfinished blocks', expectCalculation('setting_triangles', { blockIn: 12 })],
+  [
+    'setting triangles, 12 inch blocks with 2 inch sashing',
+    expectCalculation('setting_triangles', { blockIn: 12, sashingIn: 2 }, /21⅛/),
+  ],
+  [
+    ['setting triangles for 12" blocks', 'with 2 inch sashing'],
+    expectCalculation('setting_triangles', { blockIn: 12, sashingIn: 2 }),
+  ],
+  [
+    'blocks 12 sashing 2 layout 4x4 on point',
+    expectCalculation('on_point', { blockIn: 12, sashingIn: 2, across: 4 }, /82 × 82/),
+  ],
+  [
+    'sashing cut 2.5" for 3x4 blocks that are 12x12',
+    expectCalculation('sashing', { sashingIn: 2, blockIn: 12, across: 3 }),
+  ],
+  [
+    'two borders, 2" and 5", on a 60x60',
+    expectCalculation('borders', { borders: [{ widthIn: 2 }, { widthIn: 5 }] }),
+  ],
+  ['how many 5" squares from 3 fat quarters', expectText(/36 pieces/)],
+  [
+    'I have a 12 x 20 scrap, how many 2.5 inch squares',
+    expectCalculation('cut_list', { fabricWidthIn: 12, pieceWidthIn: 2.5 }),
+  ],
+  ['how many 2.5" squares from a 2.5" strip', expectText(/16 pieces/)],
+  ['how many 4.5 inch squares per WOF strip', expectText(/8 pieces/)],
+  ['can I get twelve 5" squares from a fat quarter', expectText(/12 pieces/)],
+  ['how many 5x5 from a FQ (18x21)', expectCalculation('cut_list', { pieceWidthIn: 5, fabricLengthIn: 21 })],
+  ['how many 6 inch squares from 1 yard of 44" fabric', expectText(/42 pieces/)],
+  [
+    '20 x 5" squares and 10 x 3" squares, how much fabric',
+    expectCalculation('yardage', {
+      pieces: [
+        { widthIn: 5, count: 20 },
+        { widthIn: 3, count: 10 },
+      ],
+    }),
+  ],
+  [
+    ['how much fabric for 4 inch squares', '200'],
+    expectCalculation('yardage', { pieces: [{ widthIn: 4, count: 200 }] }),
+  ],
+  ['I need 9 strips at 2.5, how much do I buy', expectCalculation('strips', { count: 9, stripWidthIn: 2.5 })],
+  ['a yard and a half in inches', expectText(/54 in/)],
+  ["what's 60x80 in cm", expectText(/152\.4/, /203\.2/)],
+  ['1/4 inch in mm', expectText(/6\.35 mm/)],
+  ['what is .375 of a yard', expectText(/⅜ yd/)],
+  ['what does a 5 inch square finish at', expectCalculation('seam_allowance', { cutIn: 5 }, /4½/)],
+  [
+    'I need 3 yards after prewashing, flannel shrinks 7%',
+    expectCalculation('shrinkage', { fabricLengthIn: 108, percent: 7 }),
+  ],
+  [
+    'longarm 60x80, 2.5c, plus $30 batting and $8 thread, 6% tax',
+    expectCalculation('longarm_cost', { battingCents: 3000, threadCents: 800, taxPercent: 6 }),
+  ],
+  [
+    'longarmer is £3 per square foot, quilt 60x72',
+    expectCalculation('longarm_cost', { areaRateCents: 300, areaUnit: 'ft' }, /£90\.00/),
+  ],
+  [
+    ['longarm 52x52 at 2.5 cents', 'what about 3 cents'],
+    expectCalculation('longarm_cost', { centsPerSquareInch: 3 }),
+  ],
+  [
+    'quilt for a 54x75 mattress with a 14" drop, 10" blocks',
+    expectCalculation('quilt_size', { mattressWidthIn: 54, dropIn: 14, blockIn: 10 }),
+  ],
+];

@@ -17,9 +17,7 @@ const listShownPurchases = (item, settings) =>
 /** The amount to ask for in a shop: "2⅝ yd", "3 fat quarters" or the name of a batting pack. */
 export function formatItemAmount(item, measure) {
   const formatAmount = ({ cutType, pack, lengthIn, quantity }) =>
-    isPrecut(item.cutType)
-      ? formatCutCount(quantity, item.cutType)
-      : (pack ?? measure.formatYardage(lengthIn));
+    isPrecut(cutType) ? formatCutCount(quantity, cutType) : (pack ?? measure.formatYardage(lengthIn));
   return listShownPurchases(item, measure).map(formatAmount).join(' + ');
 }
 

@@ -4,7 +4,7 @@ import { hasRequiredInputs } from './math/createRequest.js';
 /** A written answer this close is preferred to a calculation that was not plainly asked for. */
 const CLOSE_MATCH_SCORE = 0.6;
 /** Without a quilting word, a message with more words than this outside the math is about something else. */
-const MAX_OTHER_TERMS = 2;
+const MAX_OTHER_TERMS = 3;
 
 const isComplete = turn => turn.unassigned.length === 0 && turn.requests.every(hasRequiredInputs);
 const isBare = message => message.otherTerms.length === 0 && !message.asksForAdvice;
@@ -20,7 +20,8 @@ export function isQuiltMath(turn, message) {
 export function plainlyAsksForCalculation(turn, message) {
   if (message.hasNumbers) return message.asksForAmount || isBare(message);
   if (!isComplete(turn)) return false;
-  if (message.asksForAmount && message.mentions.some(({ kind }) => kind === 'bed')) return true;
+  if ((message.asksForAmount || isBare(message)) && message.mentions.some(({ kind }) => kind === 'bed'))
+    return true;
   return isBare(message) && (message.continuesEarlier || (turn.isFollowUp && !message.asksForAmount));
 }
 
@@ -29,7 +30,11 @@ export function prefersCalculation(turn, message, match) {
   if (!match) return message.hasNumbers || message.asksForAmount || message.otherTerms.length === 0;
   const isCloseMatch = match.score >= CLOSE_MATCH_SCORE;
   const matchesOtherTerms = message.otherTerms.some(term => match.subjectTerms.includes(term));
-  if (message.asksForAmount) return !(isCloseMatch && (match.isSameQuestion || matchesOtherTerms));
+  if (message.asksForAmount)
+    return !(
+      isCloseMatch &&
+      (match.isSameQuestion || matchesOtherTerms || (message.asksForWidth && !message.hasNumbers))
+    );
   if (!message.hasNumbers) {
     return isComplete(turn) && isBare(message) && !(match.isSameQuestion && message.terms.length > 1);
   }

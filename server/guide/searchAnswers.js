@@ -13,7 +13,8 @@ const QUESTION_MATCH_SHARE = 0.4;
 const OTHER_FORM_FACTOR = 0.75;
 const MIN_SCORE = 0.25;
 const MIN_SCORE_WITHOUT_TOPIC = 0.35;
-const MIN_ONE_TERM_COVERAGE = 0.5;
+const MIN_ONE_TERM_COVERAGE = 0.4;
+const MIN_ONE_TERM_SCORE = 0.55;
 const MIN_SUBJECT_WEIGHT = 3.2;
 /** How much an answer counts toward a term's frequency when only its text has the term. */
 const TEXT_FREQUENCY = 0.1;
@@ -95,8 +96,7 @@ function isConfident({ score, questionCoverage, subjectTerms }, { terms }) {
   // Without a quilting or app word, as in "how do I wash my car", most of the message must match.
   if (!terms.some(isTopicTerm)) {
     const isMostlyMatched = subjectTerms.length > unknownCount && score >= MIN_SCORE_WITHOUT_TOPIC;
-    const isEnoughAlone =
-      questionCoverage >= (terms.length === 1 ? MIN_ONE_TERM_COVERAGE : OTHER_FORM_FACTOR);
+    const isEnoughAlone = questionCoverage >= MIN_ONE_TERM_COVERAGE && score >= MIN_ONE_TERM_SCORE;
     return isMostlyMatched && (subjectTerms.length > 1 || isEnoughAlone);
   }
   // An unknown word may be the real subject, so beside one a match on common words alone is no answer.

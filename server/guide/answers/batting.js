@@ -72,7 +72,12 @@ export const BATTING_ANSWERS = [
   },
   {
     id: 'scrim',
-    questions: ['What is scrim?', 'Does batting have a right side?', 'Which side of the batting goes up?'],
+    questions: [
+      'What is scrim?',
+      'Does batting have a right side?',
+      'Which side of the batting goes up?',
+      'Does batting have a front and a back?',
+    ],
     keywords: 'needle punched wrong',
     text: 'Scrim is a very thin stabilizing layer that the fibers are punched into. It makes batting stronger, so you can quilt farther apart. Needle-punched batting goes with its dimpled side up, and the bumpy or scrim side toward the backing.',
   },
@@ -92,7 +97,7 @@ export const BATTING_ANSWERS = [
     id: 'joining-batting',
     questions: ['Can I join pieces of batting?', 'My batting is too small'],
     keywords: 'scraps leftover together frankenbatting',
-    text: 'Yes, you can join batting of the same kind. Overlap two pieces, cut through both for matching edges, then butt them together and join with a wide zigzag or fusible batting tape. Don’t leave an overlap, or you’ll feel a ridge.',
+    text: 'You can join batting of the same kind. Overlap two pieces, cut through both for matching edges, then butt them together and join with a wide zigzag or fusible batting tape. Don’t leave an overlap, or you’ll feel a ridge.',
   },
   {
     id: 'preparing-batting',

@@ -37,4 +37,10 @@ export const CARE_ANSWERS = [
     keywords: 'vintage heirloom grandmother fragile inherited musty',
     text: 'Be gentle: air an old quilt flat in the shade, or vacuum it on low through a mesh screen. Don’t machine wash or dry-clean it. If it’s sturdy and every color tests fast, soak it by hand in a tub and dry it flat. For a fragile or precious one, ask a textile conservator.',
   },
+  {
+    id: 'cutting-mat',
+    questions: ['How do I clean my cutting mat?', 'My cutting mat is warped'],
+    keywords: 'care healing',
+    text: 'Keep a cutting mat flat and away from sun, irons and hot cars, since heat warps it for good. Rub lint out of the cuts with an eraser, and wash it with cool water and a little dish soap. A sharp blade makes it last longer.',
+  },
 ];

@@ -8,6 +8,7 @@ export const COLOR_ANSWERS = [
       'Why does value matter more than color?',
       'What does value mean?',
       'What are lights, mediums and darks?',
+      'Why is contrast important?',
     ],
     keywords: 'light medium dark tone hue fabric important',
     text: 'Value is how light or dark a fabric is, whatever its color. It’s the contrast between light, medium and dark that makes a pattern show, and it’s relative: a medium looks dark beside cream. Value Check shows your fabrics in black and white, so you can see it.',

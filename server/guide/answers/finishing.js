@@ -62,7 +62,7 @@ export const FINISHING_ANSWERS = [
       'Can I quilt a king on my regular sewing machine?',
     ],
     keywords: 'domestic big small throat harp queen bulk myself',
-    text: 'Yes, a home machine can do it. Baste well, quilt from the center outward so that no more than half is ever under the arm, and roll or puddle the rest. Support the weight on a table behind you and to your left, and use a walking foot for straight lines.',
+    text: 'A home machine can do it. Baste well, quilt from the center outward so that no more than half is ever under the arm, and roll or puddle the rest. Support the weight on a table behind you and to your left, and use a walking foot for straight lines.',
   },
   {
     id: 'marking',
@@ -227,5 +227,15 @@ export const FINISHING_ANSWERS = [
     questions: ['How do I hang a quilt on the wall?', 'How do I make a hanging sleeve?'],
     keywords: 'display rod dowel show',
     text: 'Sew a hanging sleeve: hem the ends of a 9 in strip a little shorter than the quilt is wide, sew it into a tube, and hand stitch it across the top of the back with some slack for the rod. Shows usually ask for a 4 in sleeve. Hang the quilt out of direct sun.',
+  },
+  {
+    id: 'other-edge-finishes',
+    questions: [
+      'What is a faced binding?',
+      'What is a flange binding?',
+      'Can I use the backing as the binding?',
+    ],
+    keywords: 'facing self piping prairie points pillowcase birthing without',
+    text: 'There’s more than one way to finish an edge. A facing turns wholly to the back, for a frameless look. A flange adds a thin line of color inside the binding. To self-bind, trim the backing 1 in larger all around, fold it twice over the front and topstitch.',
   },
 ];

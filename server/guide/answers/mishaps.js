@@ -36,6 +36,7 @@ export const MISHAP_ANSWERS = [
       'My blocks are all different sizes',
       'My block does not measure what it should',
       'My blocks are a quarter inch short',
+      'My nine patch is smaller than it should be',
     ],
     keywords:
       'smaller short uneven measure instead should undersized inconsistent bigger same 1/4 keep coming under off',

@@ -259,4 +259,28 @@ export const PIECING_ANSWERS = [
     text: 'The easiest ways to make a quilt bigger are another row of blocks, sashing between them, or a border. Setting the same blocks on point also covers more. Give the quilt-size planner your bed or a target size, and it counts the blocks.',
     link: createCalculatorLink('quilt_size'),
   },
+  {
+    id: 'time-and-cost',
+    questions: [
+      'How long does it take to make a quilt?',
+      'How much does it cost to make a quilt?',
+      'What should I charge for a quilt?',
+    ],
+    keywords: 'hours sell worth commission expensive',
+    text: 'A simple baby quilt takes roughly 10 hours, a throw 20 to 30, and a bed quilt 50 or more. For the cost, add up the top, backing, binding, batting and any longarming; a quilt plan lists the amounts. If you’re selling, add your hours at a fair wage.',
+    link: LINKS.projects,
+  },
+  {
+    id: 'panels',
+    questions: ['How do I use a fabric panel?', 'My panel is printed crooked'],
+    keywords: 'cheater',
+    text: 'Panels are rarely printed square. Dampen yours, tug it gently on the diagonal and press it, then trim to a tidy size. A narrow frame, called a coping strip, brings it up to a measurement that your blocks or borders fit.',
+    link: createCalculatorLink('borders'),
+  },
+  {
+    id: 'pinning',
+    questions: ['Do I need to pin when piecing?', 'Can I sew over pins?'],
+    keywords: 'clips',
+    text: 'Short seams rarely need pins. Do pin where seams must meet, and along rows and borders. Use fine pins at right angles to the edge, and pull each one just before the needle reaches it: sewing over one can break the needle.',
+  },
 ];

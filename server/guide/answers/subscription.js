@@ -10,6 +10,8 @@ export const SUBSCRIPTION_ANSWERS = [
       'I reinstalled the app and my subscription is gone',
       'It asks me to subscribe but I already did',
       'How do I restore my purchase?',
+      'I changed phones and lost my subscription',
+      'How do I move my subscription to a new phone?',
     ],
     keywords:
       'restore purchase reinstall paywall subscribe subscriber unlock recognize switched missing showing lost gone active expired ipad again access back',
@@ -24,6 +26,7 @@ export const SUBSCRIPTION_ANSWERS = [
       'How do I cancel the trial?',
       'How do I turn off auto renewal?',
       'How do I cancel?',
+      'I do not want to pay anymore',
     ],
     keywords:
       'unsubscribe cancel end quit turn off auto renewal renew membership paying billing manage trial',

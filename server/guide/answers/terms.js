@@ -64,4 +64,11 @@ export const TERM_ANSWERS = [
     keywords: 'easing fit',
     text: 'To ease is to fit a slightly longer edge to a shorter one without a tuck. Pin the ends and the middle, then keep halving the gaps with more pins. Sew with the longer piece underneath, where the feed dogs take up the extra.',
   },
+  {
+    id: 'yard',
+    questions: ['What is a yard of fabric?', 'What does yardage mean?'],
+    keywords: 'bolt sold',
+    text: 'Yardage is fabric cut to length from the bolt. A yard is 36 in (91.44 cm) long, by the full width of the fabric, which is 42 to 44 in for quilting cotton. Most shops cut by the ⅛ yd, which is 4½ in.',
+    link: createCalculatorLink('unit_converter'),
+  },
 ];

@@ -13,7 +13,7 @@ export const STOP_WORDS = createWordSet(`
   myself need needed needs no normally not now of often oh ok okay on once one ones only onto oops or other our
   out over people perhaps please pls plz possible possibly pretty probably proper properly question quite rather
   really recommend recommended recommendation roughly said say saying says see seem seems she should so some
-  something sometimes sorry still such suggest suggestion suggestions suppose supposed sure take takes taking tell term terrible
+  something somethings sometimes sorry still such suggest suggestion suggestions suppose supposed sure take takes taking tell term terrible
   than thank thanks that thats the their them then there theres these they theyre thing things think thinking
   this those though thought tip tips to today told too totally trick tricks tried trying typically u um up ur us
   use used uses using usually versus very via vs wait wanna want wanted wants was way ways we well went were what
@@ -23,6 +23,12 @@ export const STOP_WORDS = createWordSet(`
   correctly curious difficult easily especially everyone fine finally frustrated frustrating generally honestly
   hopeless horrible ideal ideally issue issues lady lately many neatly nice nicely nicer noticed perfect perfectly
   quickly recently simply slightly somehow struggle struggling stuff trouble ugh weird worried worry
+  above against amazing anymore apparently beautiful believe below cute despite due earlier eventually everybody
+  everywhere familiar favorite favourite forever forget forgot fun glad gorgeous guess guy hate heck herself
+  himself honest however huh hurry interested interesting itself kindly knew knowing likely lol love loved lovely
+  mention mentioned nervous nobody nothing obviously omg opinion ours plenty preferably reason reckon
+  regarding remember remind sad scared seen silly since somebody somewhat somewhere soon stupid surely therefore
+  tonight toward understand unless unsure until upon urgent useful week weekend whatever whose woman
   aunt daughter friend granddaughter grandson husband mom mother mum nephew niece sister son wife
 `);
 
@@ -68,7 +74,10 @@ export const PHRASES = [
   [/e mail/, 'email'],
   [/(?:log|sign) in/, 'login'],
   [/(?:ran|run|runs|running) (?:out|short)/, 'runout'],
-  [/go(?:es)? (?:well |nicely |best )?(?:with|together)|work together/, 'coordinate'],
+  [
+    /go(?:es)? (?:well |nicely |best )?(?:with|together)|(?:work|look (?:good|nice|right)) together/,
+    'coordinate',
+  ],
   [/lin(?:e|es|ed|ing) up|match(?:es|ing)? up/, 'align'],
   [/(?:square|squaring|squared) up/, 'squareup'],
   [/stands? out/, 'pop'],
@@ -77,6 +86,9 @@ export const PHRASES = [
   [/(?:shopping|grocery|buy) list/, 'shoppinglist'],
   [/wall quilts?|art quilts?/, 'wallhanging'],
   [/all (?:of )?my|it all/, 'everything'],
+  [/(?:two|2) times/, 'twice'],
+  [/wrong way (?:round|around|up)|backwards?/, 'upside down'],
+  [/(?:in|on) here/, 'in app'],
   [/get rid of/, 'delete'],
   [/keeps? (?:on )?(?=\w+ing\b)/, ''],
   [/(?:ca|wo|do|does|did|is|are|was|were|could|would|should|has|have)nt|cannot/, 'not'],
@@ -132,7 +144,6 @@ export const SYNONYM_ROWS = [
   'selvage selvedge salvage',
   'sew sewn',
   'shrink shrank shrunk shrinkage',
-  'stripe stripes striped',
   'subscription subscribe sub membership',
   'tie tied tying ties',
   'wavy wave wavey waviness',
@@ -141,13 +152,13 @@ export const SYNONYM_ROWS = [
 
 /** Words whose ending is part of their meaning: "backing" is not "back". */
 export const UNSTEMMED_WORDS = createWordSet(`
-  backing batting bias care finished piecing quilting sashing setting settings sizing string stripe striped stripes unfinished
+  backing batting bias finished piecing quilting sashing setting settings sizing news unfinished
 `);
 
 /** Real words that are one typo from a quilting word, and must not be corrected to it. */
 export const EVERYDAY_WORDS = createWordSet(`
   baking banking bath bathing batter battery beating begging betting bidding boating bonding booking bored bother
-  building cancer car cat flight hit invest lock male meeting metal model noodle price quit scandal seat sing
+  building cancer car cat flight hit invest lock male meeting metal model noodle passport price quit scandal seat sing
   sitting smart sport spring stack stock trip
 `);
 
@@ -155,5 +166,5 @@ export const EVERYDAY_WORDS = createWordSet(`
 export const TOPIC_WORDS = createWordSet(`
   app applique backing backstitch baste batik binding bobbin calculator cornerstone fabric fateighth fatquarter
   flannel fmq hst jellyroll longarm minky patchwork perle piecing precut prewash qayg qst quilt quilter quilting
-  rotary sashing seam selvage sew squareinsquare epp fpp hexie wip lqs qal rst wst lof sitd csv frixion hera stipple piecewise shoppinglist stash stitch subscription paywall scrim scant pantograph wallhanging thimble wadding wideback wof yardage
+  rotary sashing seam selvage sew squareinsquare backup block contrast loft metric offline photo project refund squint thread trial epp fpp hexie wip lqs qal rst wst lof sitd csv frixion hera stipple piecewise shoppinglist stash stitch subscription paywall scrim scant pantograph wallhanging thimble wadding wideback wof yardage
 `);

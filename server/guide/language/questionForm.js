@@ -1,6 +1,7 @@
 const AMOUNT_PATTERN =
   /\b(how (much|many|big|large|wide|long)|(what|which) (\w+ )?(size|sizes|length|dimensions)|calculate|figure out|work out|(yardage|meterage|amount) (for|of|do|is|to|needed)|estimate|math|convert|enough (for|to))\b/;
-const CHOICE_PATTERN = /\b(which batting|what batting|best|kind|type|recommend|colou?rs?)\b/;
+const CHOICE_PATTERN =
+  /\b((which|what) (batting|wadding)|best|kind|type|recommend|good|colou?rs?)\b|^\D*\b(batting|wadding) for\b\D*$/;
 const ADVICE_PATTERN = new RegExp(
   [
     CHOICE_PATTERN.source,
@@ -22,6 +23,7 @@ export function readQuestionForm(tokens) {
     asksForAmount,
     asksForAdvice: !asksForAmount && ADVICE_PATTERN.test(text),
     asksForChoice: !asksForAmount && CHOICE_PATTERN.test(text),
+    asksForWidth: /\b(how wide|what width)\b/.test(text),
     continuesEarlier: CONTINUATION_PATTERN.test(text),
     confirms: CONFIRMATION_PATTERN.test(text),
   };

@@ -1,13 +1,19 @@
 import { STOP_WORDS, SYNONYM_ROWS, TOPIC_WORDS, UNSTEMMED_WORDS } from './lexicon.js';
 
+/** After one syllable with one vowel and one final consonant, an "e" matters: "strip" is not "stripe". */
+const isShortSyllable = stem => /^[^aeiou]*[aeiouy][^aeiouwxy]$/.test(stem);
+
+function restoreStem(stem) {
+  return isShortSyllable(stem) ? `${stem}e` : stem.replace(/(?<=..)([bdgmnprt])\1$/, '$1');
+}
+
 /** Removes a plural, "-ing" or "-ed" ending, so that the forms of a word compare equal. */
 function stemWord(word) {
   if (word.length <= 3 || UNSTEMMED_WORDS.has(word)) return word;
   return word
     .replace(/ies$/, 'y')
     .replace(/([^su])s$/, '$1')
-    .replace(/^(.{3,})(?:ing|(?<!e)ed)$/, (_, stem) => stem.replace(/(?<=..)([bdgmnprt])\1$/, '$1'))
-    .replace(/(?<=...)e$/, '');
+    .replace(/^(.{3,})(?<=[aeiouy].*)(?:ing|(?<!e)ed|e)$/, (_, stem) => restoreStem(stem));
 }
 
 const TERM_BY_STEM = new Map(

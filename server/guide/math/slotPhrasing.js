@@ -1,6 +1,6 @@
 const UNIT_NOUNS = 'hst qst geese squareinsquare unit block triangle';
 const BLOCK_NAMES = 'pinwheel star sawtooth ohio churn bear basket ninepatch';
-const PIECE_NOUNS = 'square rectangle piece block patch brick';
+const PIECE_NOUNS = 'square rectangle piece block patch brick charm';
 const FABRIC_NOUNS = 'fabric wof bolt backing back minky fleece flannel cotton cuddle';
 
 /**
@@ -128,7 +128,7 @@ export const SLOT_PHRASING = {
   fabricWidthIn: {
     label: 'fabric',
     question: 'What are you cutting from? Say a fat quarter, half a yard or 18 × 22.',
-    cues: 'from of out in per have got scrap remnant leftover strip wof square piece',
+    cues: 'from of out in per have got scrap remnant leftover strip wof square piece charm layercake jellyroll fatquarter fateighth',
     typical: [9, 3600],
     namedSize: 'precut',
     isFabric: true,

@@ -1,170 +1,164 @@
 import { calculators, findCalculator } from '../../../src/utils/calculators/index.js';
+import { getTerm } from '../language/terms.js';
 import { tokenize } from '../language/tokenize.js';
-import { isYardage } from '../mentions/readMentions.js';
+
+// Patterns are regular expressions over a message's outline (see readMessage). Lowercase words are stemmed
+// before matching, capitals are kinds of mention, and " ~" stands for up to three other words.
 
 const UNIT = '(inch|yard|centimeter|millimeter|meter|foot|metric|imperial|decimal|fraction)';
 const AMOUNT = '(LENGTH|YARDAGE|SIZE|NUMBER)';
-const PIECE = '(squar|rectangl|piec|patch|brick|block)';
-const ASKS_FOR_FABRIC =
-  '(yardag|meterag|much( \\w+)? fabric|many (yard|meter)|how much|buy|fabric (for|need|to))';
-
-const matchAny = source => new RegExp(`\\b(?:${source})\\b`);
-const matchAll = (...sources) =>
-  new RegExp(`^${sources.map(source => `(?=.*\\b(?:${source})\\b)`).join('')}`);
+const PIECE = '(square|rectangle|piece|patch|brick|block|charm)';
+const NOT_FROM_FABRIC = '(?!.* (from|out of) )';
+const QUILTER = 'longarm|quilter|quilting|pantograph|squareinch';
+const ONE_BLOCK = { across: 1, down: 1 };
 
 /**
- * The first topic whose `pattern` matches a message's outline gives the calculators to try, in order.
- * Topics of one `group` are answered together: "backing and binding for 60 × 80".
+ * The first topic that matches gives the calculators to try, in order. A topic matches when each pattern of
+ * `all` does and `none` does not. Topics of one `group` are answered together: "backing and binding".
  */
 const TOPICS = [
+  { keys: ['longarm_cost'], all: ['MONEY', `${QUILTER}|squarefoot|squareyard|squaremeter|charge|rate`] },
   {
     keys: ['longarm_cost'],
-    pattern: matchAll(
-      'MONEY',
-      'longarm|quilter|quilting|squareinch|squarefoot|squareyard|squaremeter|charg|rat|pantograph',
-    ),
-  },
-  {
-    keys: ['longarm_cost'],
-    pattern: matchAll(
-      'longarm|quilter|quilting|pantograph|(get|hav) .*(quilt|top|SIZE|BED|it) quilt|squareinch',
-      'cost|pric|charg|pay|estimat|quot|bill|ow|fee|rat|per squareinch|much to',
-    ),
-  },
-  {
-    keys: ['setting_triangles', 'on_point'],
-    group: 'edges',
-    pattern: matchAny('(setting|sid|edg)(?<!corner setting)( and corner)? triangl'),
-  },
-  {
-    keys: ['corner_triangles', 'on_point'],
-    group: 'edges',
-    pattern:
-      /^(?!.*squareinsquar).*\bcorner( and)?( setting| sid)? triangl|triangl.* corner|^(and|what about) (the )?corner$/,
-  },
-  {
-    keys: ['on_point'],
-    values: { across: 1, down: 1 },
-    pattern: matchAny('diagonal (of|measur|siz|on|for)|corner to corner'),
-  },
-  {
-    keys: ['on_point'],
-    values: { across: 1, down: 1 },
-    pattern: /^(?!.*\b(SIZE|BED|quilt)\b)(?=.*\bonpoint\b).*\b(how (wid|big)|measur)\b/,
-  },
-  { keys: ['on_point'], pattern: matchAny('onpoint') },
-  { keys: ['square_in_square'], pattern: matchAny('squareinsquar|sia') },
-  { keys: ['flying_geese'], pattern: matchAny('gees') },
-  { keys: ['qst', 'seam_allowance'], pattern: matchAny('qst') },
-  { keys: ['hst', 'seam_allowance'], pattern: matchAny('hst|magic') },
-  {
-    keys: ['shrinkage'],
-    pattern: matchAny('shrink|PERCENT.* (wash|prewash)|(wash|prewash).* PERCENT|after( the)? wash'),
+    all: [
+      `${QUILTER}|(get|have) ~ (quilt|top|SIZE|BED|it) quilted`,
+      'cost|price|charge|pay|estimate|quote|bill|owe|fee|rate|per squareinch|much to',
+    ],
   },
   {
     keys: ['backing'],
     group: 'finishing',
-    pattern: matchAny(
-      'backing|wideback|undersid|revers|lin(?=( fabric)? for)|(?<!(come|came|get|got|go|money) )back',
-    ),
+    all: ['backing|wideback|underside|reverse|lining( fabric)? for|(?<!(come|came|get|got|go|money) )back'],
   },
-  { keys: ['binding_bias'], group: 'finishing', pattern: matchAny('bias') },
+  { keys: ['binding_bias'], group: 'finishing', all: ['bias(?! edge)'] },
   {
     keys: ['binding_straight'],
     group: 'finishing',
-    pattern: /^(?!.*\bbias\b).*\b(bind|straight grain|perimeter|strip( \w+){0,4} (go|get) a?round)\b/,
+    all: ['bind|straight grain|perimeter|strip ~ ~ (go|get) (around|round)'],
+    none: 'bias',
   },
-  { keys: ['batting'], group: 'finishing', pattern: matchAny('batting') },
+  { keys: ['batting'], group: 'finishing', all: ['batting'] },
+  {
+    keys: ['setting_triangles', 'on_point'],
+    group: 'edges',
+    all: ['(setting|side|edge)(?<!corner setting)( and corner)? triangle'],
+  },
+  {
+    keys: ['corner_triangles', 'on_point'],
+    group: 'edges',
+    all: ['corner( and)?( setting| side)? triangle|triangle.* corner|^(and|(what|how) about) (the )?corner$'],
+    none: 'squareinsquare',
+  },
+  { keys: ['on_point'], values: ONE_BLOCK, all: ['diagonal (of|measure|size|on|for)|corner to corner'] },
+  {
+    keys: ['on_point'],
+    values: ONE_BLOCK,
+    all: ['onpoint', 'how (wide|big)|measure'],
+    none: 'SIZE|BED|quilt',
+  },
+  { keys: ['on_point'], all: ['onpoint'] },
+  { keys: ['square_in_square'], all: ['squareinsquare|sias'] },
+  { keys: ['flying_geese'], all: ['geese(?! quilt)'] },
+  { keys: ['qst', 'seam_allowance'], all: ['qst'] },
+  { keys: ['hst', 'seam_allowance'], all: ['hst(?! quilt)|magic'] },
+  {
+    keys: ['shrinkage'],
+    all: ['shrink|PERCENT.* (wash|prewash)|(wash|prewash).* PERCENT|after( the)? wash'],
+  },
   {
     keys: ['quilt_size'],
-    pattern: matchAny(
-      `many( ${AMOUNT}| PRECUT| finished| unfinished| quilt)* block(?!.* (from|out of) )|drop|tuck|mattress`,
-    ),
+    all: [
+      `many( ${AMOUNT}| PRECUT| finished| unfinished| quilt)* block${NOT_FROM_FABRIC}|drop|tuck|mattress`,
+    ],
   },
-  { keys: ['sashing'], pattern: /^(?!.*\bborder\b).*\bcornerston\b|\bsashing\b/ },
-  { keys: ['borders'], pattern: matchAny('border') },
+  { keys: ['sashing'], all: ['sashing'] },
+  { keys: ['borders'], all: ['border'] },
+  { keys: ['sashing'], all: ['cornerstone'] },
   {
     keys: ['quilt_size'],
-    pattern: matchAny(
-      `many( \\w+){0,2} (squar|PRECUT)(?!.* (from|out of) ).* (BED|(for|mak)( a)? SIZE|SIZE( \\w+)? (quilt|top))`,
-    ),
+    all: [`many ~ (square|PRECUT)${NOT_FROM_FABRIC}.* (BED|(for|make)( a)? SIZE|SIZE ~ (quilt|top))`],
   },
   {
     keys: ['cut_list'],
-    pattern: matchAny(`many( \\w+){0,2} (${PIECE}|SIZE)|many PRECUT.* (${PIECE}|SIZE|PRECUT|YARDAGE)`),
+    all: [`many( \\w+){0,2} (${PIECE}|SIZE)|many PRECUT.* (${PIECE}|SIZE|PRECUT|YARDAGE)`],
   },
-  { keys: ['strips', 'yardage'], pattern: matchAny('strip') },
-  { keys: ['cut_list'], pattern: matchAll('PRECUT|YARDAGE', `(LENGTH|NUMBER|SIZE) ${PIECE}`) },
-  { keys: ['yardage'], pattern: matchAll(ASKS_FOR_FABRIC, `${PIECE}|NUMBER( x| of)? (SIZE|PRECUT)`) },
+  { keys: ['strips', 'yardage'], all: ['strip'] },
+  { keys: ['cut_list', 'yardage'], all: ['PRECUT|YARDAGE', `(LENGTH|NUMBER|SIZE) ${PIECE}`] },
+  {
+    keys: ['yardage'],
+    all: [
+      'yardage|meterage|many (yard|meter)|how much|buy|fabric (for|need|to)',
+      `${PIECE}|NUMBER( x| of)? (SIZE|PRECUT)`,
+    ],
+  },
   {
     keys: ['quilt_size'],
-    pattern: matchAll(
-      'block',
-      'BED|SIZE (quilt|top)|(for|reach|mak|get|about)( a)? SIZE(?! (finished )?block)',
-    ),
+    all: ['block', 'BED|SIZE (quilt|top)|(for|reach|make|get|about)( a)? SIZE(?! (finished )?block)'],
   },
   {
     keys: ['quilt_size'],
-    pattern: matchAll(
-      'SIZE',
-      '(LENGTH|NUMBER)( finished)? (block|squar)|block( are)? LENGTH',
-      'big|siz|measur',
-    ),
+    all: ['SIZE', '(LENGTH|NUMBER)( finished)? (block|square)|block( are)? LENGTH', 'big|size|measure'],
   },
   {
     keys: ['unit_converter'],
-    pattern: matchAny(
-      `convert|conversion|${AMOUNT}( \\w+){0,3} (in|to|into|as|many) ${UNIT}|(LENGTH|SIZE) ${UNIT}|many ${UNIT}( (is|are|in|there|to|mak|equal|a|an|would|of|fabric))* (LENGTH|YARDAGE)|${UNIT} (in|equivalent of|per) (LENGTH|YARDAGE)|(long|big|much|what) is( a)? YARDAGE`,
-    ),
+    all: [`convert|conversion|${AMOUNT} ~ (in|to|into|as|many) ${UNIT}|(LENGTH|SIZE) ${UNIT}`],
+  },
+  {
+    keys: ['unit_converter'],
+    all: [`${UNIT} ~ (in|is|of|per|make|equal) (LENGTH|YARDAGE)|(long|big|much|what) is( a)? YARDAGE`],
   },
   {
     keys: ['seam_allowance'],
-    pattern: matchAll(AMOUNT, 'cut|unfinished|seam|sew|siz|what', 'finish|finished|unfinished|seam|sew'),
+    all: [AMOUNT, 'cut|unfinished|seam|sew|size|what', 'finish|finished|unfinished|seam|sew'],
   },
-  { keys: ['seam_allowance'], pattern: matchAll('PRECUT', 'finish|finished') },
+  { keys: ['seam_allowance'], all: ['PRECUT', 'finish|finished'] },
   {
     keys: ['yardage'],
-    pattern: matchAny(
-      `NUMBER( x| of)?( LENGTH| SIZE| NUMBER) ${PIECE}|NUMBER ${PIECE}( \\w+){0,2} (LENGTH|SIZE)`,
-    ),
+    all: [`NUMBER( x| of)? (LENGTH|SIZE|NUMBER) ${PIECE}|NUMBER ${PIECE} ~ (LENGTH|SIZE)`],
   },
   {
     keys: ['standard_sizes'],
-    pattern: matchAll(
+    all: [
       'BED',
-      'how (big|wid|long)|what siz|dimension|measur|(standard|typical|usual|normal|average|good|the)( \\w+){0,2} siz|siz (of|for|is)|siz$',
-    ),
+      'how (big|wide|long)|what size|dimension|measure|(standard|typical|usual|normal|average|good|the) ~ size|size (of|for|is)|size$',
+    ],
   },
   {
     keys: ['standard_sizes'],
     values: { size: 'us_throw' },
-    pattern: matchAny('(standard|common|typical|usual) (quilt |bed )?siz|siz chart'),
+    all: ['(standard|common|typical|usual) (quilt |bed )?size|size chart'],
   },
-  { keys: ['longarm_cost'], pattern: matchAll('MONEY', 'SIZE|BED') },
-  { keys: ['unit_converter'], pattern: matchAll('LENGTH|YARDAGE', UNIT) },
+  { keys: ['longarm_cost'], all: ['MONEY', 'SIZE|BED'] },
+  { keys: ['unit_converter'], all: ['LENGTH|YARDAGE', UNIT] },
   ...calculators.map(({ key, title }) => ({
     keys: [key],
-    pattern: matchAny(
+    all: [
       tokenize(title)
-        .map(token => token.term)
+        .map(token => token.text)
         .join(' '),
-    ),
+    ],
   })),
-].map(({ keys, ...topic }) => ({ ...topic, calculators: keys.map(findCalculator) }));
+].map(({ keys, all, none, ...topic }) => ({
+  ...topic,
+  calculators: keys.map(findCalculator),
+  patterns: all.map(compilePattern),
+  exclusion: none && compilePattern(none),
+}));
 
-/** Returns the terms of a message as one string, with each mention replaced by its kind: "backing for a SIZE". */
-export function createOutline(tokens, mentions) {
-  const terms = tokens.map(({ type, term }) => (type === 'word' ? term : null));
-  for (const mention of mentions) {
-    terms.fill(null, mention.start, mention.end);
-    terms[mention.start] = isYardage(mention) ? 'YARDAGE' : mention.kind.toUpperCase();
-  }
-  return terms.filter(Boolean).join(' ');
+function compilePattern(source) {
+  return new RegExp(`\\b(?:${source.replace(/[a-z]{2,}/g, getTerm).replaceAll(' ~', '(?: \\w+){0,3}')})\\b`);
 }
 
 /** Returns `{ calculators, values? }` for each topic that `outline` asks about. */
 export function findTopics(outline) {
-  const topic = TOPICS.find(({ pattern }) => pattern.test(outline));
+  const isMatch = ({ patterns, exclusion }) =>
+    patterns.every(pattern => pattern.test(outline)) && !exclusion?.test(outline);
+  const topic = TOPICS.find(isMatch);
   if (!topic?.group) return topic ? [topic] : [];
-  return TOPICS.filter(({ group, pattern }) => group === topic.group && pattern.test(outline));
+  // The topic after "how much" leads: "I have the backing, how much binding?"
+  const question = /\bhow (much|many) .*/.exec(outline)?.[0] ?? '';
+  const isInQuestion = ({ patterns }) => Number(patterns[0].test(question));
+  return TOPICS.filter(other => other.group === topic.group && isMatch(other)).sort(
+    (first, second) => isInQuestion(second) - isInQuestion(first),
+  );
 }

@@ -7,6 +7,7 @@ import { ProjectPickerDialog, ProjectSelectField } from '../../components/projec
 import { Screen } from '../../components/Screen.jsx';
 import { Text } from '../../components/Text.jsx';
 import { SPACING } from '../../constants/theme.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { createOptions } from '../../utils/fields/options.js';
 import {

@@ -74,7 +74,7 @@ async function getPicturePoint(page, x, y) {
 }
 
 async function tapPicture(page, x, y = 0.5) {
-  await page.mouse.click(...(await getPicturePoint(page, x, y)));
+  await page.mouse.click(...(await getPicturePoint(page, x, y)), { delay: 100 });
 }
 
 async function dragTo(page, locator, x, y = 0.5) {
@@ -226,6 +226,18 @@ test.describe('a new check', () => {
   });
 });
 
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a tap adds a pin without opening its options', async ({ page }) => {
+    await openValueCheck(page);
+    await openScene(page, drawLightAndDark());
+    for (const x of [0.75, 0.25]) await page.touchscreen.tap(...(await getPicturePoint(page, x, 0.5)));
+    await expect(getPin(page, 2)).toHaveAccessibleName(/Light/);
+    await expect(getButton(page, 'Remove pin')).toBeHidden();
+  });
+});
+
 test.describe('a check saved to a project', () => {
   test.beforeEach(async ({ page }) => {
     await openValueCheck(page);
@@ -289,6 +301,14 @@ test.describe('the sample check', () => {
     await getPin(page, 3).click();
     await getButton(page, 'Remove pin').click();
     await expect(getAnswer(page)).toHaveText('All 3 fabrics contrast');
+  });
+
+  test('a pin becomes a stash fabric with its crop, color and value', async ({ page }) => {
+    await getPin(page, 4).click();
+    await getButton(page, 'Add to stash').click();
+    await expect(getButton(page, 'Remove photo')).toBeVisible();
+    await expect(page.getByRole('radio', { name: 'Blue' })).toBeChecked();
+    await expect(page.getByRole('radio', { name: 'Dark' })).toBeChecked();
   });
 
   test('a pin can be added and moved by keyboard', async ({ page }) => {

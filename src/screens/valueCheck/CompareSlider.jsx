@@ -76,26 +76,29 @@ export function CompareSlider({ aspectRatio, colorPhoto, grayPhoto, renderPins }
           </Animated.View>
         </View>
         {renderPins({ frame })}
-        <GestureDetector gesture={pan} touchAction="pan-y">
-          <Animated.View
-            role="slider"
-            accessible
-            tabIndex={0}
-            aria-label="Compare color and gray"
-            aria-valuemin={0}
-            aria-valuemax={100}
-            aria-valuenow={percent}
-            aria-valuetext={`${percent}% color`}
-            accessibilityActions={ACCESSIBILITY_ACTIONS}
-            onAccessibilityAction={event => moveDivider(STEP_BY_ACTION[event.nativeEvent.actionName])}
-            onKeyDown={handleKeyDown}
-            style={[styles.handle, clipStyle]}
-          >
-            <View style={styles.knob}>
-              <Icon name="unfold-more-vertical" size={22} color={PALETTE.white} />
+
+        <Animated.View
+          role="slider"
+          accessible
+          tabIndex={0}
+          aria-label="Compare color and gray"
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percent}
+          aria-valuetext={`${percent}% color`}
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={event => moveDivider(STEP_BY_ACTION[event.nativeEvent.actionName])}
+          onKeyDown={handleKeyDown}
+          style={[styles.handle, clipStyle]}
+        >
+          <GestureDetector gesture={pan} touchAction="pan-y">
+            <View style={styles.dragArea}>
+              <View style={styles.knob}>
+                <Icon name="unfold-more-vertical" size={22} color={PALETTE.white} />
+              </View>
             </View>
-          </Animated.View>
-        </GestureDetector>
+          </GestureDetector>
+        </Animated.View>
       </View>
       <View style={styles.buttons}>
         <Button
@@ -124,11 +127,10 @@ const styles = StyleSheet.create({
     position: 'absolute',
     bottom: SPACING.sm,
     left: -TOUCH_TARGET / 2,
-    width: TOUCH_TARGET,
-    alignItems: 'center',
     borderRadius: TOUCH_TARGET / 2,
     cursor: 'pointer',
   },
+  dragArea: { width: TOUCH_TARGET, alignItems: 'center' },
   knob: {
     width: KNOB_WIDTH,
     height: TOUCH_TARGET,

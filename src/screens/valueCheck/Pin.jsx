@@ -59,8 +59,9 @@ export function Pin({ pin, frame, isSelected, isFocusable, onPress, onMove, onRe
       <Animated.View
         style={[styles.patch, { left: -radius, top: -radius, width: side, height: side }, positionStyle]}
       />
-      <GestureDetector gesture={pan}>
-        <Animated.View style={[styles.anchor, positionStyle]}>
+      <Animated.View style={[styles.anchor, positionStyle]}>
+        {/* Inside the transform: on Android a detector's bounds follow layout only. */}
+        <GestureDetector gesture={pan}>
           <Touchable
             aria-label={`Pin ${pin.number}, ${getValueLabel(pin)}, ${describePinPosition(pin)}`}
             aria-expanded={isSelected}
@@ -82,8 +83,8 @@ export function Pin({ pin, frame, isSelected, isFocusable, onPress, onMove, onRe
               </Text>
             </View>
           </Touchable>
-        </Animated.View>
-      </GestureDetector>
+        </GestureDetector>
+      </Animated.View>
     </>
   );
 }

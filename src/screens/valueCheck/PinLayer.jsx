@@ -1,9 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import { useRef } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Pin } from './Pin.jsx';
-
-/** A touch that travels further, in points, is a scroll. */
-const MAX_TAP_DISTANCE = 10;
 
 /**
  * Covers a picture of size `frame` with its pins, and adds one where it is tapped. `isDuplicate` hides it from
@@ -19,17 +16,21 @@ export function PinLayer({
   onChange,
   onRemove,
 }) {
-  const tap = useTapGesture({
-    runOnJS: true,
-    maxDistance: MAX_TAP_DISTANCE,
-    onActivate: ({ x, y }) => onAdd({ x: x / frame.width, y: y / frame.height }),
-  });
+  const pressPositionRef = useRef(undefined);
+
+  function recordPressPosition({ nativeEvent: { locationX, locationY } }) {
+    pressPositionRef.current = { x: locationX / frame.width, y: locationY / frame.height };
+  }
 
   return (
     <View aria-hidden={isDuplicate} style={StyleSheet.absoluteFill}>
-      <GestureDetector gesture={tap} touchAction="pan-y">
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
-      </GestureDetector>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPressIn={recordPressPosition}
+        onPress={() => onAdd(pressPositionRef.current)}
+        style={StyleSheet.absoluteFill}
+      />
       {pins.map(pin => (
         <Pin
           key={pin.number}

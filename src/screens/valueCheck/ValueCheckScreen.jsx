@@ -84,7 +84,7 @@ export function ValueCheckScreen({ navigation, route }) {
   const [cameraAction, libraryAction] = picker.sourceActions;
   const sourceActions = [
     { ...libraryAction, icon: undefined, variant: cameraAction.disabled ? 'primary' : 'outline' },
-    { ...cameraAction, variant: cameraAction.disabled ? 'outline' : 'primary' },
+    { ...cameraAction, icon: undefined, variant: cameraAction.disabled ? 'outline' : 'primary' },
   ];
 
   return (

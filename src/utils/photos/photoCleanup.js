@@ -4,14 +4,14 @@ import { deleteUnreferencedPhotos, listPhotoNames, PHOTO_DIRECTORY, runWithPhoto
 /** Longer than a toast offers Undo for a deleted fabric. */
 export const UNDO_WINDOW_MS = 30_000;
 
-/** The photo names that a commit took out of the records of `collection`. */
-function listReleasedNames(store, { undoChanges }, collection) {
-  return undoChanges
-    .filter(change => change.collection === collection && change.record)
-    .flatMap(({ id, record }) => {
-      const currentNames = listPhotoNames(collection, store.getRecord(collection, id) ?? {});
-      return listPhotoNames(collection, record).filter(name => !currentNames.includes(name));
-    });
+const isUndoable = change => change.collection === 'fabrics';
+
+/** The photo names that the records in `undoChanges` held and no longer hold. */
+function listReleasedNames(store, undoChanges) {
+  return undoChanges.flatMap(({ collection, id, record }) => {
+    const currentNames = listPhotoNames(collection, store.getRecord(collection, id) ?? {});
+    return listPhotoNames(collection, record ?? {}).filter(name => !currentNames.includes(name));
+  });
 }
 
 function waitUntilFullyLoaded({ state }) {
@@ -50,9 +50,10 @@ export function startPhotoCleanup(services, store) {
       await deleteIfUnreferenced(names);
   }
 
-  const unsubscribe = store.subscribeToCommits(commit => {
-    deleteIfUnreferenced(listReleasedNames(store, commit, 'valueChecks'));
-    const fabricNames = listReleasedNames(store, commit, 'fabrics');
+  const unsubscribe = store.subscribeToCommits(({ undoChanges }) => {
+    const finalChanges = undoChanges.filter(change => !isUndoable(change));
+    deleteIfUnreferenced(listReleasedNames(store, finalChanges));
+    const fabricNames = listReleasedNames(store, undoChanges.filter(isUndoable));
     if (fabricNames.length === 0) return;
     fabricNames.forEach(name => pendingNames.add(name));
     // Restarting the one timer gives a fabric that is deleted, restored and deleted again its whole window.

@@ -43,6 +43,12 @@ body {
   field-sizing: content;
 }
 
+/* A covered screen keeps its layout, as on a phone. With no size, a FlashList mounts every row. */
+#app [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 #dev-controls {
   position: fixed;
   z-index: 10;

@@ -10,7 +10,7 @@ import { StitchLine } from '../../components/StitchLine.jsx';
 import { Text } from '../../components/Text.jsx';
 import { SPACING } from '../../constants/theme.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { splitHeadline } from '../../utils/chat/splitHeadline.js';
+import { parseReplyLines } from '../../utils/chat/parseReplyLines.js';
 
 const AVATAR_SIZE = 36;
 
@@ -22,6 +22,25 @@ function GuideBubble({ avatar, children, ...props }) {
       <View style={styles.bubbleFrame}>
         <Card style={styles.bubble}>{children}</Card>
       </View>
+    </View>
+  );
+}
+
+function ReplyLine({ type, text }) {
+  if (type === 'headline')
+    return (
+      <Text selectable variant="title" color="primary">
+        {text}
+      </Text>
+    );
+  return (
+    <View style={styles.line}>
+      {type === 'bullet' && (
+        <Text aria-hidden color="textMuted" style={styles.bullet}>
+          •
+        </Text>
+      )}
+      <Text selectable>{text}</Text>
     </View>
   );
 }
@@ -44,17 +63,11 @@ function ReplyLink({ label, route, params }) {
 }
 
 export const GuideMessage = memo(function GuideMessage({ message: { text, link } }) {
-  const { headline, body } = splitHeadline(text);
   return (
     <GuideBubble testID="guide-message" avatar={<Perle size={AVATAR_SIZE} />}>
-      <View>
-        {headline && (
-          <Text selectable variant="title" color="primary">
-            {headline}
-          </Text>
-        )}
-        <Text selectable>{body}</Text>
-      </View>
+      {parseReplyLines(text).map((line, index) => (
+        <ReplyLine key={index} {...line} />
+      ))}
       {link && <ReplyLink {...link} />}
     </GuideBubble>
   );
@@ -72,6 +85,8 @@ const styles = StyleSheet.create({
   message: { alignItems: 'flex-start', gap: 6 },
   avatarBeside: { flexDirection: 'row', paddingRight: SPACING.md },
   bubbleFrame: { flexShrink: 1, maxWidth: '100%' },
-  bubble: { paddingVertical: 10, gap: 10, borderTopLeftRadius: SPACING.xs },
-  link: { marginBottom: -10 },
+  bubble: { paddingVertical: 10, gap: SPACING.sm, borderTopLeftRadius: SPACING.xs },
+  line: { flexDirection: 'row', gap: SPACING.sm },
+  bullet: { flexShrink: 0 },
+  link: { marginTop: 2, marginBottom: -10 },
 });

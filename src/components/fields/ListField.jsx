@@ -1,39 +1,53 @@
 import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme.js';
+import { SPACING, TOUCH_TARGET } from '../../constants/theme.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { getExampleInputs, getVisibleFields, validateFields } from '../../utils/fields/validateFields.js';
+import {
+  getExampleInputs,
+  getItemFieldLabel,
+  getVisibleFields,
+  validateFields,
+} from '../../utils/fields/validateFields.js';
 import { Button, IconButton } from '../Button.jsx';
 import { StitchLine } from '../StitchLine.jsx';
 import { Text } from '../Text.jsx';
 import { DeclaredField, isTypedField } from './DeclaredField.jsx';
 
-const MIN_CELL_WIDTH = 72;
+const MIN_CELL_WIDTH = 92;
+/** The remove button's width, less the part that lies in the page margin. */
+const REMOVE_BUTTON_WIDTH = TOUCH_TARGET - SPACING.md;
 
 const Row = memo(function Row({ field, row, index, measure, isRemovable, onChange, onRemove }) {
-  const { fontScale, isLargeText } = useLayout();
+  const { contentWidth, fontScale } = useLayout();
   const rowName = `${field.itemLabel} ${index + 1}`;
   const errors = validateFields(field.itemFields, row, measure);
   const itemFields = getVisibleFields(field.itemFields, row, measure);
-  const renderField = itemField => (
-    <DeclaredField
-      key={itemField.name}
-      field={itemField}
-      values={row}
-      measure={measure}
-      error={errors?.[itemField.name]}
-      aria-label={`${itemField.label}, ${rowName.toLowerCase()}`}
-      onChange={value => onChange(index, { ...row, [itemField.name]: value })}
-    />
-  );
+  const typedFields = itemFields.filter(isTypedField);
+  const cellsWidth = typedFields.length * (MIN_CELL_WIDTH * fontScale + SPACING.sm) - SPACING.sm;
+  const isWrapped = cellsWidth > contentWidth - REMOVE_BUTTON_WIDTH;
+
+  function renderField(itemField) {
+    const fullLabel = getItemFieldLabel(field, index, itemField);
+    return (
+      <DeclaredField
+        key={itemField.name}
+        field={itemField}
+        values={row}
+        measure={measure}
+        error={errors?.[itemField.name]}
+        label={itemFields.length === 1 ? fullLabel : itemField.label}
+        aria-label={fullLabel}
+        onChange={value => onChange(index, { ...row, [itemField.name]: value })}
+      />
+    );
+  }
 
   return (
     <View role="group" aria-label={rowName}>
-      {/* Large text stacks a row's fields, which hides where one row ends. */}
-      {isLargeText && index > 0 && <StitchLine style={styles.divider} />}
+      {isWrapped && index > 0 && <StitchLine style={styles.divider} />}
       <View style={styles.row}>
         <View style={styles.cells}>
-          {itemFields.filter(isTypedField).map(itemField => (
+          {typedFields.map(itemField => (
             <View key={itemField.name} style={[styles.cell, { flexBasis: MIN_CELL_WIDTH * fontScale }]}>
               {renderField(itemField)}
             </View>

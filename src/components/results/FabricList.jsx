@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { DIAGRAM_TONES, RADII } from '../../constants/theme.js';
 import { useSlicedTask } from '../../hooks/useSlicedTask.js';
 import { createNeedStep } from '../../utils/calculators/commonSteps.js';
-import { describeCutPlan, searchCutPlan } from '../../utils/cutting/index.js';
+import { describeCutPlan, searchStripLayout } from '../../utils/cutting/index.js';
 import { createBuyStep } from '../../utils/needs/fabricNeed.js';
 import { ListCard } from '../Card.jsx';
 import { CutPlanDiagram } from '../cutting/CutPlanDiagram.jsx';
@@ -15,7 +15,10 @@ import { Steps } from './Steps.jsx';
 const SWATCH_SIZE = 32;
 
 function CuttingInstructions({ need, measure }) {
-  const createTask = useCallback(() => searchCutPlan({ ...need, usableWidthIn: need.fabricWidthIn }), [need]);
+  const createTask = useCallback(
+    () => searchStripLayout({ ...need, usableWidthIn: need.fabricWidthIn }),
+    [need],
+  );
   const { result: plan } = useSlicedTask(createTask);
   const yardageSteps = [createNeedStep('All the strips', need, measure), createBuyStep(need, measure)];
   if (!plan) return <Steps steps={yardageSteps} />;

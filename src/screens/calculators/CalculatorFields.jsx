@@ -4,6 +4,9 @@ import { CollapsibleSection } from '../../components/Section.jsx';
 import { SETTING_FIELDS } from '../../constants/settings.js';
 import { BUYING_UNIT_OPTIONS, SEWING_UNIT_OPTIONS } from '../../constants/units.js';
 import { getVisibleFields } from '../../utils/fields/validateFields.js';
+import { joinPhrases } from '../../utils/text/joinPhrases.js';
+
+const MAX_SUMMARY_LENGTH = 40;
 
 /** The visible inputs, then the settings that can be overridden for this calculation only. */
 function listFields({ fields, settingNames, mainSettingNames = [] }, { inputs, measure }) {
@@ -32,13 +35,23 @@ export function MainFields({ calculator, form }) {
   return <FormFields calculator={calculator} fields={fields} form={form} />;
 }
 
-/** Units and rarely changed fields, folded away. */
+/** Names what is folded away, on one line. */
+function summarizeOptions(fields) {
+  const names = ['Units', ...fields.map(field => field.label.toLowerCase())];
+  const summary = joinPhrases(names);
+  return summary.length <= MAX_SUMMARY_LENGTH ? summary : joinPhrases([...names.slice(0, 2), 'more']);
+}
+
+/**
+ * Units and rarely changed fields, folded away. They belong above the result, whose height changes with each
+ * keystroke and would move a field below it out of view.
+ */
 export function MoreOptions({ calculator, form }) {
   const fields = listFields(calculator, form).filter(field => field.advanced);
   return (
     <CollapsibleSection
       title="More options"
-      subtitle={['Units', ...fields.map(field => field.label.toLowerCase())].join(', ')}
+      subtitle={summarizeOptions(fields)}
       isForcedOpen={fields.some(field => form.errors?.[field.name])}
     >
       <SegmentedControl

@@ -66,9 +66,9 @@ function Calculator({ calculator, params }) {
     >
       {startsWithQuiltSize && projectField}
       <MainFields calculator={calculator} form={form} />
+      {!calculator.hasOwnUnits && <MoreOptions calculator={calculator} form={form} />}
       <LiveResult result={result} lastAnswer={lastAnswer} />
       {!startsWithQuiltSize && projectField}
-      {!calculator.hasOwnUnits && <MoreOptions calculator={calculator} form={form} />}
       {isPickingProject && (
         <ProjectPickerDialog
           title="Save to project"

@@ -1,15 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { MAX_YARDAGE_IN } from '../../constants/limits.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useRecord, useRecordStore } from '../../hooks/useRecords.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
 import {
   createCalculationDraft,
   findIdenticalCalculation,
   saveCalculation,
 } from '../../utils/calculators/calculationRecords.js';
+import { isAtMost } from '../../utils/measure/index.js';
+import { getBuyLengthIn } from '../../utils/needs/fabricNeed.js';
 import { createId, deleteRecord } from '../../utils/storage/changes.js';
 import { useAddToList } from '../shopping/useAddToList.jsx';
+
+/** A list with this many rows takes long enough to type that leaving it unsaved needs a confirmation. */
+const MIN_GUARDED_ROW_COUNT = 3;
+
+function hasUnsavedList(inputs, savedInputs) {
+  return Object.entries(inputs).some(
+    ([name, value]) =>
+      Array.isArray(value) && value.length >= MIN_GUARDED_ROW_COUNT && value !== savedInputs[name],
+  );
+}
 
 /** Saves the calculation on screen, adds its needs to the shopping list, or deletes it. */
 export function useSavedCalculation(calculator, form, initialCalculationId) {
@@ -20,6 +34,13 @@ export function useSavedCalculation(calculator, form, initialCalculationId) {
   const { showPrompt, showToast } = useFeedback();
   const [savedId, setSavedId] = useState(initialCalculationId);
   const saved = useRecord('calculations', savedId);
+  const [savedInputs, setSavedInputs] = useState(form.inputs);
+  const disableGuard = useUnsavedChangesGuard(hasUnsavedList(form.inputs, savedInputs));
+
+  function markAsSaved(id) {
+    setSavedId(id);
+    setSavedInputs(form.inputs);
+  }
 
   /** Resolves to the id to save `draft` under, or null if the user cancels. */
   async function resolveCalculationId(draft) {
@@ -40,22 +61,27 @@ export function useSavedCalculation(calculator, form, initialCalculationId) {
     const draft = createCalculationDraft(calculator, { ...form, projectId });
     const id = await resolveCalculationId(draft);
     if (!id || !(await runTransaction(transaction => saveCalculation(transaction, id, draft)))) return;
-    setSavedId(id);
+    markAsSaved(id);
     form.linkProject(projectId);
     showToast(`Saved to ${store.getRecord('projects', projectId).name}.`);
   }
 
   async function addNeedsToList() {
+    const { measure, result } = form;
+    if (!result.needs.every(need => isAtMost(getBuyLengthIn(need, measure), MAX_YARDAGE_IN))) {
+      showToast(`The shopping list takes up to ${measure.formatYardage(MAX_YARDAGE_IN)} of one fabric.`);
+      return;
+    }
     const draft = createCalculationDraft(calculator, form);
     const id = await resolveCalculationId(draft);
     if (!id) return;
     const wasAdded = await addToList({
       source: { type: 'calculation', id },
       projectId: form.projectId,
-      entries: form.result.needs.map(need => ({ need })),
+      entries: result.needs.map(need => ({ need })),
       buildExtraChanges: transaction => saveCalculation(transaction, id, draft),
     });
-    if (wasAdded) setSavedId(id);
+    if (wasAdded) markAsSaved(id);
   }
 
   async function deleteCalculation() {
@@ -65,6 +91,7 @@ export function useSavedCalculation(calculator, form, initialCalculationId) {
       label: 'Undo',
       onPress: () => runTransaction(() => commit.undoChanges),
     });
+    disableGuard();
     navigation.goBack();
   }
 

@@ -74,7 +74,7 @@ export const batting = {
   key: 'batting',
   title: 'Batting',
   group: 'Finishing',
-  summary: 'The smallest pack, or the length off a roll',
+  summary: 'The smallest pack, or off a roll',
   keywords: ['wadding', 'batt', 'filling', 'package'],
   motif: 'layers',
   fields: [

@@ -11,7 +11,7 @@ export const bindingStraight = {
   key: 'binding_straight',
   title: 'Straight binding',
   group: 'Finishing',
-  summary: 'Strips and yardage, with the joins counted',
+  summary: 'Strips and yardage, joins counted',
   keywords: ['bind', 'edge', 'double fold', 'French fold', 'cross grain', 'WOF'],
   motif: 'boundEdge',
   fields: [...QUILT_SIZE_FIELDS, BINDING_STRIP_FIELD],

@@ -2,6 +2,7 @@ import { INCHES_PER_UNIT } from '../../constants/units.js';
 import { ceilCount, formatCount } from '../measure/index.js';
 import { getYardageValues } from '../needs/fabricNeed.js';
 import { getAllowanceIn, getBorderCuts, MITER_EXTRA_IN } from '../piecing/index.js';
+import { joinPhrases } from '../text/joinPhrases.js';
 import { defineExample, GRAIN_FIELD, PIECING_SETTING_NAMES, QUILT_SIZE_FIELDS } from './commonFields.js';
 import { describeAllowance } from './commonSteps.js';
 import { BORDER_TONES, CORNER_SQUARE_TONE, createBorderDiagram } from './diagrams/borderDiagram.js';
@@ -47,7 +48,7 @@ function createBorderSteps(border, role, measure) {
   const lengths = `2 × ${formatLength(sideLengthIn)} and 2 × ${formatLength(endLengthIn)}`;
   return [
     {
-      text: `${role}. ${describeAllowance({ finishedIn: finishedWidthIn, shape: 'patch' }, measure)}`,
+      text: `${role} is ${describeAllowance({ finishedIn: finishedWidthIn, shape: 'patch' }, measure)}`,
       result: `cut ${formatLength(cutWidthIn)} wide`,
     },
     strips === null
@@ -59,11 +60,21 @@ function createBorderSteps(border, role, measure) {
   ];
 }
 
+function describeAnswer(borderValues, size, measure) {
+  const finishedSize = measure.formatSize(size.widthIn, size.lengthIn);
+  const amounts = joinPhrases(borderValues.map(({ buyIn }) => measure.formatPurchase(buyIn)));
+  if (borderValues.length > 1) {
+    return { headline: finishedSize, detail: `Finished size · from the inside out, buy ${amounts}` };
+  }
+  const cutWidth = measure.formatLength(borderValues[0].cutWidthIn);
+  return { headline: `Buy ${amounts}`, detail: `Cut ${cutWidth} wide · ${finishedSize} finished` };
+}
+
 export const borders = {
   key: 'borders',
   title: 'Borders',
   group: 'Size',
-  summary: 'Butted, mitered or with corner squares',
+  summary: 'Butted, mitered or corner squares',
   keywords: ['border', 'boarder', 'mitred', 'miter', 'mitre', 'frame'],
   motif: 'frame',
   fields: [
@@ -81,7 +92,7 @@ export const borders = {
         {
           name: 'widthIn',
           type: 'length',
-          label: 'Finished border',
+          label: 'Finished width',
           ...defineExample(4, 10),
           max: MAX_BORDER_WIDTH_IN,
           keywords: ['border'],
@@ -126,16 +137,12 @@ export const borders = {
       return { ...sizes, strips, joinLossIn, ...getYardageValues(need, measure) };
     });
     const size = { widthIn: cuts.widthIn, lengthIn: cuts.lengthIn };
-    const finishedSize = measure.formatSize(size.widthIn, size.lengthIn);
-    const amounts = borderValues.map(({ buyIn }) => measure.formatPurchase(buyIn));
-    const isSingle = amounts.length === 1;
 
     return {
       ...cutting,
       values: { ...size, borders: borderValues },
       quiltSize: size,
-      headline: `Buy ${amounts.join(' + ')}`,
-      detail: `${isSingle ? `Cut ${measure.formatLength(borderValues[0].cutWidthIn)} wide` : 'A fabric for each border'} · ${finishedSize} finished`,
+      ...describeAnswer(borderValues, size, measure),
       diagrams: [createBorderDiagram(inputs, cuts, measure)],
       steps: [
         ...borderValues.flatMap((border, index) =>

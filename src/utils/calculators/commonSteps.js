@@ -1,4 +1,5 @@
-import { formatCount } from '../measure/index.js';
+import { SEWING_UNIT } from '../../constants/units.js';
+import { formatCount, formatInUnit } from '../measure/index.js';
 import { getAllowanceIn } from '../piecing/index.js';
 
 /** For example "4 in finished + ⅞ in for seams + ⅛ in to trim". */
@@ -6,6 +7,11 @@ export function describeAllowance({ finishedIn, shape, trimIn = 0 }, measure) {
   const { formatLength } = measure;
   const sum = `${formatLength(finishedIn)} finished + ${formatLength(getAllowanceIn(shape, measure))} for seams`;
   return trimIn > 0 ? `${sum} + ${formatLength(trimIn)} to trim` : sum;
+}
+
+/** For example "7¼ and 3⅞ in". */
+export function describeLengthPair(firstIn, secondIn, measure) {
+  return `${formatInUnit(firstIn, SEWING_UNIT[measure.units])} and ${measure.formatLength(secondIn)}`;
 }
 
 /** For example "24 units" or "23 units, with 1 spare". */

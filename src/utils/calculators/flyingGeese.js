@@ -6,11 +6,17 @@ import {
   STITCH_AND_FLIP_OPTION,
   TRIM_FIELD,
 } from './commonFields.js';
-import { createUnfinishedSizeStep, describeAllowance, describeUnitCount } from './commonSteps.js';
+import {
+  createUnfinishedSizeStep,
+  describeAllowance,
+  describeLengthPair,
+  describeUnitCount,
+} from './commonSteps.js';
 import { createFlyingGeeseDiagrams, DARK_TONE, LIGHT_TONE } from './diagrams/unitDiagrams.js';
 import { describePiece, planFabrics } from './fabricResults.js';
 
-function describeMethod(method, { goose, sky }, { formatLength, formatSize, seamAllowanceIn }) {
+function describeMethod(method, { goose, sky }, measure) {
+  const { formatLength, formatSize, seamAllowanceIn } = measure;
   const seam = formatLength(seamAllowanceIn);
   if (method === 'stitch_and_flip') {
     const gooseSize = formatSize(goose.widthIn, goose.lengthIn);
@@ -28,7 +34,7 @@ function describeMethod(method, { goose, sky }, { formatLength, formatSize, seam
   }
   return {
     values: { largeSquareIn: goose.widthIn },
-    headline: `Cut ${formatLength(goose.widthIn)} and ${formatLength(sky.widthIn)}`,
+    headline: `Cut ${describeLengthPair(goose.widthIn, sky.widthIn, measure)}`,
     gooseSize: formatLength(goose.widthIn),
     gooseShape: 'quarterSquare',
     skyShape: 'halfSquare',

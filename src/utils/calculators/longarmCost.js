@@ -50,7 +50,7 @@ export const longarmCost = {
     {
       name: 'centsPerSquareInch',
       type: 'number',
-      label: 'Rate per square inch',
+      label: 'Rate per sq in',
       default: 2.5,
       max: 100,
       getUnit: inputs => CURRENCIES[inputs.currency]?.centSymbol,

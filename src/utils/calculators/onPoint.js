@@ -36,7 +36,7 @@ export const onPoint = {
   key: 'on_point',
   title: 'On-point set',
   group: 'Size',
-  summary: 'Size, blocks and triangles for diagonal rows',
+  summary: 'Size, blocks and edge triangles',
   keywords: ['diagonal set', 'on point', 'diamond layout', 'sashing'],
   motif: 'onPoint',
   fields: [BLOCK_FIELD, OPTIONAL_SASHING_FIELD, ...BLOCK_COUNT_FIELDS, EDGE_CORNERSTONES_FIELD],

@@ -23,7 +23,7 @@ export const qst = {
   key: 'qst',
   title: 'Quarter-square triangles',
   group: 'Blocks and Triangles',
-  summary: 'Hourglass units in two, three or four fabrics',
+  summary: 'Hourglass units in 2, 3 or 4 fabrics',
   keywords: ['QST', 'hourglass', 'hour glass', 'Ohio star'],
   motif: 'quarterSquare',
   fields: [

@@ -91,7 +91,7 @@ export const quiltSize = {
   key: 'quilt_size',
   title: 'Quilt-size planner',
   group: 'Size',
-  summary: 'Blocks across and down, for a bed or a size',
+  summary: 'Blocks to fit a bed or a size',
   keywords: ['how many blocks', 'mattress', 'drop', 'pillow tuck', 'layout', 'bedspread'],
   motif: 'ninePatch',
   fields: [

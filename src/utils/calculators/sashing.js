@@ -36,7 +36,7 @@ export const sashing = {
   key: 'sashing',
   title: 'Sashing and cornerstones',
   group: 'Size',
-  summary: 'Strips between blocks, and the size they make',
+  summary: 'The strips between the blocks',
   keywords: ['lattice', 'sash', 'posts', 'keystones', 'straight set'],
   motif: 'sashing',
   fields: [

@@ -7,6 +7,7 @@ const STOP_WORDS = [
   'an',
   'the',
   'for',
+  'to',
   'my',
   'do',
   'i',

@@ -119,7 +119,7 @@ export const shrinkage = {
   compute(inputs, measure) {
     return {
       ...(inputs.subject === 'quilt' ? computeQuiltSize(inputs, measure) : computeYardage(inputs, measure)),
-      tip: 'Quilting cotton usually loses 2 to 3%, and flannel or cotton batting about 5%. A washed test square tells you for sure.',
+      tip: 'Quilting cotton and cotton batting lose about 3%, and flannel as much as 10%. A washed test square tells you for sure.',
     };
   },
 };

@@ -6,7 +6,7 @@ import {
   STITCH_AND_FLIP_OPTION,
   TRIM_FIELD,
 } from './commonFields.js';
-import { createUnfinishedSizeStep, describeAllowance } from './commonSteps.js';
+import { createUnfinishedSizeStep, describeAllowance, describeLengthPair } from './commonSteps.js';
 import { createSquareInSquareDiagrams, DARK_TONE, LIGHT_TONE } from './diagrams/unitDiagrams.js';
 import { describePiece, planFabrics } from './fabricResults.js';
 
@@ -32,7 +32,7 @@ export const squareInSquare = {
   key: 'square_in_square',
   title: 'Square in a square',
   group: 'Blocks and Triangles',
-  summary: 'With corner triangles, or stitch and flip',
+  summary: 'With triangles, or stitch and flip',
   keywords: ['SIAS', 'economy block', 'diamond in a square', 'snowball'],
   motif: 'diamond',
   fields: [
@@ -82,7 +82,7 @@ export const squareInSquare = {
         centerSquares: center.count,
         cornerSquares: corners.count,
       },
-      headline: `Cut ${centerSize} and ${cornerSize}`,
+      headline: `Cut ${describeLengthPair(center.widthIn, corners.widthIn, measure)}`,
       detail: `${describePiece(center, measure)} and ${describePiece(corners, measure)}`,
       diagrams: createSquareInSquareDiagrams(inputs, cuts, measure),
       steps: [

@@ -25,7 +25,7 @@ export const standardSizes = {
   key: 'standard_sizes',
   title: 'Standard sizes',
   group: 'Size',
-  summary: 'Quilts for US, UK, EU and Australian beds',
+  summary: 'US, UK, EU and Australian beds',
   keywords: ['size chart', 'mattress', ...new Set(STANDARD_SIZES.map(size => size.name))],
   motif: 'nestedSizes',
   fields: [

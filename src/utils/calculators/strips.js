@@ -86,7 +86,7 @@ export const strips = {
   key: 'strips',
   title: 'Strips from fabric',
   group: 'Cutting',
-  summary: 'Strips in a length, or the length for your strips',
+  summary: 'How many, or how much to buy',
   keywords: ['WOF', 'width of fabric', 'LOF', 'jelly roll', 'strip set', 'selvage', 'selvedge'],
   motif: 'strips',
   fields: [

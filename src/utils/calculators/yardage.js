@@ -1,6 +1,6 @@
 import { MAX_PIECE_SIZES } from '../../constants/limits.js';
 import { INCHES_PER_UNIT } from '../../constants/units.js';
-import { describeCutPlan, searchCutPlan } from '../cutting/index.js';
+import { describeCutPlan, searchStripLayout } from '../cutting/index.js';
 import { EPSILON, formatCount } from '../measure/index.js';
 import { createBuyStep, createFabricNeed, getYardageValues } from '../needs/fabricNeed.js';
 import { countPieces, createJoinablePiece } from '../piecing/index.js';
@@ -34,7 +34,7 @@ export const yardage = {
   key: 'yardage',
   title: 'Yardage',
   group: 'Cutting',
-  summary: 'Fabric for a list of pieces, with a cutting plan',
+  summary: 'From your pieces to a cutting plan',
   keywords: [
     'how much fabric',
     'fabric requirements',
@@ -88,7 +88,7 @@ export const yardage = {
     const { directional } = inputs;
     const { usableWidthIn } = measure;
     const pieces = inputs.pieces.map(row => createPiece(row, measure));
-    const plan = yield* searchCutPlan({ pieces, usableWidthIn, directional });
+    const plan = yield* searchStripLayout({ pieces, usableWidthIn, directional });
     if (plan.error) return { errors: { pieces: plan.error } };
 
     const need = createFabricNeed({

@@ -30,14 +30,20 @@ function validateRange(value, { min, max = MAX_DIMENSION_IN }, formatBound) {
   return null;
 }
 
-function validateList(rows, { itemLabel, itemFields, maxItems }, measure) {
+/** Names `itemField` in row `index` of a list, for example "Piece 2, cut width". */
+export function getItemFieldLabel(listField, index, itemField) {
+  return `${listField.itemLabel} ${index + 1}, ${itemField.label.toLowerCase()}`;
+}
+
+function validateList(rows, listField, measure) {
+  const { itemLabel, itemFields, maxItems } = listField;
   const noun = itemLabel.toLowerCase();
   if (!Array.isArray(rows) || rows.length === 0) return `Add a ${noun}`;
   if (rows.length > maxItems) return `Use ${maxItems} ${noun}s or fewer`;
   for (const [index, row] of rows.entries()) {
     const errors = validateFields(itemFields, row, measure);
     const field = itemFields.find(({ name }) => errors?.[name]);
-    if (field) return `${itemLabel} ${index + 1}, ${field.label.toLowerCase()}: ${errors[field.name]}`;
+    if (field) return `${getItemFieldLabel(listField, index, field)}: ${errors[field.name]}`;
   }
   return null;
 }

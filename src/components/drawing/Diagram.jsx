@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { DIAGRAM_LINES, DIAGRAM_TONES, SPACING } from '../../constants/theme.js';
+import { useColors } from '../../hooks/useColors.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { StitchLine } from '../StitchLine.jsx';
 import { Text } from '../Text.jsx';
@@ -56,6 +57,7 @@ function Shape({ shape, scale }) {
 
 /** Draws a diagram (see utils/diagram/shapes.js) to scale. By default it fits the inside of a Card. */
 export function Diagram({ diagram, maxHeight = 190, maxWidth }) {
+  const colors = useColors();
   const { contentWidth } = useLayout();
   const { top, left, right, bottom } = diagram.labels ?? {};
   const sideWidth = left || right ? SIDE_LABEL_WIDTH : 0;
@@ -82,12 +84,14 @@ export function Diagram({ diagram, maxHeight = 190, maxWidth }) {
           </Label>
         )}
       </View>
-      {bottom ? <Label>{bottom}</Label> : null}
-      {diagram.caption ? (
-        <Text variant="caption" color="textMuted" align="center">
-          {diagram.caption}
-        </Text>
-      ) : null}
+      <View style={[styles.captions, { backgroundColor: colors.surface }]}>
+        {bottom ? <Label>{bottom}</Label> : null}
+        {diagram.caption ? (
+          <Text variant="caption" color="textMuted" align="center">
+            {diagram.caption}
+          </Text>
+        ) : null}
+      </View>
     </View>
   );
 }
@@ -95,6 +99,7 @@ export function Diagram({ diagram, maxHeight = 190, maxWidth }) {
 const styles = StyleSheet.create({
   diagram: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs },
   row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
+  captions: { alignItems: 'center' },
   leftLabel: { width: SIDE_LABEL_WIDTH, paddingRight: SPACING.sm },
   rightLabel: { width: SIDE_LABEL_WIDTH, paddingLeft: SPACING.sm },
   rect: {

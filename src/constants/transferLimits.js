@@ -8,3 +8,4 @@ export const MAX_BACKUP_RECORDS = 200_000;
 export const MAX_CSV_MEGABYTES = 5;
 export const MAX_CSV_BYTES = MAX_CSV_MEGABYTES * 1e6;
 export const MAX_CSV_ROWS = 10_000;
+export const MAX_CSV_ROWS_LABEL = '10,000';

@@ -4,7 +4,7 @@ import { PerleNote } from '../../components/perle/PerleNote.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Section } from '../../components/Section.jsx';
 import { Text } from '../../components/Text.jsx';
-import { MAX_CSV_MEGABYTES, MAX_CSV_ROWS } from '../../constants/transferLimits.js';
+import { MAX_CSV_MEGABYTES, MAX_CSV_ROWS_LABEL } from '../../constants/transferLimits.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useRecordCount } from '../../hooks/useRecords.js';
 import { AppContext } from '../../hooks/useServices.js';
@@ -70,7 +70,7 @@ export function StashCsvScreen() {
         <ExampleSheet />
         <Text variant="caption" color="textMuted">
           Value, Cut, Width, Length, Quantity, Fiber, Designer line and Notes are read too. Up to{' '}
-          {MAX_CSV_ROWS} rows and {MAX_CSV_MEGABYTES} MB.
+          {MAX_CSV_ROWS_LABEL} rows and {MAX_CSV_MEGABYTES} MB.
         </Text>
         <Button icon="file-table-outline" label="Choose a CSV file" onPress={chooseFile} />
       </Section>

@@ -1,9 +1,10 @@
-import { createCellError, isBareNumber, parseCellCount, parseCellLength } from './parseNumbers.js';
+import { createCellError, parseCellCount, parseCellLength } from './parseNumbers.js';
 import { parseCut, parseUnit } from './parseWords.js';
 
 const MAX_AMOUNT_LENGTH = 60;
 const COUNT_THEN_WORDS = /^(\d+)\s*[x×]?\s*(\D.*|\d+\s*\D.*)$/i;
 const WORDS_THEN_COUNT = /^(.+?)\s*[x×(]\s*(\d+)\)?$/i;
+const CUT_THEN_SIZE = /^(.+?)\s*\((.+[x×].+)\)$/i;
 const PIECE_WORDS = /^(pcs?|pieces?|each|ea)\.?$/i;
 const DIMENSION_SEPARATOR = /\s*(?:[x×*]|\bby\b)\s*/i;
 const FRACTION_WORDS = { half: '1/2', quarter: '1/4', one: '1' };
@@ -20,8 +21,11 @@ function parseCountedCut(cell, countText, words) {
 
 /** Parses "18 x 22 in", "2 yd x 44 in" and "2 x 1 yd", which is two lengths. */
 function parseDimensions(cell, [first, second], defaultUnit) {
+  if (/^wof$/i.test(second))
+    return { isBoltLength: true, lengthIn: parseCellLength(cell, defaultUnit, first) };
   const [firstUnit, secondUnit] = [findUnit(first), findUnit(second)];
-  if (isBareNumber(first) && isBoltUnit(secondUnit))
+  // A larger bare number, as in "44 x 2 yd", is the width.
+  if (/^\d$/.test(first) && isBoltUnit(secondUnit))
     return {
       isBoltLength: true,
       quantity: parseCellCount(cell, first),
@@ -31,20 +35,21 @@ function parseDimensions(cell, [first, second], defaultUnit) {
   const [firstIn, secondIn] = [first, second].map(text => parseCellLength(cell, sharedUnit, text));
   if (isBoltUnit(firstUnit) && !isBoltUnit(secondUnit))
     return { isBoltLength: true, widthIn: secondIn, lengthIn: firstIn };
-  return { isBoltLength: isBoltUnit(secondUnit), widthIn: firstIn, lengthIn: secondIn };
+  if (isBoltUnit(secondUnit)) return { isBoltLength: true, widthIn: firstIn, lengthIn: secondIn };
+  return { isBoltLength: false, widthIn: firstIn, lengthIn: secondIn };
 }
 
 /**
  * Parses a cell, `{ heading, text, unit }`, that says how much there is in more than a bare number. Returns those of
  * `{ cutType, isPack, quantity, widthIn, lengthIn, isBoltLength, amountIn }` that it states, or throws a CsvError.
+ * `amountIn` is a lone length. `isBoltLength` is false for a pair of dimensions whose direction is not stated.
  */
 export function parseAmountCell(cell, sewingUnit) {
   const text = cell.text.replace(
     /^(?:a )?(half|quarter|one)[ -](?:a )?(?=y|m)/i,
     (_, word) => `${FRACTION_WORDS[word.toLowerCase()]} `,
   );
-  const unreadableError = () =>
-    createCellError(cell, 'Write a cut or a size, like FQ, 1 1/2 yd or 9 x 12 in');
+  const unreadableError = () => createCellError(cell, 'Write a cut or a size, like FQ, 1½ yd or 9 x 12 in');
   if (text.length > MAX_AMOUNT_LENGTH) throw unreadableError();
 
   if (PIECE_WORDS.test(text)) return {};
@@ -58,6 +63,9 @@ export function parseAmountCell(cell, sewingUnit) {
     (countFirst && parseCountedCut(cell, countFirst[1], countFirst[2])) ??
     (countLast && parseCountedCut(cell, countLast[2], countLast[1]));
   if (cut) return cut;
+  const [, cutName, sizeText] = CUT_THEN_SIZE.exec(text) ?? [];
+  if (cutName && parseCut(cutName))
+    return { ...parseCut(cutName), ...parseAmountCell({ ...cell, text: sizeText }, sewingUnit) };
 
   if (!/[\d¼-¾⅐-⅞]/.test(text)) {
     if (isBoltUnit(parseUnit(text))) return { cutType: 'yardage' };

@@ -44,6 +44,9 @@ test.each([
   [{ Size: 'FQ', Amount: '2' }, 'fat_quarter', 22, 18, 2],
   [{ Cut: 'ＦＱ', Qty: '１２' }, 'fat_quarter', 22, 18, 12],
   [{ Yards: '2.5E+00' }, 'yardage', 40, 90, 1],
+  [{ Size: '44 x 2 yd' }, 'yardage', 44, 72, 1],
+  [{ Size: 'Fat Quarter (18x21)' }, 'fat_quarter', 21, 18, 1],
+  [{ Cut: 'strip', Size: '2.5" x WOF' }, 'precut_strip', 42, 2.5, 1],
   [{ Quantity: '2 yd' }, 'yardage', 40, 72, 1],
 ])('reads %j as %s, %d × %d in, quantity %d', (cells, cutType, widthIn, lengthIn, quantity) => {
   expect(previewRow(cells)).toMatchObject({

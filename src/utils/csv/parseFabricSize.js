@@ -56,7 +56,7 @@ function completeSmallPrecutSize({ cutType, widthIn, lengthIn, amountIn, quantit
 
 function completeYardageSize({ widthIn, lengthIn, amountIn, quantity = 1 }, measure) {
   if (lengthIn === undefined && amountIn === undefined)
-    throw new CsvError('There is no amount. Add one, like FQ or 1 1/2 yd.');
+    throw new CsvError('There is no amount. Add one, like FQ or 1½ yd.');
   const matchesAmount = inches => Math.abs(inches / amountIn - 1) < COUNT_TOLERANCE;
   if (lengthIn && amountIn && !matchesAmount(lengthIn) && !matchesAmount(lengthIn * quantity))
     throw new CsvError('The amount and the length disagree. Keep one of them.');
@@ -68,12 +68,18 @@ function completeYardageSize({ widthIn, lengthIn, amountIn, quantity = 1 }, meas
   };
 }
 
+/** A precut's longer side runs across the bolt, whether it is written 18 x 22 or 22 x 18. */
+function orientPrecut(size) {
+  const isTurned = size.isBoltLength === false && size.lengthIn > size.widthIn;
+  return isTurned ? { ...size, widthIn: size.lengthIn, lengthIn: size.widthIn } : size;
+}
+
 function completeSize(size, measure) {
   const cutType = size.cutType ?? (size.isBoltLength === false ? 'scrap' : 'yardage');
   if (size.isPack && (size.quantity ?? 1) < MIN_PACK_PIECE_COUNT)
     throw new CsvError('Packs vary in size. Write the number of pieces, like 40 strips or 42 charms.');
-  if (FAT_CUT_TYPES.includes(cutType)) return completeFatCutSize(size);
-  if (isPrecut(cutType)) return completeSmallPrecutSize(size);
+  if (FAT_CUT_TYPES.includes(cutType)) return completeFatCutSize(orientPrecut(size));
+  if (isPrecut(cutType)) return completeSmallPrecutSize(orientPrecut(size));
   // A remnant that is given only in yards or meters is the end of a bolt.
   if (cutType === 'yardage' || (size.lengthIn === undefined && size.isBoltLength))
     return completeYardageSize(size, measure);

@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { MAX_CSV_ROWS } from '../../constants/transferLimits.js';
+import { MAX_CSV_ROWS, MAX_CSV_ROWS_LABEL } from '../../constants/transferLimits.js';
 import { CsvError } from './CsvError.js';
 import { listIgnoredHeadings, matchColumns } from './matchColumns.js';
 import { parseUnit } from './parseWords.js';
@@ -74,16 +74,22 @@ export function parseTable(rawText) {
     if (cells.every((cell, cellIndex) => cell === '' || cell === headings[cellIndex])) continue;
     rows.push({ rowNumber: index + 1, cells });
     if (rows.length > MAX_CSV_ROWS)
-      throw new CsvError(`This file has more than ${MAX_CSV_ROWS} rows. Split it, and import each part.`);
+      throw new CsvError(
+        `This file has more than ${MAX_CSV_ROWS_LABEL} rows. Split it, and import each part.`,
+      );
   }
   if (rows.length === 0) throw new CsvError('This file has headings but no fabrics under them.');
 
   const columns = matchColumns(headings, rows);
   if (!columns.name) throw new CsvError(`The headings in row ${rowIndex + 1} need a column called Name.`);
+  // A template's unused rows hold row numbers, unticked checkboxes or formulas that give 0.
+  const indexes = Object.values(columns).map(({ index }) => index);
+  const isUsed = ({ cells }) =>
+    cells[columns.name.index] || indexes.some(index => /[^0.,]/.test(cells[index] ?? ''));
   return {
     columns,
     columnCount: headings.length,
     ignoredHeadings: listIgnoredHeadings(headings, columns, rows),
-    rows,
+    rows: rows.filter(isUsed),
   };
 }

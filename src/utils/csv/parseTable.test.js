@@ -34,6 +34,7 @@ test.each([
   ['a separator hint', `sep=,\n${CLEAN}`],
   ['a repeated header', CLEAN.replace('FQ\n', 'FQ\nName,Color,Amount\n')],
   ['a row of units', CLEAN.replace('Amount', 'Amount\n,,(yd)').replace('1.5 yd', '1.5')],
+  ['the unused rows of a template', `${CLEAN.replace('Amount', 'Amount,Washed')},,,FALSE\n,,0.00,FALSE`],
   ['a totals row', `${CLEAN}Total,,1.75 yd\n`],
   ['empty columns on both sides', CLEAN.replace(/^.+$/gm, ',$&,,')],
   [
@@ -61,7 +62,11 @@ test.each([
   ['no rows', 'Name,Color,Amount\n,,\n', 'no fabrics under them'],
   ['an unclosed quote', `${CLEAN}"Ticking,blue,FQ\nStripe,red,FQ`, 'Row 4 has a quotation mark'],
   ['two columns of one name', 'Name,Amount,Amount\nRed,FQ,2 yd', 'both called “Amount”'],
-  ['too many rows', `Name,Color\n${'A,red\n'.repeat(MAX_CSV_ROWS + 1)}`, `more than ${MAX_CSV_ROWS} rows`],
+  [
+    'too many rows',
+    `Name,Color\n${'A,red\n'.repeat(MAX_CSV_ROWS + 1)}`,
+    `more than ${MAX_CSV_ROWS.toLocaleString('en-US')} rows`,
+  ],
 ])('refuses a file with %s', (_, text, message) => {
   expect(() => parseTable(text)).toThrow(message);
 });

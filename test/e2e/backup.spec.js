@@ -1,5 +1,15 @@
+import { unzipSync } from 'fflate';
 import { readFile } from 'node:fs/promises';
-import { expect, getAnswer, getButton, getText, openWithSampleData, startTrial, test } from './fixtures.js';
+import {
+  controlBilling,
+  expect,
+  getAnswer,
+  getButton,
+  getText,
+  openWithSampleData,
+  startTrial,
+  test,
+} from './fixtures.js';
 import { expectNoAxeViolations, expectNoHorizontalOverflow } from './screenChecks.js';
 
 const CSV_LINES = [
@@ -134,6 +144,15 @@ test('a restore into a full app says what it replaces, and can be undone after a
   expect(await readStoredData(page)).toEqual(laterData);
 });
 
+test('a lapsed subscriber can save a backup from the paywall', async ({ page }) => {
+  await openWithSampleData(page);
+  await expect(getButton(page, 'Settings')).toBeVisible();
+  await controlBilling(page, 'expireSubscription');
+  await page.reload();
+  const { buffer } = await downloadFile(page, 'Export my saved work');
+  expect(Object.keys(unzipSync(buffer))).toContain('records/fabrics-0.json');
+});
+
 test('a truncated backup is refused and changes nothing', async ({ page }) => {
   await openWithSampleData(page, '/backup');
   const { name, buffer } = await downloadFile(page, 'Save a backup');
@@ -206,6 +225,15 @@ test('the CSV preview names each bad row and duplicate, and asks for a missing u
   expect(await readFabricValues(page)).toContainEqual(
     expect.objectContaining({ name: 'Fern Batik', lengthIn: 108 }),
   );
+});
+
+test('a CSV import can be undone', async ({ page }) => {
+  await startTrial(page);
+  await page.goto('/stash-csv');
+  await chooseCsv(page, CSV_LINES);
+  await getButton(page, 'Add 3 fabrics').click();
+  await getButton(page, 'Undo').click();
+  await expect.poll(() => readFabricValues(page)).toEqual([]);
 });
 
 test('a CSV that is not UTF-8 is refused with how to save it', async ({ page }) => {

@@ -24,7 +24,7 @@ function describeLastBackup(history) {
 function describeContents(records) {
   const parts = countContents(records)
     .filter(({ count }) => count > 0)
-    .map(({ noun, count }) => formatCount(count, noun).replace(' ', '\u00a0'));
+    .map(({ noun, count }) => formatCount(count, noun).replace(/ /g, '\u00a0'));
   return parts.length > 0
     ? `On this phone: ${parts.join(', ')}.`
     : 'There are no projects or fabrics on this phone yet.';
@@ -61,8 +61,8 @@ export function BackupScreen() {
     >
       <AnswerCard headline={describeLastBackup(history)} detail={contents} />
       <PerleNote>
-        A backup is one file with all your work, photos and settings. Keep it somewhere other than this phone,
-        like your cloud drive.
+        One file holds all your work, photos and settings. Keep it off this phone, in a cloud drive or on a
+        computer.
       </PerleNote>
       <Section title="Restore">
         <ListCard>
@@ -87,7 +87,7 @@ export function BackupScreen() {
           <ListRow
             icon="table-large"
             title="Import or export your stash"
-            subtitle="A CSV file for Excel, Numbers or Google Sheets"
+            subtitle="For Excel, Numbers or Google Sheets"
             onPress={() => navigation.navigate('StashCsv')}
           />
         </ListCard>

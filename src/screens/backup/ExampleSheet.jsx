@@ -7,7 +7,7 @@ import { useLayout } from '../../hooks/useLayout.js';
 const EXAMPLE_ROWS = [
   ['Name', 'Color', 'Amount'],
   ['Blue Dot', 'blue', '2 FQ'],
-  ['Gingham', 'pale yellow', '1 1/2 yd'],
+  ['Gingham', 'yellow', '1 1/2 yd'],
   ['Ticking', 'navy', '9 x 12 in'],
 ];
 

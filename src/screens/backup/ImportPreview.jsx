@@ -8,6 +8,7 @@ import { useMeasure } from '../../hooks/useSettings.js';
 import { useSlicedTask } from '../../hooks/useSlicedTask.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
 import { formatCount } from '../../utils/measure/index.js';
+import { buildCoverageChanges } from '../../utils/shopping/coverage.js';
 import { saveFabric } from '../../utils/stash/index.js';
 import { GroupHeading, PreviewRow } from './PreviewRows.jsx';
 import { PreviewSummary } from './PreviewSummary.jsx';
@@ -40,9 +41,13 @@ export function ImportPreview({ file, onCancel }) {
   const fabricCountText = formatCount(fabrics.length, 'fabric');
 
   async function importFabrics() {
-    if (!(await runTransaction(transaction => fabrics.flatMap(fabric => saveFabric(transaction, fabric)))))
-      return;
-    showToast(`${fabricCountText} added to your stash.`);
+    const commit = await runTransaction(transaction =>
+      fabrics.flatMap(fabric => saveFabric(transaction, fabric)),
+    );
+    if (!commit) return;
+    const undoImport = () =>
+      runTransaction(transaction => buildCoverageChanges(transaction, { fabricChanges: commit.undoChanges }));
+    showToast(`${fabricCountText} added to your stash.`, { label: 'Undo', onPress: undoImport });
     navigation.popTo('Stash');
   }
 

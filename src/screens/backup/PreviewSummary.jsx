@@ -8,7 +8,7 @@ import { SPACING } from '../../constants/theme.js';
 import { formatCount } from '../../utils/measure/index.js';
 
 const UNIT_QUESTION = 'Some lengths have no unit. What are they in?';
-const UNIT_LABELS = { yd: 'Yards', m: 'Meters', in: 'Inches', cm: 'Centimeters' };
+const UNIT_LABELS = { yd: 'Yards', m: 'Meters', in: 'Inches', cm: 'cm' };
 
 export function PreviewSummary({ file, rows, includedCount, bareLengthUnit, onUnitChange }) {
   const skippedCount = rows.length - includedCount;

@@ -10,7 +10,7 @@ const COUNT_COLUMN_WIDTH = 64;
 function ComparisonRow({ label, currentCount, restoredCount }) {
   const { isLargeText } = useLayout();
   const sentence = `${label}: ${currentCount} now, ${restoredCount} after`;
-  if (isLargeText) return <Text style={styles.row}>{sentence}</Text>;
+  if (isLargeText) return <Text style={styles.row}>{sentence.replace(': ', '\n')}</Text>;
   return (
     <View accessible role="group" aria-label={sentence} style={styles.row}>
       <Text style={styles.label}>{label}</Text>

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from 'react-native-paper';
 import { Dialog } from '../../components/Dialog.jsx';
 import { Text } from '../../components/Text.jsx';
 import { useColors } from '../../hooks/useColors.js';
@@ -12,12 +11,16 @@ function ProgressDialog({ title, percent, onCancel }) {
   return (
     // A stray tap outside the dialog must not cancel a long task.
     <Dialog title={title} onDismiss={() => {}} actions={[{ label: 'Stop', onPress: onCancel }]}>
-      <View style={styles.track}>
-        <ProgressBar
-          aria-label={title}
-          progress={percent / 100}
-          style={[styles.track, { backgroundColor: colors.track }]}
-        />
+      <View
+        accessible
+        role="progressbar"
+        aria-label={title}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        style={[styles.bar, { backgroundColor: colors.border }]}
+      >
+        <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.primary }]} />
       </View>
       <Text color="textMuted">{percent}% done. Keep Piecewise open.</Text>
     </Dialog>
@@ -52,4 +55,4 @@ export function useProgressDialog() {
   };
 }
 
-const styles = StyleSheet.create({ track: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 } });
+const styles = StyleSheet.create({ bar: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 } });

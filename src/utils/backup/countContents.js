@@ -10,7 +10,7 @@ export function countContents(records) {
     },
     { noun: 'value check', count: countRecords('valueChecks') },
     { noun: 'calculation', count: countRecords('calculations') },
-    { noun: 'shopping item', count: countRecords('shoppingItems') },
+    { noun: 'list item', count: countRecords('shoppingItems') },
     { noun: 'chat message', count: countRecords('chatMessages') },
   ];
 }

@@ -20,6 +20,9 @@ export const BORDER_PARTS = ['border1', 'border2', 'border3'];
 export const MAX_MIXED_FABRICS = 8;
 export const MAX_BLOCKS_PER_SIDE = 30;
 
+/** The resolution of quilt pictures on every screen. Drawing takes time in proportion to its square. */
+export const PIXELS_PER_POINT = 2;
+
 export const SETTING_LABELS = { straight: 'Straight', on_point: 'On point' };
 export const EDGE_CORNERSTONE_LABELS = { whole: 'Whole', halved: 'Halved' };
 

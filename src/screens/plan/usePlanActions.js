@@ -8,10 +8,10 @@ import { useSharePdf } from '../../hooks/useSharePdf.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
 import { encodeQuiltJpeg } from '../../utils/plan/picture/quiltJpeg.js';
 import { removePlan, savePlan } from '../../utils/plan/planChanges.js';
-import { createListRequests } from '../../utils/plan/planEntries.js';
+import { createListRequests, createTopSource } from '../../utils/plan/planEntries.js';
 import { isListCurrent } from '../../utils/plan/planSupplies.js';
 import { validateDesign } from '../../utils/plan/validateDesign.js';
-import { syncSourceItems } from '../../utils/shopping/syncSourceItems.js';
+import { listSourceItems, syncSourceItems } from '../../utils/shopping/syncSourceItems.js';
 import { useAddToList } from '../shopping/useAddToList.jsx';
 
 /** Returns `{ printPattern, confirmRemoval, listAction }`, where `listAction` is Button props. */
@@ -64,9 +64,10 @@ export function usePlanActions({ projectId, quilt, plan, supplies, cancelSave })
     if (await runTransaction(transaction => removePlan(transaction, projectId))) navigateBack();
   }
 
+  const hasItems = listSourceItems(store, createTopSource(projectId)).length > 0;
   const listAction =
     supplies && isListCurrent(store, supplies, measure)
       ? { label: 'View list', onPress: () => navigation.navigate('ShoppingList') }
-      : { label: 'Add to list', disabled: !supplies, onPress: listPlan };
+      : { label: hasItems ? 'Update list' : 'Add to list', disabled: !supplies, onPress: listPlan };
   return { printPattern, confirmRemoval, listAction };
 }

@@ -6,6 +6,7 @@ const SIDE_LABEL_WIDTH = 38;
 const LABEL_GAP = 4;
 const LINE_WEIGHT_RATIO = 0.6;
 const TALL_SHAPE_HEIGHT = 60;
+const ROW_LABEL_STYLE = { align: 'right', size: 8 };
 const LABEL_STYLE = { ...TEXT_STYLES.caption, color: TEXT_STYLES.body.color, align: 'center' };
 
 /** The vertices of each shape type and triangle apex, as fractions of the shape's box. */
@@ -54,7 +55,8 @@ function drawPatch(canvas, shape, { x, y, scale, fonts, tones, isOutlined }) {
 
 function createPicture(diagram, { maxHeight, ...paintOptions }) {
   const { left = '', right = '' } = diagram.labels ?? {};
-  const sideWidth = left || right ? SIDE_LABEL_WIDTH + LABEL_GAP : 0;
+  const { rowLabels = [] } = diagram;
+  const sideWidth = left || right || rowLabels.length > 0 ? SIDE_LABEL_WIDTH + LABEL_GAP : 0;
   return {
     layOut(width, fonts) {
       const scale = Math.min((width - 2 * sideWidth) / diagram.width, maxHeight / diagram.height);
@@ -68,10 +70,12 @@ function createPicture(diagram, { maxHeight, ...paintOptions }) {
             const drawShape = shape.type === 'line' ? drawLine : drawPatch;
             drawShape(canvas, shape, { x, y, scale, fonts, ...paintOptions });
           }
-          function drawSideLabel(text, labelX, style) {
+          function drawSideLabel(text, labelX, style, centerY = height / 2) {
             const label = createText(text, { ...LABEL_STYLE, ...style }).layOut(SIDE_LABEL_WIDTH, fonts);
-            label.draw(canvas, labelX, y + (height - label.height) / 2);
+            label.draw(canvas, labelX, y + centerY - label.height / 2);
           }
+          for (const row of rowLabels)
+            drawSideLabel(row.text, x - sideWidth, ROW_LABEL_STYLE, (row.y + row.height / 2) * scale);
           drawSideLabel(left, x - sideWidth, { align: 'right' });
           drawSideLabel(right, x + pictureWidth + LABEL_GAP, {
             align: 'left',

@@ -29,13 +29,14 @@ function listSources(item, measure) {
   return item.status === 'to_buy' ? [...ownedSources, createPurchaseSource(item, measure)] : ownedSources;
 }
 
-function getSectionTitle({ origin, cutType, lengthIn }, { copyCount, sheet }, measure) {
+function getSectionTitle({ origin, cutType, lengthIn }, { copyCount, sheet }, layoutIndex, measure) {
   if (cutType === 'yardage' && copyCount === 1) return `From the yardage ${origin}`;
   const copies = cutType === 'yardage' ? `${copyCount} lengths` : formatCutCount(copyCount, cutType);
-  const subject = `${sheet && copyCount > 1 ? 'each of ' : ''}${copies} ${origin}`;
-  return sheet && !isAtMost(lengthIn, sheet.lengthIn)
-    ? `From the ${measure.formatLength(sheet.lengthIn)} left of ${subject}`
-    : `From ${subject}`;
+  if (!sheet) return `From ${copies} ${origin}`;
+  const prefix = copyCount > 1 ? 'each of ' : '';
+  if (!isAtMost(lengthIn, sheet.lengthIn))
+    return `From the ${measure.formatLength(sheet.lengthIn)} left of ${prefix}${copies} ${origin}`;
+  return `From ${prefix}${layoutIndex > 0 ? copies.replace(' ', ' more ') : copies} ${origin}`;
 }
 
 function* planWholeLength(need, supply) {
@@ -48,11 +49,12 @@ function* planWholeLength(need, supply) {
 function* listSections(supply, measure) {
   const sections = [];
   for (const source of listSources(supply.item, measure)) {
-    for (const layout of source.layouts ?? (yield* planWholeLength(source.need, supply))) {
+    const layouts = source.layouts ?? (yield* planWholeLength(source.need, supply));
+    for (const [layoutIndex, layout] of layouts.entries()) {
       const { diagram, legend, steps } = describeCutPlan(layout.plan, measure);
       const keyPrefix = [supply.key, sections.length, layout.copyCount].join(':');
       sections.push({
-        title: getSectionTitle(source, layout, measure),
+        title: getSectionTitle(source, layout, layoutIndex, measure),
         diagram,
         legend,
         steps: steps.map(({ text }) => ({ key: `${keyPrefix}:${text}`, text })),

@@ -14,6 +14,9 @@ import { isOnPoint } from './quiltSize.js';
  * tile is a plain block that stands for its `part`. Cells that look the same share one tile object.
  */
 
+/** A mix of up to this many fabrics runs in diagonals. A larger one is scattered. */
+const MAX_DIAGONAL_VARIANTS = 4;
+
 const isBlockTrack = index => index % 2 !== 0;
 
 /** A track is `{ index, kind }`. A 'corner' track reaches the tip of a corner triangle. */
@@ -54,14 +57,15 @@ function locateOnPointCell({ across, down }, rowIndex, columnIndex) {
   return { row, column: Math.floor((x - 2) / 4), isAlternate: row % 2 === 1 };
 }
 
-/** Picks one of `variantCount` fabric combinations, so that blocks side by side differ. */
-function getVariant(design, { row, column }, variantCount) {
-  const isCheckered = design.alternateKey !== null;
-  const rowStep = variantCount > 4 ? 2 : 1;
-  if (!isCheckered) return (row * rowStep + column) % variantCount;
+/** Picks one of `variantCount` fabric combinations, so that the nearest blocks of one kind differ. */
+function getVariant(design, position, gridPosition, variantCount) {
+  const rowStep = variantCount > MAX_DIAGONAL_VARIANTS ? 2 : 1;
+  const pickVariant = (row, column) => (row * rowStep + column) % variantCount;
+  if (design.alternateKey === null) return pickVariant(gridPosition.row, gridPosition.column);
+  const { row, column } = position;
   return isOnPoint(design)
-    ? (Math.floor(row / 2) * rowStep + column) % variantCount
-    : (row * rowStep + Math.floor(column / 2)) % variantCount;
+    ? pickVariant(Math.floor(row / 2), column)
+    : pickVariant(row, Math.floor(column / 2));
 }
 
 function createTile({ part = null, blockKey = PLAIN_BLOCK_KEY, turn = 0, fabricKeys }) {
@@ -100,7 +104,7 @@ export function createQuiltGrid(design) {
     const variantCount = getCachedVariantCount(blockKey, () =>
       Math.max(...listBlockParts(blockKey).map(part => design.fabrics[part].length)),
     );
-    const variant = getVariant(design, position, variantCount);
+    const variant = getVariant(design, position, gridPosition, variantCount);
     return getCachedTile(`${blockKey} ${turn} ${variant}`, () =>
       createBlockTile(design, blockKey, turn, variant),
     );

@@ -1,12 +1,13 @@
-import { BLOCKS, PLAIN_BLOCK_KEY } from '../../constants/blocks.js';
+import { BLOCKS } from '../../constants/blocks.js';
 import { formatCount } from '../measure/index.js';
 import { getCutSizeIn, getOnPointSetCuts } from '../piecing/index.js';
 import { joinPhrases } from '../text/joinPhrases.js';
+import { listBlockUnits } from './blockGeometry.js';
 import { getBlockSet, isOnPoint, measureTop } from './quiltSize.js';
 import { countBlocks, countUnits } from './topPieces.js';
 import { UNIT_TYPES } from './unitTypes.js';
 
-// A step is `{ key, text, detail }`.
+// A step is `{ key, text, detail }`. One that sews blocks also has their `tile`.
 
 const createStep = (text, ...sentences) => ({ key: text, text, detail: sentences.filter(Boolean).join(' ') });
 
@@ -30,13 +31,14 @@ function listUnitSteps({ design, grid, fabrics }, measure) {
 
 function listBlockSteps({ design, grid, fabrics }, measure) {
   return countBlocks(grid)
-    .filter(block => block.blockKey !== PLAIN_BLOCK_KEY)
+    .filter(block => listBlockUnits(block.blockKey).length > 1)
     .map(({ blockKey, fabricKeys, count }) => {
       const names = Array.from(new Set(Object.values(fabricKeys)), key => fabrics[key].name);
-      return createStep(
+      const step = createStep(
         `${formatCount(count, `${BLOCKS[blockKey].name} block`)}: ${joinPhrases(names)}`,
         describeUnfinishedSize(design.blockIn, design.blockIn, measure),
       );
+      return { ...step, tile: { part: null, blockKey, turn: 0, fabricKeys } };
     });
 }
 
@@ -54,7 +56,7 @@ function listOnPointSteps(design, measure) {
     createStep(
       `Join ${formatCount(design.across + design.down - 1, 'diagonal row')}`,
       design.sashingIn > 0 &&
-        'Sew a sashing strip to each side of the blocks in a row. Add a row of sashing and cornerstones along the side that faces the nearer corner, and on both sides of the middle row.',
+        'Put a sashing strip on both sides of each block in a row, and a row of sashing and cornerstones between rows and outside the first and last.',
       'End the rows with side triangles, and add the corners last.',
     ),
   ];

@@ -57,7 +57,7 @@ export const CutTab = memo(function CutTab({ projectId, quilt, supplies }) {
             <Heading level={3} variant="strong" color="primary">
               {title}
             </Heading>
-            <StepChecklist steps={steps} completedKeys={completedKeys} onChange={changeStep} />
+            <StepChecklist steps={steps} quilt={quilt} completedKeys={completedKeys} onChange={changeStep} />
           </Card>
         ))}
       </Section>

@@ -3,7 +3,6 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useLayout } from '../../../hooks/useLayout.js';
-import { PANEL_PADDING } from './Panel.jsx';
 
 /** A labeled row of `items` that scrolls sideways. It opens with `selectedIndex` in view. */
 export function ChoiceStrip({ label, role = 'radiogroup', items, itemWidth, selectedIndex, renderItem }) {
@@ -37,7 +36,7 @@ export function ChoiceStrip({ label, role = 'radiogroup', items, itemWidth, sele
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -PANEL_PADDING, marginTop: SPACING.xs },
-  content: { paddingHorizontal: PANEL_PADDING },
+  list: { marginHorizontal: -SPACING.lg, marginTop: SPACING.xs },
+  content: { paddingHorizontal: SPACING.lg },
   item: { paddingRight: SPACING.xs },
 });

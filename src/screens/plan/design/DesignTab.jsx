@@ -1,6 +1,6 @@
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADII, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/useColors.js';
 import { useFeedback } from '../../../hooks/useFeedback.js';
 import { useLayout } from '../../../hooks/useLayout.js';
@@ -88,12 +88,5 @@ export const DesignTab = memo(function DesignTab({ projectId, quilt, tool, onToo
 const styles = StyleSheet.create({
   stage: { alignItems: 'center', justifyContent: 'center', marginTop: SPACING.sm },
   caption: { paddingHorizontal: SPACING.lg },
-  sheet: {
-    flex: 1,
-    marginTop: SPACING.xs,
-    marginHorizontal: SPACING.sm,
-    borderRadius: RADII.lg,
-    borderWidth: 1,
-    overflow: 'hidden',
-  },
+  sheet: { flex: 1, marginTop: SPACING.sm, borderTopWidth: 1, borderBottomWidth: 1 },
 });

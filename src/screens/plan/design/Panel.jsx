@@ -1,8 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme.js';
 
-export const PANEL_PADDING = SPACING.md;
-
 /** The scrolling body of a tool. `header` holds what large text displaces from above it. */
 export function Panel({ header, children }) {
   return (
@@ -19,6 +17,6 @@ export function StepperRow(props) {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: PANEL_PADDING, gap: SPACING.md },
+  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

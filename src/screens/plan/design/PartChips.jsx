@@ -1,10 +1,10 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/Chip.jsx';
+import { ChipScroller } from '../../../components/stash/FilterChip.jsx';
 import { PART_LABELS } from '../../../constants/quiltPlan.js';
 import { RADII, SPACING } from '../../../constants/theme.js';
 import { getFabricKey } from '../../../utils/plan/planFabrics.js';
 import { PlanSwatch } from '../PlanSwatch.jsx';
-import { PANEL_PADDING } from './Panel.jsx';
 
 const SWATCH_SIZE = 24;
 const SWATCH_OVERLAP = 12;
@@ -19,14 +19,7 @@ export function PartChips({ quilt: { design, parts, fabrics }, value, onChange }
     </View>
   );
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Part of the quilt"
-      showsHorizontalScrollIndicator={false}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    >
+    <ChipScroller role="radiogroup" aria-label="Part of the quilt">
       {parts.map(part => (
         <Chip
           key={part}
@@ -37,13 +30,11 @@ export function PartChips({ quilt: { design, parts, fabrics }, value, onChange }
           onPress={() => onChange(part)}
         />
       ))}
-    </ScrollView>
+    </ChipScroller>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { marginHorizontal: -PANEL_PADDING },
-  content: { gap: SPACING.sm, paddingHorizontal: PANEL_PADDING },
   swatches: { flexDirection: 'row', paddingLeft: SWATCH_OVERLAP - SPACING.xs },
   swatch: { borderRadius: RADII.pill, marginLeft: -SWATCH_OVERLAP },
 });

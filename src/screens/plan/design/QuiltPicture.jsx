@@ -1,5 +1,6 @@
 import { memo, useMemo, useState } from 'react';
-import { Image, PixelRatio, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
+import { PIXELS_PER_POINT } from '../../../constants/quiltPlan.js';
 import { PALETTE } from '../../../constants/theme.js';
 import { useMeasure } from '../../../hooks/useSettings.js';
 import { describeLayout, getDesignTitle } from '../../../utils/plan/describeDesign.js';
@@ -8,10 +9,7 @@ import { getTileUri } from '../../../utils/plan/picture/tileImages.js';
 import { findBlock, getCellBox } from '../../../utils/plan/quiltGrid.js';
 import { TurningBlock } from './TurningBlock.jsx';
 
-const MIN_PIXEL_RATIO = 2;
-
-const getPixelRatio = () => Math.max(MIN_PIXEL_RATIO, PixelRatio.get());
-const convertToPoints = pixels => pixels / getPixelRatio();
+const convertToPoints = pixels => pixels / PIXELS_PER_POINT;
 
 function getBoxStyle({ x, y, width, height }) {
   return {
@@ -34,15 +32,15 @@ export function QuiltPicture({ quilt, isGray, maxWidth, maxHeight, markedPositio
   const [pressedPosition, setPressedPosition] = useState(null);
   const { design, grid } = quilt;
   const picture = useMemo(() => {
-    const maxSize = { width: maxWidth * getPixelRatio(), height: maxHeight * getPixelRatio() };
+    const maxSize = { width: maxWidth * PIXELS_PER_POINT, height: maxHeight * PIXELS_PER_POINT };
     return createQuiltPicture({ ...quilt, isGray }, maxSize);
   }, [quilt, isGray, maxWidth, maxHeight]);
 
   const getBlockBox = block => getCellBox(picture, block.gridRow, block.gridColumn);
   const findTouchedBlock = ({ nativeEvent }) =>
     findBlockAt(picture, grid, {
-      x: nativeEvent.locationX * getPixelRatio(),
-      y: nativeEvent.locationY * getPixelRatio(),
+      x: nativeEvent.locationX * PIXELS_PER_POINT,
+      y: nativeEvent.locationY * PIXELS_PER_POINT,
     });
 
   function releaseTouch(event) {

@@ -28,12 +28,11 @@ const COVER_HEIGHT = 330;
 const LAYOUT_HEIGHT = 380;
 const SWATCH_SIZE = 14;
 const AMOUNT_WIDTH = 84;
-const DIAGRAM_WIDTH = 210;
+const DIAGRAM_WIDTH = 280;
 const BLOCK_SIZE = 96;
 const BLOCKS_PER_ROW = 4;
 
 const keepWithNext = block => ({ ...block, keepWithNext: true });
-const createPageHeading = text => ({ ...createHeading(text), startsPage: true });
 const createNote = text => createBox(createText(text, TEXT_STYLES.caption), { top: 4, bottom: 4 });
 const createSubheading = text =>
   keepWithNext(createBox(createText(text, TEXT_STYLES.strong), { top: 6, bottom: 4 }));
@@ -96,8 +95,8 @@ function createCuttingSection({ title, diagram, legend, steps }) {
 
 function createCutting(cuttingGuide, measure) {
   return [
-    createPageHeading('Cutting'),
-    createNote(describeCuttingRules(measure)),
+    createHeading('Cutting'),
+    keepWithNext(createNote(describeCuttingRules(measure))),
     ...cuttingGuide.flatMap(supply => {
       const label = createBox(createFabricLabel(supply), {
         top: 5,
@@ -123,7 +122,7 @@ function createLayout(quilt, measure) {
   const createBlockRow = figures =>
     createBox(createRow(figures, { widths: figures.map(() => BLOCK_SIZE + 24) }), { top: 12 });
   return [
-    createPageHeading('Layout'),
+    createHeading('Layout'),
     createQuiltDrawing(quilt, { maxHeight: LAYOUT_HEIGHT, hasOutlines: true }),
     ...splitIntoBatches(blockFigures, BLOCKS_PER_ROW).map(createBlockRow),
     createHeading('Sewing'),

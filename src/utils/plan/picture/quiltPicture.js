@@ -1,16 +1,12 @@
-import { createCache } from '../createCache.js';
 import { createPartTile, getCellBox, listTrackOffsets } from '../quiltGrid.js';
 import { getCenterSize, layOutFrames, layOutQuilt, listFrames } from '../quiltPatches.js';
 import { isOnPoint } from '../quiltSize.js';
-import { copyImage, createImage } from './rasterize.js';
+import { listChunks } from './chunks.js';
 import { createPaints } from './textures.js';
-import { getImageUri, getTileImage, getTileImageKey, getTileUri } from './tileImages.js';
+import { getTileUri } from './tileImages.js';
 
-/*
- * Each distinct block is drawn once. Blocks are then copied into square chunks, and chunks that look the same
- * share one encoded image, so the number of views stays small whatever the number of blocks.
- */
-const MAX_CHUNKS_PER_SIDE = 5;
+/** The pixels that rounding the sashing, the borders and the binding can add to a side. */
+const ROUNDING_MARGIN = 6;
 
 /** The design with its sizes in whole pixels, at about `pixelsPerInch`. */
 function scaleDesign(design, pixelsPerInch) {
@@ -19,49 +15,6 @@ function scaleDesign(design, pixelsPerInch) {
   const pitch = Math.floor((design.blockIn + design.sashingIn) * pixelsPerInch);
   const frames = listFrames(design).map(frame => ({ ...frame, width: scaleSize(frame.width) }));
   return { scaledDesign: { ...design, sashingIn, blockIn: Math.max(1, pitch - sashingIn) }, frames };
-}
-
-/** Splits `trackCount` tracks into `{ start, end }` ranges. An even number of blocks keeps repeats aligned. */
-function listChunkRanges(trackCount, tracksPerBlock, maxTrackCount) {
-  const minBlockCount = Math.ceil(Math.floor(maxTrackCount / tracksPerBlock) / MAX_CHUNKS_PER_SIDE);
-  const length = tracksPerBlock * (minBlockCount <= 1 ? 1 : 2 * Math.ceil(minBlockCount / 2));
-  return Array.from({ length: Math.ceil(trackCount / length) }, (_, index) => ({
-    start: index * length,
-    end: Math.min(trackCount, (index + 1) * length),
-  }));
-}
-
-function listChunks({ tiles, xOffsets, yOffsets, tracksPerBlock }, paints) {
-  const maxTrackCount = Math.max(tiles.length, tiles[0].length);
-  const getCachedKey = createCache();
-
-  function createChunk(rows, columns) {
-    const x = xOffsets[columns.start];
-    const y = yOffsets[rows.start];
-    const box = { x, y, width: xOffsets[columns.end] - x, height: yOffsets[rows.end] - y };
-    const cells = [];
-    for (let row = rows.start; row < rows.end; row++) {
-      for (let column = columns.start; column < columns.end; column++)
-        cells.push({ tile: tiles[row][column], box: getCellBox({ xOffsets, yOffsets }, row, column) });
-    }
-    const keys = cells.map(
-      ({ tile, box: { width, height } }) =>
-        `${width} ${height} ${getCachedKey(tile, () => getTileImageKey(tile, paints))}`,
-    );
-    const uri = getImageUri(`${box.width} ${keys.join()}`, () => {
-      const image = createImage(box.width, box.height);
-      for (const cell of cells)
-        copyImage(image, getTileImage(cell.tile, cell.box, paints), cell.box.x - x, cell.box.y - y);
-      return image;
-    });
-    return { ...box, uri };
-  }
-
-  return listChunkRanges(tiles.length, tracksPerBlock, maxTrackCount).flatMap(rows =>
-    listChunkRanges(tiles[0].length, tracksPerBlock, maxTrackCount).map(columns =>
-      createChunk(rows, columns),
-    ),
-  );
 }
 
 function createStripLayer(design, { part, ...box }, paints) {
@@ -80,7 +33,10 @@ function createStripLayer(design, { part, ...box }, paints) {
 export function createQuiltPicture(quilt, maxSize) {
   const { design, grid } = quilt;
   const sizeIn = layOutQuilt(design);
-  const pixelsPerInch = Math.min(maxSize.width / sizeIn.width, maxSize.height / sizeIn.height);
+  const pixelsPerInch = Math.min(
+    (maxSize.width - ROUNDING_MARGIN) / sizeIn.width,
+    (maxSize.height - ROUNDING_MARGIN) / sizeIn.height,
+  );
   const paints = createPaints(quilt, pixelsPerInch);
 
   const { scaledDesign, frames } = scaleDesign(design, pixelsPerInch);
@@ -91,22 +47,22 @@ export function createQuiltPicture(quilt, maxSize) {
   const xOffsets = listTrackOffsets(grid.columns, scaledDesign);
   const yOffsets = listTrackOffsets(grid.rows, scaledDesign);
   const gridSize = { width: xOffsets[xOffsets.length - 1], height: yOffsets[yOffsets.length - 1] };
-  const tracksPerBlock = design.sashingIn > 0 ? 2 : 1;
+  const gridBox = {
+    x: (center.width - gridSize.width) / 2,
+    y: (center.height - gridSize.height) / 2,
+    ...gridSize,
+  };
+  const layout = { center, gridBox, xOffsets, yOffsets, isRotated: isOnPoint(design) };
   return {
+    ...layout,
     width,
     height,
-    center,
     paints,
-    xOffsets,
-    yOffsets,
-    isRotated: isOnPoint(design),
-    gridBox: {
-      x: (center.width - gridSize.width) / 2,
-      y: (center.height - gridSize.height) / 2,
-      ...gridSize,
-    },
     strips: strips.map(strip => createStripLayer(design, strip, paints)),
-    chunks: listChunks({ tiles: grid.tiles, xOffsets, yOffsets, tracksPerBlock }, paints),
+    chunks: listChunks(
+      { ...layout, tiles: grid.tiles, tracksPerBlock: design.sashingIn > 0 ? 2 : 1 },
+      paints,
+    ),
   };
 }
 

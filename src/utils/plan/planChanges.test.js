@@ -1,0 +1,180 @@
+import { BABY_STARS } from '../../../test/support/createTestStore.js';
+import { BABY_EDIT, createPlan, createPlanStore, ON_POINT_EDIT } from '../../../test/support/planFixtures.js';
+import { createFabric, createYardage, IMPERIAL } from '../../../test/support/stashFixtures.js';
+import { SOLIDS } from '../../constants/quiltPlan.js';
+import { runToCompletion } from '../async/slices.js';
+import { markItemBought, movePurchaseToStash } from '../shopping/purchaseChanges.js';
+import { syncSourceItems } from '../shopping/syncSourceItems.js';
+import { deleteFabric, saveFabric } from '../stash/fabricChanges.js';
+import { createCuttingGuide } from './cuttingGuide.js';
+import { describeAmounts } from './describeSupplies.js';
+import { removePlan, savePlan, updateListedItems } from './planChanges.js';
+import { createListRequests } from './planEntries.js';
+import { createStashChoice } from './planFabrics.js';
+import { isListCurrent, listSupplies } from './planSupplies.js';
+
+const FAT_QUARTERS = createFabric('Dots', { quantity: 4 });
+const STASH_EDIT = { ...BABY_EDIT, fabrics: { main: [createStashChoice(FAT_QUARTERS)] } };
+
+const findItem = (store, role) => store.listRecords('shoppingItems').find(item => item.source.role === role);
+const listRoles = store =>
+  store
+    .listRecords('shoppingItems')
+    .map(item => item.source.role)
+    .sort();
+const changePlan = (store, edit) => store.commit(updateListedItems, createPlan(edit), IMPERIAL);
+
+function getAmounts(store, edit) {
+  const supplies = listSupplies(store, createPlan(edit), IMPERIAL);
+  return Object.fromEntries(
+    supplies.map(({ title, item }) => [title, describeAmounts(store, item, IMPERIAL)]),
+  );
+}
+
+function listCuttingSections(store, edit) {
+  const supplies = listSupplies(store, createPlan(edit), IMPERIAL);
+  return runToCompletion(createCuttingGuide(supplies, IMPERIAL))[0].sections;
+}
+
+async function createListedPlan(edit) {
+  const store = await createPlanStore({ fabrics: [FAT_QUARTERS] });
+  const plan = createPlan(edit);
+  const { top, finishing } = createListRequests(store, plan, IMPERIAL);
+  await store.commit(savePlan, plan, IMPERIAL);
+  await store.commit(syncSourceItems, finishing);
+  await store.commit(syncSourceItems, top);
+  return store;
+}
+
+test('the project takes the size of the bordered top', async () => {
+  const store = await createListedPlan(ON_POINT_EDIT);
+  expect(store.getRecord('projects', BABY_STARS.id)).toMatchObject({
+    finishedWidthIn: 96,
+    finishedLengthIn: 96,
+  });
+});
+
+describe('supplies', () => {
+  test('four fat quarters leave six squares, which is ¼ yd, to buy', async () => {
+    const store = await createPlanStore({ fabrics: [FAT_QUARTERS] });
+    expect(getAmounts(store, STASH_EDIT).Dots).toEqual({
+      need: '1 yd',
+      inStash: '4 fat quarters',
+      toBuy: '¼ yd',
+    });
+  });
+
+  test('54 squares of 4⅞ in are bought as five fat quarters', async () => {
+    const amounts = getAmounts(await createPlanStore(), { ...BABY_EDIT, buysFatQuarters: true });
+    expect(amounts.Cream.toBuy).toBe('5 fat quarters');
+  });
+
+  test('a border is bought by the yard even when the rest is fat quarters', async () => {
+    const amounts = getAmounts(await createPlanStore(), {
+      ...BABY_EDIT,
+      buysFatQuarters: true,
+      borderWidthsIn: [2],
+    });
+    expect(amounts.Madder.toBuy).toMatch(/yd$/);
+  });
+
+  test('one yard is not counted for both the top and the binding', async () => {
+    const yard = createYardage('Yard', 36);
+    const choices = [createStashChoice(yard)];
+    const store = await createPlanStore({ fabrics: [yard] });
+    const amounts = getAmounts(store, { ...BABY_EDIT, fabrics: { main: choices, binding: choices } });
+    expect([amounts.Binding.toBuy, amounts.Yard.toBuy]).toEqual([null, '½ yd']);
+  });
+
+  test('a deleted stash fabric is bought whole under its name', async () => {
+    const store = await createListedPlan(STASH_EDIT);
+    await store.commit(deleteFabric, FAT_QUARTERS.id);
+    expect(getAmounts(store, STASH_EDIT).Dots).toEqual({ need: '1 yd', inStash: null, toBuy: '1⅛ yd' });
+  });
+
+  test('the list is current only for the design that was listed', async () => {
+    const store = await createListedPlan(STASH_EDIT);
+    const isCurrent = edit => isListCurrent(store, listSupplies(store, createPlan(edit), IMPERIAL), IMPERIAL);
+    expect([isCurrent(STASH_EDIT), isCurrent({ ...STASH_EDIT, down: 20 })]).toEqual([true, false]);
+  });
+});
+
+describe('the cutting guide', () => {
+  test('cuts the stash first, then what is bought', async () => {
+    const sections = listCuttingSections(await createListedPlan(STASH_EDIT), STASH_EDIT);
+    expect(sections).toMatchObject([
+      {
+        title: 'From each of 4 fat quarters in your stash',
+        legend: [{ text: expect.stringMatching(/^12 squares/) }],
+      },
+      { title: 'From the yardage that you buy', legend: [{ text: expect.stringMatching(/^6 squares/) }] },
+    ]);
+  });
+
+  test('keeps its step keys when the fabric is bought', async () => {
+    const store = await createListedPlan(STASH_EDIT);
+    const listKeys = () =>
+      listCuttingSections(store, STASH_EDIT).flatMap(({ steps }) => steps.map(step => step.key));
+    const expectedKeys = listKeys();
+    await store.commit(markItemBought, findItem(store, 'Dots').id);
+    expect(listKeys()).toEqual(expectedKeys);
+  });
+});
+
+describe('changing a listed plan', () => {
+  test('resizes its items and the back', async () => {
+    const store = await createListedPlan(BABY_EDIT);
+    await changePlan(store, { ...BABY_EDIT, across: 12 });
+    expect(findItem(store, 'Cream').need.pieces).toMatchObject([{ count: 72 }]);
+    expect(findItem(store, 'Backing').need.lengthIn).toBe(112);
+  });
+
+  test('replaces the item of a fabric that was swapped', async () => {
+    const store = await createListedPlan(BABY_EDIT);
+    await changePlan(store, { ...BABY_EDIT, fabrics: { main: [SOLIDS.teal] } });
+    expect(listRoles(store)).toEqual(['Backing', 'Batting', 'Binding', 'Cream', 'Teal']);
+  });
+
+  test('leaves a bought item alone', async () => {
+    const store = await createListedPlan(BABY_EDIT);
+    await store.commit(markItemBought, findItem(store, 'Indigo').id);
+    const boughtItem = findItem(store, 'Indigo');
+    await changePlan(store, { ...BABY_EDIT, fabrics: { main: [SOLIDS.teal] } });
+    expect(findItem(store, 'Indigo')).toBe(boughtItem);
+  });
+
+  test('does not list a purchase again when it replaces its plain color', async () => {
+    const store = await createListedPlan(BABY_EDIT);
+    const { id } = findItem(store, 'Indigo');
+    await store.commit(markItemBought, id);
+    await store.commit(movePurchaseToStash, id);
+    const boughtFabric = store.getFabric(store.getItem(id).purchases[0].fabricId);
+    await changePlan(store, { ...BABY_EDIT, fabrics: { main: [createStashChoice(boughtFabric)] } });
+    expect(listRoles(store)).toEqual(['Backing', 'Batting', 'Binding', 'Cream', 'Indigo']);
+    expect(store.getItem(id).status).toBe('bought');
+  });
+
+  test('keeps the item of a stash fabric that was renamed', async () => {
+    const store = await createListedPlan(STASH_EDIT);
+    const { id } = findItem(store, 'Dots');
+    await store.commit(saveFabric, { ...FAT_QUARTERS, name: 'Spots' });
+    await changePlan(store, STASH_EDIT);
+    expect(store.getItem(id).description).toBe('Spots');
+  });
+
+  test('adds nothing when only the back was listed', async () => {
+    const store = await createPlanStore();
+    const { finishing } = createListRequests(store, createPlan(BABY_EDIT), IMPERIAL);
+    await store.commit(syncSourceItems, { ...finishing, entries: finishing.entries.slice(0, 1) });
+    await changePlan(store, ON_POINT_EDIT);
+    expect(listRoles(store)).toEqual(['Backing']);
+  });
+});
+
+test('removing a plan keeps only its bought fabric and the finishing on the list', async () => {
+  const store = await createListedPlan(STASH_EDIT);
+  await store.commit(markItemBought, findItem(store, 'Cream').id);
+  await store.commit(removePlan, BABY_STARS.id);
+  expect(store.listRecords('quiltPlans')).toEqual([]);
+  expect(listRoles(store)).toEqual(['Backing', 'Batting', 'Binding', 'Cream']);
+});

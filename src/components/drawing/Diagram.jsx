@@ -56,8 +56,9 @@ function Shape({ shape, scale }) {
 }
 
 /** Draws a diagram (see utils/diagram/shapes.js) to scale. By default it fits the inside of a Card. */
-export function Diagram({ diagram, maxHeight = 190, maxWidth }) {
-  const colors = useColors();
+export function Diagram({ diagram, maxHeight = 190, maxWidth, style }) {
+  // Contrast checkers otherwise take the clipped part of a rotated patch for the background of the text below.
+  const captionStyle = { backgroundColor: useColors().surface };
   const { contentWidth } = useLayout();
   const { top, left, right, bottom } = diagram.labels ?? {};
   const sideWidth = left || right ? SIDE_LABEL_WIDTH : 0;
@@ -65,7 +66,7 @@ export function Diagram({ diagram, maxHeight = 190, maxWidth }) {
   const scale = Math.min(availableWidth / diagram.width, maxHeight / diagram.height);
 
   return (
-    <View accessible role="img" aria-label={diagram.description} style={styles.diagram}>
+    <View accessible role="img" aria-label={diagram.description} style={[styles.diagram, style]}>
       {top ? <Label>{top}</Label> : null}
       <View style={styles.row}>
         {sideWidth > 0 && (
@@ -84,22 +85,19 @@ export function Diagram({ diagram, maxHeight = 190, maxWidth }) {
           </Label>
         )}
       </View>
-      <View style={[styles.captions, { backgroundColor: colors.surface }]}>
-        {bottom ? <Label>{bottom}</Label> : null}
-        {diagram.caption ? (
-          <Text variant="caption" color="textMuted" align="center">
-            {diagram.caption}
-          </Text>
-        ) : null}
-      </View>
+      {bottom ? <Label style={captionStyle}>{bottom}</Label> : null}
+      {diagram.caption ? (
+        <Text variant="caption" color="textMuted" align="center" style={captionStyle}>
+          {diagram.caption}
+        </Text>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  diagram: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs },
+  diagram: { alignItems: 'center', gap: SPACING.xs },
   row: { flexGrow: 1, flexDirection: 'row', alignItems: 'center' },
-  captions: { alignItems: 'center' },
   leftLabel: { width: SIDE_LABEL_WIDTH, paddingRight: SPACING.sm },
   rightLabel: { width: SIDE_LABEL_WIDTH, paddingLeft: SPACING.sm },
   rect: {

@@ -41,13 +41,13 @@ export function DiagramSequence({ diagrams }) {
   return (
     <View style={styles.sequence}>
       {diagrams.map((diagram, index) => (
-        <View key={index} style={{ width: panelWidth }}>
-          <Diagram
-            diagram={diagram}
-            maxWidth={panelWidth}
-            maxHeight={hasSideLabels ? undefined : MAX_PANEL_HEIGHT}
-          />
-        </View>
+        <Diagram
+          key={index}
+          diagram={diagram}
+          maxWidth={panelWidth}
+          maxHeight={hasSideLabels ? undefined : MAX_PANEL_HEIGHT}
+          style={{ width: panelWidth }}
+        />
       ))}
       {Object.keys(LINE_MEANINGS).every(kind => hasLine(diagrams, kind)) && <LineLegend />}
     </View>

@@ -29,7 +29,6 @@ function Calculator({ calculator, params }) {
   const { result, lastAnswer, projectId } = form;
   // The project comes first only where it fills in the fields right under it.
   const startsWithQuiltSize = Boolean(calculator.fields[0].projectProperty);
-  const projectField = <ProjectSelectField value={projectId} onChange={form.selectProject} />;
 
   const saveAction = {
     label: 'Save to project',
@@ -64,11 +63,11 @@ function Calculator({ calculator, params }) {
       headerActions={calculation.isSavedToProject ? [deleteAction] : []}
       footerActions={footerActions}
     >
-      {startsWithQuiltSize && projectField}
+      {startsWithQuiltSize && <ProjectSelectField value={projectId} onChange={form.selectProject} />}
       <MainFields calculator={calculator} form={form} />
       {!calculator.hasOwnUnits && <MoreOptions calculator={calculator} form={form} />}
       <LiveResult result={result} lastAnswer={lastAnswer} />
-      {!startsWithQuiltSize && projectField}
+      {!startsWithQuiltSize && <ProjectSelectField value={projectId} onChange={form.linkProject} />}
       {isPickingProject && (
         <ProjectPickerDialog
           title="Save to project"

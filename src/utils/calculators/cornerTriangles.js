@@ -1,12 +1,6 @@
 import { getCornerTriangleCuts } from '../piecing/index.js';
-import {
-  BLOCK_FIELD,
-  defineCountField,
-  EDGE_CORNERSTONES_FIELD,
-  OPTIONAL_SASHING_FIELD,
-  PIECING_SETTING_NAMES,
-} from './commonFields.js';
-import { createEdgeTriangleResult } from './edgeTriangles.js';
+import { PIECING_SETTING_NAMES } from './commonFields.js';
+import { createEdgeTriangleResult, defineEdgeTriangleFields } from './edgeTriangles.js';
 
 export const cornerTriangles = {
   key: 'corner_triangles',
@@ -15,7 +9,7 @@ export const cornerTriangles = {
   summary: 'For the corners of an on-point quilt',
   keywords: ['corner setting triangles', 'diagonal set', 'medallion'],
   motif: 'cornerTriangles',
-  fields: [BLOCK_FIELD, defineCountField(4, ['triangles']), OPTIONAL_SASHING_FIELD, EDGE_CORNERSTONES_FIELD],
+  fields: defineEdgeTriangleFields(4),
   settingNames: PIECING_SETTING_NAMES,
 
   compute(inputs, measure) {

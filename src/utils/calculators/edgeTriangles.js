@@ -1,6 +1,12 @@
 import { formatCount } from '../measure/index.js';
 import { getYardageValues } from '../needs/fabricNeed.js';
 import { DIAGONAL_FACTOR, getAllowanceIn, getEdgeSashingIn } from '../piecing/index.js';
+import {
+  BLOCK_FIELD,
+  defineCountField,
+  EDGE_CORNERSTONES_FIELD,
+  OPTIONAL_SASHING_FIELD,
+} from './commonFields.js';
 import { createDiagonalCut, createPanel, createSquarePanel } from './diagrams/methodShapes.js';
 import { createOnPointDrawing } from './diagrams/setShapes.js';
 import { planFabrics } from './fabricResults.js';
@@ -29,6 +35,15 @@ const KINDS = {
     grain: 'two short sides',
   },
 };
+
+export function defineEdgeTriangleFields(defaultCount) {
+  return [
+    BLOCK_FIELD,
+    defineCountField(defaultCount, ['triangles']),
+    OPTIONAL_SASHING_FIELD,
+    EDGE_CORNERSTONES_FIELD,
+  ];
+}
 
 /** The steps that size and cut `square` for triangles of `kind`, 'setting' or 'corner'. */
 export function createEdgeTriangleSteps(kind, set, square, measure) {

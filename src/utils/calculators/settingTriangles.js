@@ -1,12 +1,6 @@
 import { getSettingTriangleCuts } from '../piecing/index.js';
-import {
-  BLOCK_FIELD,
-  defineCountField,
-  EDGE_CORNERSTONES_FIELD,
-  OPTIONAL_SASHING_FIELD,
-  PIECING_SETTING_NAMES,
-} from './commonFields.js';
-import { createEdgeTriangleResult } from './edgeTriangles.js';
+import { PIECING_SETTING_NAMES } from './commonFields.js';
+import { createEdgeTriangleResult, defineEdgeTriangleFields } from './edgeTriangles.js';
 
 export const settingTriangles = {
   key: 'setting_triangles',
@@ -15,7 +9,7 @@ export const settingTriangles = {
   summary: 'For the sides of an on-point quilt',
   keywords: ['side triangles', 'edge triangles', 'diagonal set'],
   motif: 'settingTriangles',
-  fields: [BLOCK_FIELD, defineCountField(14, ['triangles']), OPTIONAL_SASHING_FIELD, EDGE_CORNERSTONES_FIELD],
+  fields: defineEdgeTriangleFields(14),
   settingNames: PIECING_SETTING_NAMES,
 
   compute(inputs, measure) {

@@ -6,7 +6,7 @@ import { Screen } from '../../components/Screen.jsx';
 import { findCalculator } from '../../utils/calculators/index.js';
 import { getVisibleFields } from '../../utils/fields/validateFields.js';
 import { MainFields, MoreOptions } from './CalculatorFields.jsx';
-import { LiveResult, PENDING_HEADLINE } from './LiveResult.jsx';
+import { LiveResult, useDisplayedAnswer } from './LiveResult.jsx';
 import { useCalculatorForm } from './useCalculatorForm.js';
 import { useSavedCalculation } from './useSavedCalculation.js';
 
@@ -25,6 +25,7 @@ function Calculator({ calculator, params }) {
   const navigation = useNavigation();
   const form = useCalculatorForm(calculator, params);
   const calculation = useSavedCalculation(calculator, form, params.calculationId);
+  const answer = useDisplayedAnswer(form);
   const [isPickingProject, setIsPickingProject] = useState(false);
   const { result, lastAnswer, projectId } = form;
   // The project comes first only where it fills in the fields right under it.
@@ -59,14 +60,14 @@ function Calculator({ calculator, params }) {
   return (
     <Screen
       title={calculator.title}
-      keyboardSummary={result ? result.headline : PENDING_HEADLINE}
+      keyboardSummary={answer.headline}
       headerActions={calculation.isSavedToProject ? [deleteAction] : []}
       footerActions={footerActions}
     >
       {startsWithQuiltSize && <ProjectSelectField value={projectId} onChange={form.selectProject} />}
       <MainFields calculator={calculator} form={form} />
       {!calculator.hasOwnUnits && <MoreOptions calculator={calculator} form={form} />}
-      <LiveResult result={result} lastAnswer={lastAnswer} />
+      <LiveResult answer={answer} lastAnswer={lastAnswer} />
       {!startsWithQuiltSize && <ProjectSelectField value={projectId} onChange={form.linkProject} />}
       {isPickingProject && (
         <ProjectPickerDialog

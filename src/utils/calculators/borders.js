@@ -6,7 +6,7 @@ import { joinPhrases } from '../text/joinPhrases.js';
 import { defineExample, GRAIN_FIELD, PIECING_SETTING_NAMES, QUILT_SIZE_FIELDS } from './commonFields.js';
 import { describeAllowance } from './commonSteps.js';
 import { BORDER_TONES, CORNER_SQUARE_TONE, createBorderDiagram } from './diagrams/borderDiagram.js';
-import { planFabrics } from './fabricResults.js';
+import { planFabricsInSlices } from './fabricResults.js';
 
 const MAX_BORDER_WIDTH_IN = 30;
 
@@ -126,9 +126,9 @@ export const borders = {
   ],
   settingNames: PIECING_SETTING_NAMES,
 
-  compute(inputs, measure) {
+  *computeInSlices(inputs, measure) {
     const cuts = getBorderCuts(inputs, measure);
-    const cutting = planFabrics(listFabrics(cuts.borders), 'borders', measure);
+    const cutting = yield* planFabricsInSlices(listFabrics(cuts.borders), 'borders', measure);
     if (cutting.errors) return cutting;
     const borderValues = cuts.borders.map(({ pieces, cornerPieces, outer, ...sizes }, index) => {
       const need = cutting.needs[index];

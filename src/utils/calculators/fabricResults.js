@@ -1,6 +1,8 @@
 import { MAX_PIECE_COUNT } from '../../constants/limits.js';
+import { runToCompletion } from '../async/slices.js';
+import { searchStripLayout } from '../cutting/index.js';
 import { formatCount, isAtMost } from '../measure/index.js';
-import { createPiecesNeed, getBuyLengthIn } from '../needs/fabricNeed.js';
+import { createFabricNeed, getBuyLengthIn } from '../needs/fabricNeed.js';
 import { countPieces } from '../piecing/index.js';
 import { joinPhrases } from '../text/joinPhrases.js';
 
@@ -11,7 +13,7 @@ export function describePiece({ widthIn, lengthIn, count, label }, measure) {
 }
 
 /** The user never typed these pieces, so a refusal names what their inputs led to. */
-function createNeed({ role, pieces, directional = false }, measure) {
+function* searchNeed({ role, pieces, directional = false }, measure) {
   const { usableWidthIn } = measure;
   const widePiece = pieces.find(piece => !isAtMost(Math.min(piece.widthIn, piece.lengthIn), usableWidthIn));
   if (widePiece) {
@@ -24,18 +26,21 @@ function createNeed({ role, pieces, directional = false }, measure) {
       error: `That takes ${countPieces(pieces)} pieces of one fabric. The limit is ${MAX_PIECE_COUNT}`,
     };
   }
-  return createPiecesNeed({ role, pieces, directional, fabricWidthIn: usableWidthIn });
+  const { lengthIn, error } = yield* searchStripLayout({ pieces, usableWidthIn, directional });
+  return error
+    ? { error }
+    : createFabricNeed({ role, lengthIn, fabricWidthIn: usableWidthIn, pieces, directional });
 }
 
-/**
- * Plans the cutting of `fabrics`, each `{ role, tone, pieces, directional? }`, skipping any without pieces.
- * Returns the `needs` and `fabrics` properties of a result, or `{ errors }` on the field `errorFieldName`.
- */
-export function planFabrics(fabrics, errorFieldName, measure) {
+/** `planFabrics` as a sliced task, for fabrics with several sizes. */
+export function* planFabricsInSlices(fabrics, errorFieldName, measure) {
   const usedFabrics = fabrics.filter(fabric => fabric.pieces.length > 0);
-  const needs = usedFabrics.map(fabric => createNeed(fabric, measure));
-  const failure = needs.find(need => need.error);
-  if (failure) return { errors: { [errorFieldName]: failure.error } };
+  const needs = [];
+  for (const fabric of usedFabrics) {
+    const need = yield* searchNeed(fabric, measure);
+    if (need.error) return { errors: { [errorFieldName]: need.error } };
+    needs.push(need);
+  }
   return {
     needs,
     fabrics: usedFabrics.map(({ role, tone, pieces }, index) => ({
@@ -45,4 +50,12 @@ export function planFabrics(fabrics, errorFieldName, measure) {
       detail: joinPhrases(pieces.map(piece => describePiece(piece, measure))),
     })),
   };
+}
+
+/**
+ * Plans the cutting of `fabrics`, each `{ role, tone, pieces, directional? }`, skipping any without pieces.
+ * Returns the `needs` and `fabrics` properties of a result, or `{ errors }` on the field `errorFieldName`.
+ */
+export function planFabrics(fabrics, errorFieldName, measure) {
+  return runToCompletion(planFabricsInSlices(fabrics, errorFieldName, measure));
 }

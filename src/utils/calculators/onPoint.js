@@ -10,7 +10,7 @@ import {
 import { createOnPointDrawing, SET_TONES } from './diagrams/setShapes.js';
 import { createSizedDiagram } from './diagrams/sizedDiagram.js';
 import { createEdgeTriangleSteps } from './edgeTriangles.js';
-import { planFabrics } from './fabricResults.js';
+import { planFabricsInSlices } from './fabricResults.js';
 import { createSetSizeFailure, isWithinQuiltLimit } from './quiltLimit.js';
 import { listSashingFabrics } from './sashing.js';
 
@@ -42,11 +42,11 @@ export const onPoint = {
   fields: [BLOCK_FIELD, OPTIONAL_SASHING_FIELD, ...BLOCK_COUNT_FIELDS, EDGE_CORNERSTONES_FIELD],
   settingNames: PIECING_SETTING_NAMES,
 
-  compute(set, measure) {
+  *computeInSlices(set, measure) {
     const size = getOnPointSetSize(set, measure);
     if (!isWithinQuiltLimit(size)) return createSetSizeFailure(size, measure);
     const cuts = getOnPointSetCuts(set, measure);
-    const cutting = planFabrics(
+    const cutting = yield* planFabricsInSlices(
       [
         { role: 'Edge triangles', tone: SET_TONES.triangle, pieces: cuts.trianglePieces },
         ...listSashingFabrics(cuts),

@@ -9,7 +9,7 @@ import { BLOCK_COUNT_FIELDS, BLOCK_FIELD, defineExample, PIECING_SETTING_NAMES }
 import { describeAllowance } from './commonSteps.js';
 import { createStraightSetShapes, SET_TONES } from './diagrams/setShapes.js';
 import { createSizedDiagram } from './diagrams/sizedDiagram.js';
-import { planFabrics } from './fabricResults.js';
+import { planFabricsInSlices } from './fabricResults.js';
 import { createSetSizeFailure, isWithinQuiltLimit } from './quiltLimit.js';
 
 /** The fabrics of a straight or on-point set's sashing, for planFabrics. */
@@ -76,11 +76,11 @@ export const sashing = {
   ],
   settingNames: PIECING_SETTING_NAMES,
 
-  compute(set, measure) {
+  *computeInSlices(set, measure) {
     const size = getStraightSetSize(set);
     if (!isWithinQuiltLimit(size)) return createSetSizeFailure(size, measure);
     const cuts = getStraightSashingCuts(set, measure);
-    const cutting = planFabrics(listSashingFabrics(cuts), 'sashingIn', measure);
+    const cutting = yield* planFabricsInSlices(listSashingFabrics(cuts), 'sashingIn', measure);
     if (cutting.errors) return cutting;
     const { formatLength } = measure;
     const cutWidthIn = getCutSizeIn('patch', set.sashingIn, measure);

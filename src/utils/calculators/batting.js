@@ -146,7 +146,7 @@ export const batting = {
       needs: [createFabricNeed({ role: 'Batting', kind: 'batting', ...purchase.need })],
       tip:
         purchase.joins.length > 0
-          ? 'Butt the edges together and join them with a wide zigzag. An overlap would leave a ridge.'
+          ? `Join the lengths edge to edge with a wide zigzag. A roll at least ${formatLength(Math.min(cut.widthIn, cut.lengthIn))} wide would need no join.`
           : null,
     };
   },

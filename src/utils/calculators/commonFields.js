@@ -60,6 +60,14 @@ export const BINDING_STRIP_FIELD = {
   keywords: ['strip'],
 };
 
+export const FINISHED_SIZE_FIELD = {
+  name: 'finishedIn',
+  type: 'length',
+  label: 'Finished size',
+  ...defineExample(4, 10),
+  keywords: ['finished'],
+};
+
 export const TRIM_FIELD = {
   name: 'trim',
   type: 'toggle',

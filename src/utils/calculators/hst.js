@@ -1,6 +1,6 @@
 import { getYardageValues } from '../needs/fabricNeed.js';
 import { getAllowanceIn, getHalfSquareCuts, HALF_SQUARE_TRIM_IN, TRIM_IN } from '../piecing/index.js';
-import { defineCountField, defineExample, PIECING_SETTING_NAMES, TRIM_FIELD } from './commonFields.js';
+import { defineCountField, FINISHED_SIZE_FIELD, PIECING_SETTING_NAMES, TRIM_FIELD } from './commonFields.js';
 import { createUnfinishedSizeStep, describeAllowance, describeUnitCount } from './commonSteps.js';
 import { createHalfSquareDiagrams, DARK_TONE, LIGHT_TONE } from './diagrams/unitDiagrams.js';
 import { planFabrics } from './fabricResults.js';
@@ -34,13 +34,7 @@ export const hst = {
   keywords: ['HST', 'magic 8', 'magic eight', 'triangle squares', 'pinwheel'],
   motif: 'halfSquare',
   fields: [
-    {
-      name: 'finishedIn',
-      type: 'length',
-      label: 'Finished size',
-      ...defineExample(4, 10),
-      keywords: ['finished'],
-    },
+    FINISHED_SIZE_FIELD,
     defineCountField(24, ['units', 'triangles', 'HST']),
     {
       name: 'atATime',

@@ -1,6 +1,6 @@
 import { getYardageValues } from '../needs/fabricNeed.js';
 import { getQuarterSquareCuts, TRIM_IN } from '../piecing/index.js';
-import { defineCountField, defineExample, PIECING_SETTING_NAMES, TRIM_FIELD } from './commonFields.js';
+import { defineCountField, FINISHED_SIZE_FIELD, PIECING_SETTING_NAMES, TRIM_FIELD } from './commonFields.js';
 import { createUnfinishedSizeStep, describeAllowance, describeUnitCount } from './commonSteps.js';
 import { createQuarterSquareDiagrams, QUARTER_TONES } from './diagrams/unitDiagrams.js';
 import { planFabrics } from './fabricResults.js';
@@ -27,13 +27,7 @@ export const qst = {
   keywords: ['QST', 'hourglass', 'hour glass', 'Ohio star'],
   motif: 'quarterSquare',
   fields: [
-    {
-      name: 'finishedIn',
-      type: 'length',
-      label: 'Finished size',
-      ...defineExample(4, 10),
-      keywords: ['finished'],
-    },
+    FINISHED_SIZE_FIELD,
     defineCountField(16, ['units', 'triangles', 'QST', 'hourglass']),
     {
       name: 'fabricCount',

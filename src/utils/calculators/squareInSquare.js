@@ -2,6 +2,7 @@ import { getSquareInSquareCuts, TRIM_IN } from '../piecing/index.js';
 import {
   defineCountField,
   defineExample,
+  FINISHED_SIZE_FIELD,
   PIECING_SETTING_NAMES,
   STITCH_AND_FLIP_OPTION,
   TRIM_FIELD,
@@ -36,13 +37,7 @@ export const squareInSquare = {
   keywords: ['SIAS', 'economy block', 'diamond in a square', 'snowball'],
   motif: 'diamond',
   fields: [
-    {
-      name: 'finishedIn',
-      type: 'length',
-      label: 'Finished size',
-      ...defineExample(6, 15),
-      keywords: ['finished'],
-    },
+    { ...FINISHED_SIZE_FIELD, ...defineExample(6, 15) },
     defineCountField(12, ['units', 'blocks']),
     {
       name: 'method',

@@ -1,14 +1,14 @@
-import { readFileSync } from 'node:fs';
 import { decodePDFRawStream, PDFDocument, PDFName } from 'pdf-lib';
 import { FONTS } from '../../src/constants/theme.js';
+import { readFontAsset } from './fileServices.js';
 
-const readFontFile = fontName => readFileSync(`assets/fonts/${fontName}.ttf`);
-
-export const readFont = async fontName => new Uint8Array(readFontFile(fontName));
+export const readFont = async fontName => readFontAsset(fontName);
 
 /** The bundled fonts by name, in base64, for a Hermes entry. */
 export function readFontsAsBase64() {
-  return Object.fromEntries(Object.values(FONTS).map(name => [name, readFontFile(name).toString('base64')]));
+  return Object.fromEntries(
+    Object.values(FONTS).map(name => [name, Buffer.from(readFontAsset(name)).toString('base64')]),
+  );
 }
 
 const decodeStream = stream => Buffer.from(decodePDFRawStream(stream).decode()).toString('latin1');

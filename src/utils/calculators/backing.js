@@ -44,7 +44,7 @@ export const backing = {
   key: 'backing',
   title: 'Backing',
   group: 'Finishing',
-  summary: 'Panels, seams and yardage for the back',
+  summary: 'Panels, seams and yardage',
   keywords: ['back', 'wide-back', 'wideback', '108', 'lining', 'minky'],
   motif: 'rails',
   fields: [
@@ -112,7 +112,7 @@ export const backing = {
     { ...REPEAT_FIELD, name: 'repeatIn', label: 'Repeat along fabric', keywords: ['repeat'] },
     { ...REPEAT_FIELD, name: 'crossRepeatIn', label: 'Repeat across fabric' },
   ],
-  settingNames: ['usableWidthIn', 'wideBackWidthIn', 'squaringAllowanceIn'],
+  settingNames: ['usableWidthIn', 'wideBackWidthIn', 'squaringAllowanceIn', 'buyingUnits'],
 
   /** The result also holds `layout` (see finishing/backing/layouts.js). */
   compute(inputs, measure) {

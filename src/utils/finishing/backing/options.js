@@ -1,4 +1,4 @@
-import { EPSILON, roundPurchase } from '../../measure/index.js';
+import { EPSILON, isAtMost, roundPurchase } from '../../measure/index.js';
 import { createFabricNeed, getBuyLengthIn } from '../../needs/fabricNeed.js';
 import {
   BACKING_SEAM_IN,
@@ -27,7 +27,8 @@ function createRequests(inputs, type, measure) {
   const shared = { type, fabricWidthIn, overhangIn, directional, repeatIn, crossRepeatIn };
   const upright = { ...shared, isTurned: false, spanIn: backWidthIn, runIn: backLengthIn };
   const turned = { ...shared, isTurned: true, spanIn: backLengthIn, runIn: backWidthIn };
-  return directional ? [upright] : [upright, turned];
+  const isSquarePiece = backWidthIn === backLengthIn && isAtMost(backWidthIn, fabricWidthIn);
+  return directional || isSquarePiece ? [upright] : [upright, turned];
 }
 
 /**

@@ -233,7 +233,8 @@ test('a CSV import can be undone', async ({ page }) => {
   await chooseCsv(page, CSV_LINES);
   await getButton(page, 'Add 3 fabrics').click();
   await getButton(page, 'Undo').click();
-  await expect.poll(() => readFabricValues(page)).toEqual([]);
+  await expect(getButton(page, 'Import a spreadsheet')).toBeVisible();
+  expect(await readFabricValues(page)).toEqual([]);
 });
 
 test('a CSV that is not UTF-8 is refused with how to save it', async ({ page }) => {

@@ -1,48 +1,60 @@
 import { isTopicTerm } from './language/terms.js';
 import { hasRequiredInputs } from './math/createRequest.js';
+import { isComplete } from './math/readTurn.js';
 
-/** A written answer this close is preferred to a calculation that was not plainly asked for. */
+// Many messages name a calculator's subject without wanting a calculation: "why are my 4 in borders wavy?"
+// These rules choose between the `turn` of readTurn and `match`, the closest written answer.
+
 const CLOSE_MATCH_SCORE = 0.6;
-/** Without a quilting word, a message with more words than this outside the math is about something else. */
+const EXACT_MATCH_SCORE = 0.95;
+/** Without a quilting word, a message with more terms than this outside the math is about something else. */
 const MAX_OTHER_TERMS = 3;
 
-const isComplete = turn => turn.unassigned.length === 0 && turn.requests.every(hasRequiredInputs);
-const isBare = message => message.otherTerms.length === 0 && !message.asksForAdvice;
+const isOnlyMath = message => message.otherTerms.length === 0 && !message.asksForAdvice;
+const matchesOtherTerms = (match, message) =>
+  message.otherTerms.some(term => match.subjectTerms.includes(term));
 
 /** Whether the numbers in `message` are about a quilt at all, unlike "paint for a 12 x 14 room". */
 export function isQuiltMath(turn, message) {
-  if (message.otherTerms.length === 0 || message.terms.some(isTopicTerm)) return true;
-  const hasFigures = turn.requests.length > 0 && isComplete(turn);
-  return hasFigures && message.otherTerms.length <= (message.hasNumbers ? MAX_OTHER_TERMS : 0);
+  if (message.otherTerms.length === 0 || message.terms.some(isTopicTerm) || message.confirms) return true;
+  return isComplete(turn) && message.hasNumbers && message.otherTerms.length <= MAX_OTHER_TERMS;
 }
 
 /** Whether `message` asks for its calculation so plainly that the written answers need no search. */
 export function plainlyAsksForCalculation(turn, message) {
-  if (message.hasNumbers) return message.asksForAmount || isBare(message);
+  if (message.hasNumbers && message.asksForAmount) return true;
   if (!isComplete(turn)) return false;
-  if ((message.asksForAmount || isBare(message)) && message.mentions.some(({ kind }) => kind === 'bed'))
-    return true;
-  return isBare(message) && (message.continuesEarlier || (turn.isFollowUp && !message.asksForAmount));
+  if (turn.isFollowUp && message.confirms) return true;
+  const namesBed = message.mentions.some(({ kind }) => kind === 'bed');
+  if (namesBed && message.asksForAmount) return true;
+  if (!isOnlyMath(message)) return false;
+  if (namesBed || message.continuesEarlier) return true;
+  // Unlike "with a wide back?", a follow-up such as "my blocks only measure 12" may be a new subject.
+  return turn.isFollowUp ? !message.hasNumbers && !message.asksForAmount : message.hasNumbers;
 }
 
-/** Whether the calculation of `turn` suits `message` better than `match`, its closest written answer. */
-export function prefersCalculation(turn, message, match) {
-  if (!match) return message.hasNumbers || message.asksForAmount || message.otherTerms.length === 0;
+/** "How much does cotton shrink?" has a written answer, and "how much binding?" does not. */
+function answersAmountQuestion(match, message, turn) {
+  const isAboutMatch = match.isSameQuestion || matchesOtherTerms(match, message) || message.asksForWidth;
+  return match.score >= CLOSE_MATCH_SCORE && (isAboutMatch || Boolean(turn.isFollowUp));
+}
+
+function answersQuestionWithNumbers(match, message, turn) {
   const isCloseMatch = match.score >= CLOSE_MATCH_SCORE;
-  const matchesOtherTerms = message.otherTerms.some(term => match.subjectTerms.includes(term));
-  if (message.asksForAmount)
-    return !(
-      isCloseMatch &&
-      (match.isSameQuestion || matchesOtherTerms || (message.asksForWidth && !message.hasNumbers))
-    );
-  if (!message.hasNumbers) {
-    return isComplete(turn) && isBare(message) && !(match.isSameQuestion && message.terms.length > 1);
-  }
-  if (turn.requests.length > 0 && isComplete(turn)) {
-    const asksSomethingElse =
-      matchesOtherTerms && (match.isSameQuestion || (isCloseMatch && message.asksForAdvice));
-    return message.asksForChoice || !asksSomethingElse;
+  const mayBeAboutWords = turn.isFollowUp ? message.terms.length > 1 : message.asksForDefinition;
+  if (mayBeAboutWords && match.score >= EXACT_MATCH_SCORE) return true;
+  if (isComplete(turn)) {
+    const isAboutMatch = match.isSameQuestion || (isCloseMatch && message.asksForAdvice);
+    return !message.asksForChoice && matchesOtherTerms(match, message) && isAboutMatch;
   }
   const hasSizes = turn.requests.length > 0 && turn.requests.every(hasRequiredInputs);
-  return !message.asksForAdvice && (!matchesOtherTerms || (hasSizes && !isCloseMatch));
+  return message.asksForAdvice || (matchesOtherTerms(match, message) && (isCloseMatch || !hasSizes));
+}
+
+/** Whether the calculation suits `message` better than `match`, which may be undefined. */
+export function prefersCalculation(turn, message, match) {
+  if (!match) return message.hasNumbers || message.asksForAmount || message.otherTerms.length === 0;
+  if (message.asksForAmount) return !answersAmountQuestion(match, message, turn);
+  if (message.hasNumbers) return !answersQuestionWithNumbers(match, message, turn);
+  return isComplete(turn) && isOnlyMath(message) && !(match.isSameQuestion && message.terms.length > 1);
 }

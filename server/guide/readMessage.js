@@ -4,6 +4,9 @@ import { tokenize } from './language/tokenize.js';
 import { isNamedSize, isYardage, readMentions } from './mentions/readMentions.js';
 import { correctWord, isMathTerm } from './vocabulary.js';
 
+/** Enough for a cutting list of eight sizes, each with its count. */
+const MAX_MENTION_COUNT = 18;
+
 function createOutline(tokens, mentions) {
   // "No sashing" does not make sashing the subject.
   const isNegated = index => /^(no|not|without)$/.test(tokens[index - 1]?.text);
@@ -12,7 +15,11 @@ function createOutline(tokens, mentions) {
     terms.fill(null, mention.start, mention.end);
     terms[mention.start] = isYardage(mention) ? 'YARDAGE' : mention.kind.toUpperCase();
   }
-  return { outlineTerms: terms, outline: terms.filter(Boolean).join(' ') };
+  return {
+    wordCount: terms.filter(term => /^[a-z]/.test(term ?? '')).length,
+    outlineTerms: terms,
+    outline: terms.filter(Boolean).join(' '),
+  };
 }
 
 /**
@@ -22,10 +29,13 @@ function createOutline(tokens, mentions) {
  *   otherTerms        those that no calculation uses
  *   outline           its terms, with each mention replaced by its kind: "backing for a SIZE quilt"
  *   outlineTerms      the same by token index
+ *   wordCount         the number of words outside its mentions
  */
 export function readMessage(text, units) {
   const tokens = tokenize(text, correctWord);
-  const mentions = readMentions(tokens, units);
+  const allMentions = readMentions(tokens, units);
+  const hasTooManyMentions = allMentions.length > MAX_MENTION_COUNT;
+  const mentions = hasTooManyMentions ? [] : allMentions;
   const numericMentions = mentions.filter(mention => !isNamedSize(mention));
   const terms = getContentTerms(tokens);
   return {
@@ -35,6 +45,7 @@ export function readMessage(text, units) {
     mentions,
     terms,
     otherTerms: terms.filter(term => !isMathTerm(term)),
+    hasTooManyMentions,
     hasNumbers: numericMentions.length > 0,
   };
 }

@@ -1,12 +1,15 @@
 import MiniSearch from 'minisearch';
 import { ANSWERS } from './answers/index.js';
+import { QUALIFIER_WORDS } from './language/lexicon.js';
 import { readQuestionForm } from './language/questionForm.js';
-import { getContentTerms, isTopicTerm } from './language/terms.js';
+import { getContentTerms, getTerm, isTopicTerm } from './language/terms.js';
 import { tokenize } from './language/tokenize.js';
 
 const FIELD_WEIGHTS = { questions: 1, keywords: 0.9, text: 0.45 };
 const CANDIDATE_COUNT = 12;
 const UNKNOWN_TERM_WEIGHT = 3.5;
+const WEAK_TERM_FACTOR = 0.45;
+const QUALIFIER_TERMS = new Set([...QUALIFIER_WORDS].map(getTerm));
 /** The share of a score that depends on how fully the query contains one of the answer's questions. */
 const QUESTION_MATCH_SHARE = 0.4;
 /** "How much binding?" and "What is binding?" have the same terms, but only one asks for an amount. */
@@ -55,12 +58,16 @@ for (const { questions, keywords, text } of documents) {
 }
 const SUBJECT_TERMS = new Set(documents.flatMap(({ questions, keywords }) => [...questions, ...keywords]));
 
-/** Returns the inverse document frequency of `term`, reduced when it occurs only in the text of answers. */
-function getTermWeight(term) {
-  if (!documentFrequencies.has(term)) return UNKNOWN_TERM_WEIGHT;
-  const weight = Math.log(1 + documents.length / (1 + documentFrequencies.get(term)));
-  return SUBJECT_TERMS.has(term) ? weight : weight * FIELD_WEIGHTS.text;
-}
+/** Each term's inverse document frequency, reduced for a qualifier and for a term that only the text of answers has. */
+const TERM_WEIGHTS = new Map(
+  Array.from(documentFrequencies, ([term, frequency]) => {
+    const weight = Math.log(1 + documents.length / (1 + frequency));
+    const isSubject = SUBJECT_TERMS.has(term) && !QUALIFIER_TERMS.has(term);
+    return [term, isSubject ? weight : weight * WEAK_TERM_FACTOR];
+  }),
+);
+
+const getTermWeight = term => TERM_WEIGHTS.get(term) ?? UNKNOWN_TERM_WEIGHT;
 
 /** Returns the mean of `getValue` over `terms`, weighted by each term's rarity. */
 function getWeightedMean(terms, getValue) {
@@ -104,9 +111,14 @@ function isConfident({ score, questionCoverage, subjectTerms }, { terms }) {
   return score >= MIN_SCORE && (unknownCount === 0 || subjectWeight >= MIN_SUBJECT_WEIGHT);
 }
 
+function isPlausible({ score }, { terms }) {
+  return score >= MIN_SCORE && terms.every(term => documentFrequencies.has(term));
+}
+
 /**
  * Returns the written answers that fit `message` (see readMessage), best first, each as:
  *   answer, score   the score is 0 to 1
+ *   isConfident     false for an answer that is only plausible
  *   isSameQuestion  whether the message contains one of the answer's own questions
  *   subjectTerms    the message's terms that are in the answer's questions or keywords
  */
@@ -115,6 +127,7 @@ export function searchAnswers(message) {
     .search(message.terms.join(' '))
     .slice(0, CANDIDATE_COUNT)
     .map(candidate => scoreCandidate(candidate, message))
-    .filter(match => isConfident(match, message))
+    .map(match => ({ ...match, isConfident: isConfident(match, message) }))
+    .filter(match => match.isConfident || isPlausible(match, message))
     .sort((first, second) => second.score - first.score);
 }

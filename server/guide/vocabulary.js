@@ -10,7 +10,7 @@ import { REGION_WORDS } from './mentions/namedSizes.js';
 import { SMALL_TALK_WORDS } from './smallTalk.js';
 
 const MEASURING_WORDS = `inch foot yard centimeter millimeter meter metric cent dollar buck pound quid pence euro
-  many size buy cost change without calculate convert amount dimensions same instead number enough quilt total add regular normal`;
+  many size buy cost change without calculate convert amount dimensions same instead number enough quilt total add regular normal usual usually typical typically average`;
 
 const listDeclaredPhrases = ({ title, label, keywords = [], fields = [], options = [] }) => [
   title ?? label,

@@ -47,7 +47,7 @@ export const expectNoFigures = pattern => reply => {
   assert.doesNotMatch(reply.text, /suggestion/);
 };
 
-export const expectOffTopic = () => expectText(/only help with (the )?quilting/);
+export const expectOffTopic = () => expectText(/only help with quilting and the app/);
 export const expectUnsure = () => expectText(/not sure/, /support/);
 
 export const createSize = (widthIn, lengthIn) => ({ widthIn, lengthIn });

@@ -10,6 +10,9 @@ export const BATTING_ANSWERS = [
       'What goes inside a quilt?',
       'What kind of batting is best for a bed quilt?',
       'What is 80/20 batting?',
+      'What batting should a beginner use?',
+      'Which batting for a throw or lap quilt?',
+      'Which batting for machine quilting?',
     ],
     keywords: 'types kind choose difference blend fiber bamboo bed everyday filler',
     text: 'Batting (or wadding) is the quilt’s middle layer. Cotton is flat and breathable, and it crinkles. Polyester is light and puffy, and it doesn’t shrink. Wool is the warmest for its weight, and bamboo drapes softly. An 80/20 cotton blend suits most quilts. The Batting Helper can choose for yours.',
@@ -65,7 +68,12 @@ export const BATTING_ANSWERS = [
   },
   {
     id: 'loft',
-    questions: ['What is loft?', 'Should I use high or low loft batting?', 'How do I get a puffy quilt?'],
+    questions: [
+      'What is loft?',
+      'Should I use high or low loft batting?',
+      'How do I get a puffy quilt?',
+      'Can I use two layers of batting?',
+    ],
     keywords: 'thick thickness fluffy double layers',
     text: 'Loft is the batting’s thickness. Low loft is thin, flat and easy to quilt at home. High loft is thick and puffy: it shows off the stitching and suits tied quilts, but it’s bulky under the needle. For show quilts, many layer wool over cotton.',
     link: LINKS.battingHelper,
@@ -90,7 +98,7 @@ export const BATTING_ANSWERS = [
       'How close should I quilt?',
     ],
     keywords: 'spacing distance close together density batting stitching',
-    text: 'Your batting decides, and its package gives the greatest distance. Typically that’s 2 to 4 in apart for cotton without scrim, about 4 in for wool, polyester and 80/20, and up to 8 or 10 in for cotton with scrim. Closer quilting wears longer but feels stiffer.',
+    text: 'Your batting decides, and its package gives the greatest distance. Typically that’s 2 to 4 in apart for cotton without scrim, about 4 in for most wool, polyester and 80/20, and up to 8 in for needle-punched batting with scrim. Closer quilting wears longer but feels stiffer.',
     link: LINKS.battingHelper,
   },
   {
@@ -111,5 +119,12 @@ export const BATTING_ANSWERS = [
     keywords: 'pack package roll standard',
     text: 'Packaged batting usually comes as crib (45 × 60 in), twin (72 × 90), full (81 × 96), queen (90 × 108) and king (120 × 120), or by the length off a roll. Go by the measurements rather than the name, since you need 4 in extra on each side.',
     link: createCalculatorLink('batting'),
+  },
+  {
+    id: 'batting-hand',
+    questions: ['Which batting is best for hand quilting?'],
+    keywords: 'needle easy',
+    text: 'For hand quilting, choose a thin batting with no scrim. Wool and low-loft polyester needle most easily. Cotton gives the flat, antique look, but drags more on the needle.',
+    link: LINKS.battingHelper,
   },
 ];

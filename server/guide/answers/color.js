@@ -36,6 +36,7 @@ export const COLOR_ANSWERS = [
       'How do I make the design pop?',
       'My design does not show up',
       'Everything blends together in my quilt',
+      'All my fabrics are medium',
     ],
     keywords: 'dull boring mushy washed out lost stand star',
     text: 'That’s nearly always too many fabrics of medium value. The colors differ, but without light and dark there’s no contrast, and the shapes blend. Photograph them in Value Check, then swap one of each blending pair for something clearly lighter or darker.',
@@ -43,7 +44,12 @@ export const COLOR_ANSWERS = [
   },
   {
     id: 'print-scale',
-    questions: ['How do I mix prints?', 'My quilt looks too busy', 'What is a blender fabric?'],
+    questions: [
+      'How do I mix prints?',
+      'My quilt looks too busy',
+      'What is a blender fabric?',
+      'What are solids?',
+    ],
     keywords: 'scale solids large small floral tonal chaotic',
     text: 'Vary the scale: one large print, a few medium ones, and small prints, solids or blenders (tone-on-tone prints that read as solid) to rest the eye. Keep large prints for large pieces, and put something quiet between two busy fabrics.',
     link: LINKS.valueCheck,
@@ -60,5 +66,12 @@ export const COLOR_ANSWERS = [
     questions: ['What color should my binding be?', 'How do I choose a border or binding fabric?'],
     keywords: 'frame pick',
     text: 'A dark binding or border frames the quilt and hides wear; one that matches the background lets the design float. Repeating a color from the blocks always works, and so does a stripe. Tuck each candidate under the edge with only a sliver showing, and step back.',
+  },
+  {
+    id: 'fabric-count',
+    questions: ['How many fabrics should I use in a quilt?', 'How many colors should a quilt have?'],
+    keywords: 'different prints',
+    text: 'Two fabrics with good contrast are enough, and five to eight make a rich quilt that’s still easy to balance: one focus print, a background, and a few lights, mediums and darks. In a scrap quilt, the more the better.',
+    link: LINKS.valueCheck,
   },
 ];

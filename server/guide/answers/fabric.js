@@ -7,8 +7,10 @@ export const FABRIC_ANSWERS = [
       'Should I prewash my fabric?',
       'Do I need to wash fabric before cutting?',
       'Should I wash fabric first?',
+      'What happens if I do not prewash?',
     ],
-    keywords: 'preshrink new unwashed sewing using starting yardage beforehand ahead prior necessary launder',
+    keywords:
+      'preshrink new unwashed sewing using starting yardage beforehand ahead prior necessary launder cotton',
     text: 'It’s your choice. Prewashing lets fabric shrink and lose loose dye first, so do it for reds, dark colors, batiks and flannel, which bleed or shrink the most. Unwashed fabric is crisper to cut and gives more crinkle. Never prewash small precuts, and treat all the fabrics in one quilt alike.',
     link: createCalculatorLink('shrinkage'),
   },
@@ -38,6 +40,7 @@ export const FABRIC_ANSWERS = [
       'What kind of fabric is best for quilting?',
       'Can I mix different types of fabric?',
       'What fabric should I use?',
+      'What is quilting cotton?',
     ],
     keywords: 'quality cotton linen polycotton lawn silk cheap',
     text: 'Medium-weight 100% cotton, sold as quilting cotton, is the easiest: it presses crisply and frays little. Good cloth feels smooth, and you can’t see much through it. Linen, lawn and blends can be mixed in if you prewash everything, since they shrink differently.',
@@ -69,7 +72,7 @@ export const FABRIC_ANSWERS = [
   },
   {
     id: 'selvage',
-    questions: ['What is the selvage?', 'Do I have to cut off the selvages?'],
+    questions: ['What is the selvage?', 'Do I have to cut off the selvages?', 'Can I leave the selvage on?'],
     keywords: 'remove leave dots',
     text: 'The selvage (or selvedge) is the tightly woven edge along each side of the fabric, often printed with its name. Trim it off before you sew, even on a back: it shrinks differently and puckers seams.',
   },
@@ -112,7 +115,11 @@ export const FABRIC_ANSWERS = [
   },
   {
     id: 'whole-quilt-fabric',
-    questions: ['How much fabric do I need for a quilt?', 'How many yards for a whole quilt top?'],
+    questions: [
+      'How much fabric do I need for a quilt?',
+      'How much fabric should I buy for a quilt?',
+      'How many yards for a whole quilt top?',
+    ],
     keywords: 'total yardage queen king twin throw baby lap make altogether',
     text: 'That depends on the pattern, since more seams take more fabric. As a rough suggestion for the top alone: 2 to 3 yd for a baby quilt, 4 to 6 for a throw, 6 to 8 for a twin, 9 to 12 for a queen and 11 to 14 for a king. For exact amounts, make a quilt plan in your project, or tell me the pieces and how many.',
     link: LINKS.projects,
@@ -145,7 +152,11 @@ export const FABRIC_ANSWERS = [
   },
   {
     id: 'jelly-roll',
-    questions: ['What is a jelly roll?', 'How many strips are in a jelly roll?'],
+    questions: [
+      'What is a jelly roll?',
+      'How many strips are in a jelly roll?',
+      'How much fabric is in a jelly roll?',
+    ],
     keywords: 'size wide big honey bun yardage',
     text: 'A jelly roll is a bundle of strips cut 2½ in by the width of the fabric, usually 40 of them, or about 2¾ yd in all. One makes a top of roughly 50 × 64 in. A honey bun is the same idea with 1½ in strips.',
   },
@@ -171,6 +182,7 @@ export const FABRIC_ANSWERS = [
       'What are precuts?',
       'What sizes do precuts come in?',
       'Where do I measure on a pinked edge?',
+      'What is a fat quarter bundle?',
     ],
     keywords: 'bundle',
     text: 'Precuts are bundles of coordinating fabric in standard sizes: fat quarters (18 × 22 in), fat eighths (9 × 22 in), layer cakes (10 in squares), charm packs (5 in squares) and jelly rolls (2½ in strips). Makers differ on whether the pinked tips count, so measure one first.',
@@ -186,5 +198,11 @@ export const FABRIC_ANSWERS = [
     keywords: 'queen king twin throw baby lap crib',
     text: 'As a rough suggestion for simple patchwork: a baby quilt takes 8 fat quarters, 1 jelly roll or layer cake, or 3 charm packs. A throw takes 18, 2 or 6; a twin 26, 3 or 8; a queen 35, 3 or 11; and a king 41, 4 or 13. Small pieces take more and background fabric fewer, so check your pattern.',
     link: createCalculatorLink('cut_list'),
+  },
+  {
+    id: 'right-side',
+    questions: ['How can I tell the right side of fabric?', 'What is the wrong side of fabric?'],
+    keywords: 'front solid face',
+    text: 'The right side is the one with the brighter, clearer print, and the wrong side is the paler back. Solids and batiks are the same on both, so just pick one. Pieces are sewn right sides together.',
   },
 ];

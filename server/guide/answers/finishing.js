@@ -101,6 +101,7 @@ export const FINISHING_ANSWERS = [
       'Should I sew binding by hand or machine?',
       'How do I finish the edges of a quilt?',
       'How do I attach binding?',
+      'How do I make binding?',
     ],
     keywords: 'attach finish edges double fold french put',
     text: 'Binding is the strip that covers a quilt’s raw edge. Join 2½ in strips on the diagonal, press them in half lengthwise, and sew to the front with a ¼ in seam, mitering each corner. Fold it to the back and stitch by hand, or sew it to the back first and topstitch on the front by machine.',
@@ -205,6 +206,7 @@ export const FINISHING_ANSWERS = [
       'What do longarmers usually charge?',
       'How do I find a longarm quilter?',
       'Is longarm quilting expensive?',
+      'How much does longarming usually cost?',
     ],
     keywords: 'typical average going rate price fair',
     text: 'A longarm is a large machine that moves over a quilt held on a frame, and a longarmer quilts your top on one for a fee. Edge-to-edge designs often run 2 to 3.5 cents a square inch, and custom work more. Your quilt shop or guild will know someone. Give me the size and the rate, and I’ll estimate it.',
@@ -237,5 +239,16 @@ export const FINISHING_ANSWERS = [
     ],
     keywords: 'facing self piping prairie points pillowcase birthing without',
     text: 'There’s more than one way to finish an edge. A facing turns wholly to the back, for a frameless look. A flange adds a thin line of color inside the binding. To self-bind, trim the backing 1 in larger all around, fold it twice over the front and topstitch.',
+  },
+  {
+    id: 'machine-quilting',
+    questions: [
+      'How do I machine quilt?',
+      'Where do I start quilting, in the middle or at the edge?',
+      'My top is finished, what is next?',
+    ],
+    keywords: 'myself own order',
+    text: 'Baste the top, batting and backing together first. Then start quilting near the middle and work outward, so that any fullness moves to the edges. Straight lines with a walking foot are the easiest beginning. Trim the quilt square afterward, and bind it.',
+    link: LINKS.finishPlanner,
   },
 ];

@@ -11,7 +11,8 @@ export const MISHAP_ANSWERS = [
       'My borders ruffle',
       'My quilt top will not lie flat',
     ],
-    keywords: 'wave ruffle flare frill lettuce fullness floppy baggy wobbly pucker friendly frilly',
+    keywords:
+      'wave ruffle flare frill lettuce fullness floppy baggy wobbly pucker friendly frilly ripply ruffly',
     text: 'Wavy borders are longer than the quilt’s middle, usually from sewing on a long strip and trimming it afterward. Take them off, measure the top through the center, and cut both borders to that measurement. Pin the ends, middle and quarters, and ease the rest to fit.',
     link: createCalculatorLink('borders'),
   },
@@ -24,8 +25,11 @@ export const MISHAP_ANSWERS = [
       'Will red fabric bleed?',
       'The colors ran in my quilt',
       'How do I fix a bleed?',
+      'Dye got on the light fabric when I washed it',
+      'How do I test whether a fabric is colorfast?',
     ],
-    keywords: 'bleed color catcher colorfast pink quilt navy leak transfer test vinegar stained',
+    keywords:
+      'bleed color catcher colorfast pink quilt navy leak transfer test vinegar stained dark blue cream',
     text: 'Don’t dry or iron it, since heat sets the dye. Wash it again with several color catchers. If the bleed stays, soak the quilt for about 12 hours, fully submerged, in a bathtub of hot water with dish soap or Synthrapol, then rinse well. An antique needs a conservator instead. Next time, prewash strong colors.',
   },
   {
@@ -37,6 +41,9 @@ export const MISHAP_ANSWERS = [
       'My block does not measure what it should',
       'My blocks are a quarter inch short',
       'My nine patch is smaller than it should be',
+      'My blocks only measure 12 inches',
+      'My blocks are never the right size',
+      'My blocks are not the size that the pattern says',
     ],
     keywords:
       'smaller short uneven measure instead should undersized inconsistent bigger same 1/4 keep coming under off',
@@ -85,6 +92,7 @@ export const MISHAP_ANSWERS = [
       'There is a knot of thread under my fabric',
       'My bobbin thread shows on top',
       'I get a bird nest under the fabric',
+      'My machine is jamming',
     ],
     keywords:
       'bobbin bird nest eyelash tangle loose jam stitches showing mess clump snarl knotting underside loopy',
@@ -98,7 +106,12 @@ export const MISHAP_ANSWERS = [
   },
   {
     id: 'stretched-bias',
-    questions: ['My bias edges stretched', 'How do I stop triangles from stretching?', 'My blocks are wonky'],
+    questions: [
+      'My bias edges stretched',
+      'How do I stop triangles from stretching?',
+      'My blocks are wonky',
+      'My half square triangles are wonky',
+    ],
     keywords: 'distorted warped shape skewed',
     text: 'Mist the block, pat it back to size, pin it square and let it dry. To prevent stretch, starch before cutting, handle bias edges gently, pin, and press straight down without steam. Sew with the bias piece underneath.',
   },
@@ -122,7 +135,12 @@ export const MISHAP_ANSWERS = [
   },
   {
     id: 'out-of-fabric',
-    questions: ['I ran out of fabric', 'I cut my fabric wrong', 'My fabric is discontinued'],
+    questions: [
+      'I ran out of fabric',
+      'I cut my fabric wrong',
+      'My fabric is discontinued',
+      'I cut my pieces too small',
+    ],
     keywords: 'enough short miscut mistake more sold',
     text: 'It happens to everyone. Search for the name on the selvage, in case a shop still has it. Otherwise piece scraps together to make the size, or use another fabric of the same value and scatter it through the quilt, so that it looks planned.',
     link: LINKS.stash,
@@ -151,5 +169,17 @@ export const MISHAP_ANSWERS = [
     questions: ['How do I stop fabric from fraying?', 'My seams are coming apart'],
     keywords: 'unravel ravel undone splitting popping',
     text: 'Shorten your stitch to about 2 mm, and resew any seam that’s much narrower than ¼ in. Starch and gentle handling slow fraying. Pink or zigzag raw edges before prewashing, and stay-stitch around a finished top.',
+  },
+  {
+    id: 'uneven-stitches',
+    questions: ['My stitches are uneven when quilting', 'My quilting stitches are tiny'],
+    keywords: 'irregular inconsistent drag feed',
+    text: 'Uneven or tiny stitches usually mean that the quilt is dragging. Keep all its weight up on the table, use a walking foot with a 3 mm stitch, and sew at a steady pace without pushing. In free motion, match your hands to the machine’s speed.',
+  },
+  {
+    id: 'scorch-marks',
+    questions: ['I scorched my fabric with the iron', 'I got fusible on my iron'],
+    keywords: 'burn burnt shiny melted gunk',
+    text: 'Dab a light scorch on pale cotton with hydrogen peroxide, testing first, and rinse it. A brown, brittle one is burned, so replace that piece. Clean fusible off an iron with iron cleaner, and use a pressing sheet next time.',
   },
 ];

@@ -21,6 +21,7 @@ export const SCREEN_ANSWERS = [
       'How do I check the value of my fabrics?',
       'How do I check contrast?',
       'Can I see a photo without color?',
+      'Will my fabrics stand out from each other?',
     ],
     keywords:
       'photo picture grayscale gray blend compare tell close alike same test together shade check different distinct apart pop',
@@ -74,9 +75,10 @@ export const SCREEN_ANSWERS = [
       'How do I rename a project?',
       'How do I delete a project?',
       'How do I change a project status?',
+      'How do I rename my quilt?',
     ],
     keywords: 'edit remove name size mark finished rid',
-    text: 'Open the project from Projects and tap Edit to change its name, size or status, or to delete it. Deleting a project removes its plan, value checks, calculations and checklist. Your stash is untouched, and its shopping items stay on the list, unlinked.',
+    text: 'Open the project from Projects and tap the pencil to edit its name, size or status. Delete project, at the bottom, removes its plan, value checks, calculations and checklist. Your stash is untouched, and its shopping items stay on the list, unlinked.',
     link: LINKS.projects,
   },
   {
@@ -171,6 +173,7 @@ export const SCREEN_ANSWERS = [
       'How do I add a fabric?',
       'Where do I list the fabric that I have?',
       'Where do I log my fat quarters?',
+      'How do I save a fabric in the app?',
     ],
     keywords: 'catalog inventory record enter log new photo put collection precut yardage',
     text: 'Open Stash and tap Add fabric. Take a photo and it suggests the color and value; choose the cut, such as a fat quarter, and the size fills in. For a bundle, Save and add another keeps the designer line and the cut.',
@@ -185,7 +188,7 @@ export const SCREEN_ANSWERS = [
       'How do I see only my green fabrics?',
     ],
     keywords: 'search designer line total only show green red browse',
-    text: 'In Stash, search by name, or filter by color family, value, cut type or designer line. You can sort the list and see its total yardage, and one switch shows everything in gray from light to dark.',
+    text: 'In Stash, search by name, or filter by color family, value, cut type or designer line. You can sort the list and see its total yardage, and the Gray switch shows everything in gray from light to dark.',
     link: LINKS.stash,
   },
   {
@@ -219,9 +222,10 @@ export const SCREEN_ANSWERS = [
       'Can I share my shopping list?',
       'How do I put yardage on my shopping list?',
       'Where is my list of what to buy?',
+      'How do I put the fabric I need on a list?',
     ],
     keywords: 'item send text store remove edit delete',
-    text: 'Tap Add to list under a calculator’s answer, or add an item by hand in the Shopping List. Tap an item to edit or delete it, and tick it when it’s bought. The list works with no signal, and you can share it as text.',
+    text: 'Tap Add to list under a calculator’s answer, or Add item in the Shopping List. Tap an item to edit or delete it, and tick it when it’s bought. The list works with no signal, and Share list sends it as text.',
     link: LINKS.shoppingList,
   },
   {
@@ -242,7 +246,7 @@ export const SCREEN_ANSWERS = [
     id: 'bought-to-stash',
     questions: ['How do I move something I bought into my stash?', 'How do I mark an item as bought?'],
     keywords: 'purchased tick convert',
-    text: 'Tick the item in the Shopping List and it moves under Bought. From there, one tap adds it to your stash with its name and amount filled in.',
+    text: 'Tick the item in the Shopping List and it moves under Bought. From there, Add to stash records it, with its name and amount filled in.',
     link: LINKS.shoppingList,
   },
   {
@@ -267,7 +271,7 @@ export const SCREEN_ANSWERS = [
       'Can I use the app on my iPad too?',
     ],
     keywords: 'backup restore transfer export file ipad tablet cloud icloud lose copy everything computer',
-    text: 'Your work lives on this phone and doesn’t sync. In Settings, export a backup: one file with everything, photos included. Keep it somewhere safe, and restore it on any phone or tablet. A restore says what it will replace and asks first, and it can be undone.',
+    text: 'Your work lives on this phone and doesn’t sync. In Settings, tap Back up and restore, then Save a backup. That makes one file with everything, photos included. Keep it somewhere safe, and restore it on any phone or tablet. A restore says what it will replace and asks first, and it can be undone.',
     link: LINKS.backup,
   },
   {
@@ -301,6 +305,8 @@ export const SCREEN_ANSWERS = [
       'What can I change in Settings?',
       'Can I set a different seam allowance?',
       'My fabric is wider than the app assumes',
+      'I sew with a different seam, can the app use that?',
+      'Where are the settings?',
     ],
     keywords: 'usable set adjust preferences app wof',
     text: 'In Settings, under Sewing and fabric, you can change the seam allowance, the usable fabric width, the wide-back width and the squaring allowance. Every calculator follows them, and so do I. A calculator’s own options change them for just that answer.',
@@ -324,7 +330,7 @@ export const SCREEN_ANSWERS = [
       'How do I wipe everything?',
     ],
     keywords: 'erase wipe everything clear remove account fresh',
-    text: 'Open Settings and tap Delete all data, then confirm. It removes your projects, stash, lists and photos from this phone for good, so export a backup first if you might want them. It doesn’t cancel your subscription.',
+    text: 'Open Settings and tap Delete all data, then confirm. It removes your projects, stash, lists and photos from this phone for good, so save a backup first if you might want them. It doesn’t cancel your subscription.',
     link: LINKS.settings,
   },
   {
@@ -335,8 +341,9 @@ export const SCREEN_ANSWERS = [
       'Does it work with no signal?',
       'Do I need wifi?',
       'Can I use it on a plane?',
+      'Will it work with no service?',
     ],
-    keywords: 'wifi signal connection airplane reception shop retreat data online',
+    keywords: 'wifi signal connection airplane reception shop retreat data online cell',
     text: 'The calculators, Value Check, projects, stash and Shopping List all work offline. Only chatting with me needs a connection, and a support message waits and sends itself later. Go online at least every 72 hours, so that the app can confirm your subscription.',
   },
   {
@@ -361,10 +368,11 @@ export const SCREEN_ANSWERS = [
       'I want to suggest a feature',
       'How do I reach a human?',
       'How do I email the team?',
+      'How do I send feedback?',
     ],
     keywords:
       'human someone email team customer service speak reach feedback request staff agent help desk touch message complaint developer',
-    text: 'Real people read every message. Open the support form, give your email address and say what you need, and the team will reply by email. It works without a subscription, and if you’re offline it sends once you’re connected.',
+    text: 'Real people read every message. Tap Contact support in Settings, give your email address and say what you need, and the team will reply by email. It works without a subscription, and if you’re offline it sends once you’re connected.',
     link: LINKS.support,
   },
   {
@@ -389,8 +397,27 @@ export const SCREEN_ANSWERS = [
   },
   {
     id: 'about-perle',
-    questions: ['Who is Perle?', 'Are you a robot?', 'Are you an AI?'],
+    questions: ['Are you a robot?', 'Are you an AI?'],
     keywords: 'bot ai chatbot assistant',
     text: 'I’m Perle, a ball of thread and the automated guide in Piecewise. I can work out quilt math, answer questions on fabric and technique, and show you around the app. For a person, write to support.',
+  },
+  {
+    id: 'value-photo',
+    questions: [
+      'How do I take a good photo for Value Check?',
+      'Can I crop the photo?',
+      'How do I save a value check?',
+      'Can I use a photo from my library?',
+    ],
+    keywords: 'lighting flash shadow existing upload gallery',
+    text: 'For Value Check, lay the fabrics flat and side by side in even daylight, with no flash or shadows. Take a photo or choose one from your library, and use Crop photo to cut out the table. Save to project keeps the check for later.',
+    link: LINKS.valueCheck,
+  },
+  {
+    id: 'platforms',
+    questions: ['Is there an Android version?', 'Is there a version for my computer?'],
+    keywords: 'tablet desktop web mac pc laptop',
+    text: 'Piecewise is an app for iPhone and Android; there’s no computer version. A subscription belongs to the store account that bought it, so it doesn’t cross between Apple and Google. Your work can move anywhere in a backup file.',
+    link: LINKS.backup,
   },
 ];

@@ -14,7 +14,11 @@ export const TERM_ANSWERS = [
   },
   {
     id: 'abbreviations',
-    questions: ['What does RST mean?', 'What do the abbreviations in a pattern stand for?'],
+    questions: [
+      'What does RST mean?',
+      'What do the abbreviations in a pattern stand for?',
+      'What does right sides together mean?',
+    ],
     keywords: 'wst lof acronym right sides together',
     text: 'RST is right sides together (printed faces touching) and WST is wrong sides together. WOF is width of fabric and LOF is length of fabric. FQ is a fat quarter, HST a half-square triangle, QST a quarter-square triangle, and FMQ free-motion quilting.',
   },
@@ -30,6 +34,7 @@ export const TERM_ANSWERS = [
       'What is the difference between piecing and quilting?',
       'What is a quilt top?',
       'What is patchwork?',
+      'What is a quilt block?',
     ],
     keywords: 'parts layers',
     text: 'Piecing, or patchwork, is sewing fabric pieces into blocks and the blocks into a quilt top. Quilting is the stitching that then holds the three layers together: top, batting and backing. Binding finishes the edge.',

@@ -15,8 +15,8 @@ export const STOP_WORDS = createWordSet(`
   really recommend recommended recommendation roughly said say saying says see seem seems she should so some
   something somethings sometimes sorry still such suggest suggestion suggestions suppose supposed sure take takes taking tell term terrible
   than thank thanks that thats the their them then there theres these they theyre thing things think thinking
-  this those though thought tip tips to today told too totally trick tricks tried trying typically u um up ur us
-  use used uses using usually versus very via vs wait wanna want wanted wants was way ways we well went were what
+  this those though thought tip tips to today told too totally trick tricks tried trying u um up ur us
+  use used uses using versus very via vs wait wanna want wanted wants was way ways we well went were what
   whats when whenever where wheres whether which while who whos why will wish with within wonder wondering would
   x yes yesterday yet you youd your youre yours
   absolutely alright annoying anybody asap bad badly basically certain completely confused constantly correct
@@ -24,7 +24,7 @@ export const STOP_WORDS = createWordSet(`
   hopeless horrible ideal ideally issue issues lady lately many neatly nice nicely nicer noticed perfect perfectly
   quickly recently simply slightly somehow struggle struggling stuff trouble ugh weird worried worry
   above against amazing anymore apparently beautiful believe below cute despite due earlier eventually everybody
-  everywhere familiar favorite favourite forever forget forgot fun glad gorgeous guess guy hate heck herself
+  everywhere familiar favorite favourite forever forget forgot fun glad gorgeous guess guy guys hate heck herself
   himself honest however huh hurry interested interesting itself kindly knew knowing likely lol love loved lovely
   mention mentioned nervous nobody nothing obviously omg opinion ours plenty preferably reason reckon
   regarding remember remind sad scared seen silly since somebody somewhat somewhere soon stupid surely therefore
@@ -89,10 +89,17 @@ export const PHRASES = [
   [/(?:two|2) times/, 'twice'],
   [/wrong way (?:round|around|up)|backwards?/, 'upside down'],
   [/(?:in|on) here/, 'in app'],
+  [/quilt(?:ing|ers) cottons?/, 'cotton'],
+  [/\d+ (?:month|week)s? old/, 'newborn'],
+  [/\d+ (?:year|yr)s? old/, ''],
+  [/(?:end|stop|quit|terminate|drop)(?= (?:my |the )?(?:free )?(?:subscription|trial|membership))/, 'cancel'],
+  [/start (?:over|again|fresh|afresh)|from scratch/, 'reset'],
+  [/many (?:different )?(?:fabrics|prints|colou?rs)/, 'many variety'],
+  [/look(?:ing)? after|take care of/, 'care'],
   [/get rid of/, 'delete'],
   [/keeps? (?:on )?(?=\w+ing\b)/, ''],
   [/(?:ca|wo|do|does|did|is|are|was|were|could|would|should|has|have)nt|cannot/, 'not'],
-].map(([pattern, replacement]) => [new RegExp(`\\b(?:${pattern.source})\\b`, 'g'), replacement]);
+];
 
 /** In each row, the first word stands for the others: UK spellings, abbreviations and irregular forms. */
 export const SYNONYM_ROWS = [
@@ -134,8 +141,9 @@ export const SYNONYM_ROWS = [
   'minky minkee',
   'miter mitre mitred mitring',
   'organize organise',
+  'pay payment',
   'percent pct',
-  'phone iphone android mobile device',
+  'phone iphone mobile device',
   'photo photograph picture pic image',
   'polyester poly',
   'press iron',
@@ -143,16 +151,24 @@ export const SYNONYM_ROWS = [
   'sashing sash sashes sashings sashed lattice',
   'selvage selvedge salvage',
   'sew sewn',
+  'sharp crisp pointy',
   'shrink shrank shrunk shrinkage',
   'subscription subscribe sub membership',
   'tie tied tying ties',
+  'wash launder laundry',
   'wavy wave wavey waviness',
   'yard yd yds yrd yrds',
 ].map(row => row.split(' '));
 
 /** Words whose ending is part of their meaning: "backing" is not "back". */
 export const UNSTEMMED_WORDS = createWordSet(`
-  backing batting bias finished piecing quilting sashing setting settings sizing news unfinished
+  backing batting bias billing finished piecing quilting sashing setting settings sizing news unfinished
+`);
+
+/** Words that qualify a subject without naming one, and so count for less in a search. */
+export const QUALIFIER_WORDS = createWordSet(`
+  app before between big through difference different easy find first look method never new old problem right same
+  size start time type typically usually work
 `);
 
 /** Real words that are one typo from a quilting word, and must not be corrected to it. */
@@ -166,5 +182,5 @@ export const EVERYDAY_WORDS = createWordSet(`
 export const TOPIC_WORDS = createWordSet(`
   app applique backing backstitch baste batik binding bobbin calculator cornerstone fabric fateighth fatquarter
   flannel fmq hst jellyroll longarm minky patchwork perle piecing precut prewash qayg qst quilt quilter quilting
-  rotary sashing seam selvage sew squareinsquare backup block contrast loft metric offline photo project refund squint thread trial epp fpp hexie wip lqs qal rst wst lof sitd csv frixion hera stipple piecewise shoppinglist stash stitch subscription paywall scrim scant pantograph wallhanging thimble wadding wideback wof yardage
+  rotary sashing seam selvage sew squareinsquare backup billing block camera connection internet contrast loft metric offline photo project refund squint thread trial epp fpp hexie wip lqs qal rst wst lof sitd csv frixion hera stipple piecewise shoppinglist stash stitch subscription paywall scrim scant pantograph wallhanging thimble wadding wideback wof yardage
 `);

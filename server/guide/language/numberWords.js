@@ -1,3 +1,5 @@
+import { createRewriter } from './createRewriter.js';
+
 const SMALL_NUMBERS = `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen
   fifteen sixteen seventeen eighteen nineteen`.split(/\s+/);
 const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
@@ -35,9 +37,7 @@ const REWRITES = [
   ],
   [`(\\d/\\d+|0?\\.\\d+)(?: ths?)? (?:of )?an? (${UNIT})`, '$1 $2'],
   [`an? (${UNIT})(?<![$£€] ?[\\d.]+ an? \\w+)(?<!a foot)`, '1 $1'],
-].map(([source, replacement]) => [new RegExp(`\\b${source}\\b`, 'g'), replacement]);
+];
 
 /** Rewrites numbers written in words as digits: "two and a half" becomes "2 1/2", "half a yard" "1/2 yard". */
-export function replaceNumberWords(text) {
-  return REWRITES.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
-}
+export const replaceNumberWords = createRewriter(REWRITES);

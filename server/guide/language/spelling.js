@@ -18,7 +18,7 @@ function listTranspositions(word) {
 /** "Puffiest" may be "puffy", "warmer" "warm" and "evenly" "even". */
 function listBaseForms(word) {
   const stem = /^(.{4,})(?:est|er|ly|ness|able)$/.exec(word)?.[1];
-  return stem ? [stem.replace(/i$/, 'y'), `${stem}e`] : [];
+  return stem ? [stem.replace(/i$/, 'y'), stem.replace(/(.)\1$/, '$1'), `${stem}e`] : [];
 }
 
 /**

@@ -20,10 +20,17 @@ const TERM_BY_STEM = new Map(
   SYNONYM_ROWS.flatMap(([word, ...synonyms]) => synonyms.map(synonym => [stemWord(synonym), stemWord(word)])),
 );
 
+/** The guide's own vocabulary fills most of the cache at start-up. */
+const MAX_CACHED_WORDS = 5000;
+const termCache = new Map();
+
 /** Returns the term that `word` shares with its other forms and its synonyms. */
 export function getTerm(word) {
+  if (termCache.has(word)) return termCache.get(word);
   const stem = stemWord(word);
-  return TERM_BY_STEM.get(stem) ?? stem;
+  const term = TERM_BY_STEM.get(stem) ?? stem;
+  if (termCache.size < MAX_CACHED_WORDS) termCache.set(word, term);
+  return term;
 }
 
 /** Returns the set of terms of the space-separated `words`. */

@@ -1,4 +1,5 @@
 import { normalizeText } from '../../../src/utils/text/normalizeText.js';
+import { createRewriter } from './createRewriter.js';
 import { PHRASES } from './lexicon.js';
 import { replaceNumberWords } from './numberWords.js';
 import { getTerm } from './terms.js';
@@ -11,6 +12,8 @@ const TOKEN_PATTERN = new RegExp(
   ].join('|'),
   'g',
 );
+
+const joinPhrases = createRewriter(PHRASES.map(([pattern, replacement]) => [pattern.source, replacement]));
 
 /** Rewrites `text` in lowercase ASCII, with a space between numbers and words. */
 function normalizeCharacters(text) {
@@ -44,10 +47,7 @@ export function listWords(text) {
  */
 export function tokenize(text, correctWord = word => word) {
   const correctedText = normalizeCharacters(text).replace(/[a-z]+/g, correctWord);
-  const joinedText = PHRASES.reduce(
-    (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    correctedText,
-  );
+  const joinedText = joinPhrases(correctedText);
   return Array.from(replaceNumberWords(joinedText).matchAll(TOKEN_PATTERN), ({ 0: token, groups }) => {
     if (groups.word) return { type: 'word', text: token, term: getTerm(token) };
     return { type: groups.number ? 'number' : 'symbol', text: token, term: token };

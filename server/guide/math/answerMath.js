@@ -9,7 +9,9 @@ import { findUnitDoubt } from './readUnits.js';
 import { getSlots } from './slots.js';
 
 /** Two unrelated values of each type, to find the figures that do not depend on a missing input. */
-const PROBE_VALUES = { count: [2, 9], length: [19, 23] };
+const PROBE_VALUES = { count: [2, 9], number: [2, 90], length: [19, 23] };
+
+const SELVAGE_NOTE = 'If that fabric width includes the selvages, give me the width without them.';
 
 const joinParagraphs = paragraphs => paragraphs.filter(Boolean).join('\n\n');
 
@@ -33,6 +35,13 @@ function describeErrors(errors, request) {
     return `${field ? `${field.label}: ` : ''}${error.replace(/\.$/, '')}.`;
   });
   return `I can’t work that one out. ${sentences.join(' ')}`;
+}
+
+function askForSlot(slot, { values, measure }) {
+  const lacksOnlyLength = slot.field.projectProperty && values[slot.path];
+  return lacksOnlyLength
+    ? `I have a width of ${measure.formatLength(values[slot.path])}. What is the length?`
+    : slot.question;
 }
 
 function askForUnit(mention) {
@@ -61,7 +70,7 @@ async function answerRequest(request, settings) {
   const requiredSlot = missingSlots.find(slot => slot.need === 'required');
   const unitDoubt = findUnitDoubt(request);
   if (requiredSlot) {
-    const text = joinParagraphs([requiredSlot.question, formatInputs('So far I have', request)]);
+    const text = joinParagraphs([askForSlot(requiredSlot, request), formatInputs('So far I have', request)]);
     return { text: unitDoubt ? askForUnit(unitDoubt) : text, link: createCalculatorLink(calculator.key) };
   }
 
@@ -81,6 +90,7 @@ async function answerRequest(request, settings) {
     text: joinParagraphs([
       lines.filter(line => probeLines.includes(line)).join('\n'),
       formatInputs('This is a suggestion, based on', request, result) || SUGGESTION_NOTE,
+      request.measure.usableWidthIn > settings.usableWidthIn && SELVAGE_NOTE,
       questions[0] ?? result.tip,
     ]),
     link: createLink(request, settings),
@@ -89,12 +99,12 @@ async function answerRequest(request, settings) {
 
 function askAboutMention(mention, requests) {
   if (mention.error) return `I couldn’t read “${mention.text}”. ${mention.error}.`;
-  const requiredSlot = requests[0].missingSlots.find(slot => slot.need === 'required');
-  const nextStep = requiredSlot
-    ? `so I’ve left it out. ${requiredSlot.question}`
+  const missingSlot = requests[0].missingSlots.find(slot => slot.need === 'required' || slot.lengthField);
+  const nextStep = missingSlot
+    ? `so I’ve left it out. ${missingSlot.question}`
     : 'and I won’t guess. Tell me what it measures, or say “go ahead” and I’ll leave it out.';
   return joinParagraphs([
-    `I’m not sure where “${mention.text}” fits in, ${nextStep}`,
+    `I’m not sure where “${mention.name ?? mention.text}” fits in, ${nextStep}`,
     formatInputs(`For ${requests[0].calculator.title.toLowerCase()}, so far I have`, requests[0]),
   ]);
 }
@@ -117,5 +127,12 @@ export async function answerMath({ requests, unassigned, quiltValues }, settings
     };
   }
   const replies = await Promise.all(requests.map(request => answerRequest(request, settings)));
-  return { text: joinParagraphs([...new Set(replies.map(reply => reply.text))]), link: replies[0].link };
+  // A paragraph that several replies share is said once, at its last position.
+  const paragraphs = replies.flatMap(reply => reply.text.split('\n\n'));
+  return {
+    text: joinParagraphs(
+      paragraphs.filter((paragraph, index) => paragraphs.lastIndexOf(paragraph) === index),
+    ),
+    link: replies[0].link,
+  };
 }

@@ -17,7 +17,7 @@ const CUE_DECAY = 0.4;
 
 /** Words that describe a size without saying what it is the size of. */
 const DESCRIPTIVE_TERMS = createTermSet(
-  `wide width long length finished finish unfinished cut size total instead ${[...STOP_WORDS].join(' ')}`,
+  `wide width long length finished finish unfinished cut size total instead wof ${[...STOP_WORDS].join(' ')}`,
 );
 
 const SIZED_TERMS = createTermSet('block mattress bed quilt top');
@@ -33,6 +33,9 @@ function scoreCues(terms, slot, nearestScore) {
 function namesAnotherThing(mention, slot, isCued) {
   const nouns = mention.termsAfter.filter(term => !DESCRIPTIVE_TERMS.has(term));
   if (nouns.some(term => slot.otherNouns.has(term))) return true;
+  const followsQuilt =
+    mention.kind === 'size' && /^(is |measur )?(quilt|top)\b/.test(mention.termsBefore.join(' '));
+  if (followsQuilt && slot.field.type !== 'count' && !slot.field.projectProperty) return true;
   if (
     isNamedSize(mention) ||
     isYardage(mention) ||
@@ -59,10 +62,13 @@ function createCandidate(mention, slot, context) {
   const cueScore =
     scoreCues(mention.termsAfter, slot, CUE_AFTER_SCORE) +
     scoreCues(mention.termsBefore, slot, CUE_BEFORE_SCORE) +
-    (context.tokens.some(({ term }) => slot.sentenceCues.has(term)) ? SENTENCE_CUE_SCORE : 0);
+    (mention.sides && context.tokens.some(({ term }) => slot.sentenceCues.has(term))
+      ? SENTENCE_CUE_SCORE
+      : 0);
   const isCued = cueScore > 0;
   const isUsual = isTypical(values, slot);
-  const isAsked = slot.need === 'required' || slot.need === 'deferred';
+  // After "3 in HSTs", a bare "24" is the count that Perle asked for, but "what about 4?" is another size.
+  const isAsked = slot.need === 'required' || (slot.need === 'deferred' && !context.continuesEarlier);
   const isMissing = isAsked && Object.keys(values).some(path => context.knownValues[path] === undefined);
   // A size of 0 or past the limit is still the quilt's, and gets the calculator's own message.
   const isQuiltSize =
@@ -92,7 +98,8 @@ function getPriority([best, runnerUp]) {
 
 /**
  * Gives each mention the slot that fits it best, and returns `{ mention, slot, values }` in the mentions' order.
- * Only a list's slots take several mentions. `context` is `{ calculator, tokens, measure, knownValues }`.
+ * Only a list's slots take several mentions. `context` is `{ calculator, tokens, settings, knownValues,
+ * continuesEarlier }`.
  */
 export function assignMentions(mentions, context) {
   let candidateLists = mentions.map(mention =>

@@ -1,19 +1,22 @@
 import { INCHES_PER_UNIT, SEWING_UNIT } from '../../../src/constants/units.js';
 import { CENTS_PER_UNIT, roundCents } from '../../../src/utils/fields/money.js';
-import { EPSILON } from '../../../src/utils/measure/index.js';
+import { createMeasureContext, EPSILON } from '../../../src/utils/measure/index.js';
 import { isNamedSize, isYardage } from '../mentions/readMentions.js';
 
 /** A rate per square inch below this is in dollars, whatever it is called: ".025 cents" is 2.5 cents. */
 const MIN_RATE_CENTS = 0.25;
 
-const convertToInches = ({ value, unit }, measure) =>
-  value * INCHES_PER_UNIT[unit ?? SEWING_UNIT[measure.units]];
+const convertToInches = ({ value, unit }, settings) =>
+  value * INCHES_PER_UNIT[unit ?? SEWING_UNIT[settings.units]];
 
 /** Returns what to add to a size so that it is finished or cut, as the label of the slot's field says. */
-function getSeamAdjustmentIn({ seamState }, slot, measure) {
+function getSeamAdjustmentIn(mention, slot, settings) {
   if (slot.ignoresSeams) return 0;
-  if (seamState === 'cut' && slot.field.label.startsWith('Finished')) return -2 * measure.seamAllowanceIn;
-  if (seamState === 'finished' && slot.field.label.startsWith('Cut')) return 2 * measure.seamAllowanceIn;
+  // Quilters give a block's finished size, but a plain square's cut size.
+  const isPlainSquare = slot.path === 'blockIn' && /^squares\b/.test(mention.textAfter);
+  const seamState = mention.seamState ?? (isPlainSquare ? 'cut' : undefined);
+  if (seamState === 'cut' && slot.field.label.startsWith('Finished')) return -2 * settings.seamAllowanceIn;
+  if (seamState === 'finished' && slot.field.label.startsWith('Cut')) return 2 * settings.seamAllowanceIn;
   return 0;
 }
 
@@ -61,7 +64,7 @@ function isOverallDifference(mention, tokens) {
   );
 }
 
-function convertLength(mention, slot, { calculator, tokens, measure, knownValues }) {
+function convertLength(mention, slot, { calculator, tokens, settings, knownValues }) {
   if (mention.isCount || mention.isGrid) return null;
   if (slot.seamState && mention.seamState && slot.seamState !== mention.seamState) return null;
   if (slot.isYardageOnly && (!isYardage(mention) || mention.axis === 'width')) return null;
@@ -70,11 +73,11 @@ function convertLength(mention, slot, { calculator, tokens, measure, knownValues
   const presetInputs = calculator.fields
     .find(field => field.type === 'preset')
     ?.options.find(option => option.value === mention.sizeKey)
-    ?.getInputs(measure);
+    ?.getInputs(createMeasureContext(settings));
   if (presetInputs?.[slot.path]) return presetInputs;
   if (mention.kind === 'bed' && !slot.field.projectProperty) return null;
 
-  const convert = side => convertToInches(side, measure) + getSeamAdjustmentIn(mention, slot, measure);
+  const convert = side => convertToInches(side, settings) + getSeamAdjustmentIn(mention, slot, settings);
   if (mention.sides) return convertSides(mention.sides.map(convert), mention, slot);
   if (mention.kind !== 'number' && mention.kind !== 'length') return null;
   if (slot.field.type === 'yardage' && !mention.unit) return null;
@@ -115,7 +118,7 @@ const CONVERTERS = {
 
 /**
  * Returns the values by path that `mention` would give `slot`, or null when it cannot fill that slot.
- * `context` is `{ calculator, tokens, measure, knownValues }`.
+ * `context` is `{ calculator, tokens, settings, knownValues }`.
  */
 export function convertMention(mention, slot, context) {
   if (mention.error || (isNamedSize(mention) && mention.kind !== slot.namedSize)) return null;

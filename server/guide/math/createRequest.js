@@ -58,6 +58,13 @@ function createInputs(calculator, values, { exampleInputs, measure }) {
   return inputs;
 }
 
+/** Whether the values of an assignment are still in `values`, and not replaced by another part of the message. */
+function isKept({ slot, values: slotValues }, values) {
+  return (
+    Boolean(slot.listName) || Object.entries(slotValues).every(([path, value]) => values[path] === value)
+  );
+}
+
 function isFilled(slot, { values, inputs, measure }) {
   if (slot.listName) return values[slot.path]?.length === inputs[slot.listName].length;
   const needsLength =
@@ -86,12 +93,14 @@ function isRedundant(mention, values) {
  *   measure       the settings to calculate with
  *   assignments   this message's `{ mention, slot, values }`
  *   options       this message's choices and toggles
+ *   targetUnit    the unit that the message asks for, if any
+ *   hasCertainUnits  whether the quilter has confirmed the unit
  *   missingSlots  what must still be asked for
  *   unassigned    the typed numbers that fit no input
  */
 export function createRequest(
   calculator,
-  { tokens, mentions, outlineTerms, confirmedUnits },
+  { tokens, mentions, outlineTerms, continuesEarlier, confirmedUnits },
   { knownValues, settings },
 ) {
   const options = [...readOptions(calculator, tokens), ...readSquareReply(tokens, mentions, knownValues)];
@@ -100,12 +109,18 @@ export function createRequest(
       mention.kind !== 'number' ||
       !options.some(({ start, end }) => mention.start >= start && mention.start < end),
   );
-  const assign = measure => assignMentions(freeMentions, { calculator, tokens, measure, knownValues });
-  let assignments = assign(createMeasureContext({ ...settings, ...knownValues }));
+  const assign = overrides =>
+    assignMentions(freeMentions, {
+      calculator,
+      tokens,
+      continuesEarlier,
+      knownValues,
+      settings: { ...settings, ...knownValues, ...overrides },
+    });
+  let assignments = assign();
   const { seamAllowanceIn } = collectValues(assignments, calculator);
   // A seam allowance in the message changes how its unfinished sizes convert.
-  if (seamAllowanceIn)
-    assignments = assign(createMeasureContext({ ...settings, ...knownValues, seamAllowanceIn }));
+  if (seamAllowanceIn) assignments = assign({ seamAllowanceIn });
 
   const values = {
     ...knownValues,
@@ -135,7 +150,9 @@ export function createRequest(
   Object.assign(values, choice);
   Object.assign(inputs, choice);
 
-  const usedAssignments = assignments.filter(({ slot }) => isVisible(slot.field, inputs, measure));
+  const usedAssignments = assignments.filter(
+    assignment => isVisible(assignment.slot.field, inputs, measure) && isKept(assignment, values),
+  );
   const request = { calculator, values, inputs, measure, options, assignments: usedAssignments };
   return {
     ...request,

@@ -21,8 +21,9 @@ function describeSlot(slot, request) {
   if (!isUsed || field.type === 'choice' || slot.listName) return [];
   const hasLength = lengthField && isVisible(lengthField, inputs, request.measure);
   const text = `${slot.label} ${formatValue(field, [source[path], hasLength && source[lengthPath]], request)}`;
-  const sizeName = assignments.find(assignment => assignment.slot === slot)?.mention.name;
-  return sizeName ? `${text} (${sizeName})` : text;
+  const mention = assignments.find(assignment => assignment.slot === slot)?.mention;
+  if (!mention && request.usesEarlierValues && slot.need === 'required') return `${text} (from earlier)`;
+  return mention?.name ? `${text} (${mention.name})` : text;
 }
 
 function describeRows(field, request) {

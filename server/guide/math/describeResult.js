@@ -20,7 +20,6 @@ export function describeResult(result, request, settings) {
 
   const steps = result.steps.filter(step => step.result).slice(-MAX_STEP_COUNT);
   const items = [
-    ...describeExtras(request, result),
     ...result.fabrics.map(({ role, detail, amount }) => `${role}: ${detail}. ${amount}`),
     ...steps.map(step => `${step.text}: ${step.result}`),
   ];
@@ -32,5 +31,10 @@ export function describeResult(result, request, settings) {
     );
     items.push(`In your usual unit: needs ${need}, buy ${buy}`);
   }
-  return [`${calculator.title}: ${result.headline}`, result.detail, ...items.map(item => `• ${item}`)];
+  return [
+    ...describeExtras(request, result),
+    `${calculator.title}: ${result.headline}`,
+    result.detail,
+    ...items.map(item => `• ${item}`),
+  ];
 }

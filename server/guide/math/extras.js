@@ -40,9 +40,11 @@ export function getExtraFields(calculator) {
   return EXTRA_FIELDS[calculator.key] ?? [];
 }
 
-function deriveGridSize({ across, down, blockIn, sashingIn, borderIn = 0 }) {
-  if (!across || !down || !blockIn || sashingIn) return {};
-  const [widthIn, lengthIn] = [across, down].map(count => count * blockIn + 2 * borderIn);
+function deriveGridSize({ across, down, blockIn, sashingIn = 0, borderIn = 0 }) {
+  if (!across || !down || !blockIn) return {};
+  const [widthIn, lengthIn] = [across, down].map(
+    count => count * blockIn + (count - 1) * sashingIn + 2 * borderIn,
+  );
   return { mode: 'target', widthIn, lengthIn };
 }
 

@@ -14,6 +14,12 @@ const OPTION_PHRASES = { pieced: ['regular', 'normal', 'ordinary', 'standard wid
 function listPhrases(field) {
   if (field.type === 'toggle')
     return (field.keywords ?? []).map(keyword => [keyword, { field, value: true }]);
+  // "No overhang" is an overhang of 0.
+  if (field.type === 'length' && field.min === 0) {
+    return (field.keywords ?? []).flatMap(keyword =>
+      ['no', 'without'].map(negation => [`${negation} ${keyword}`, { field, value: 0 }]),
+    );
+  }
   if (field.type !== 'choice') return [];
   return field.options.flatMap(({ value, label, keywords = [] }) =>
     [...(AMBIGUOUS_LABELS.includes(label) ? [] : [label]), ...keywords, ...(OPTION_PHRASES[value] ?? [])].map(
@@ -23,7 +29,9 @@ function listPhrases(field) {
 }
 
 function createOptionMatcher(calculator) {
-  const fields = calculator.fields.filter(field => !getSlots(calculator).some(slot => slot.field === field));
+  const fields = calculator.fields.filter(
+    field => field.type !== 'choice' || !getSlots(calculator).some(slot => slot.field === field),
+  );
   return createPhraseMatcher(calculator.hasOwnUnits ? [] : fields.flatMap(listPhrases));
 }
 
@@ -39,6 +47,11 @@ export function readOptions(calculator, tokens) {
     const clauseStart = wordsBefore.findLastIndex(({ type, term }) => type !== 'word' || term === 'but') + 1;
     const isNegated = wordsBefore.slice(clauseStart).some(({ term }) => NEGATION_TERMS.has(term));
     const oppositeValue = field.options?.find(option => option.value !== value).value ?? false;
-    return { name: field.name, value: isNegated ? oppositeValue : value, start, end };
+    return {
+      name: field.name,
+      value: isNegated && field.type !== 'length' ? oppositeValue : value,
+      start,
+      end,
+    };
   });
 }

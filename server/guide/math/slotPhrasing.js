@@ -17,6 +17,12 @@ const FABRIC_NOUNS = 'fabric wof bolt backing back minky fleece flannel cotton c
  *   implies           inputs that follow from giving this one
  *   namedSize         the kind of named size that fills it
  *   aspectRatio       width ÷ height, where one field stands for both
+ *   seamState         it takes only a 'finished' or only a 'cut' size; `ignoresSeams` takes either unchanged
+ *   isCueRequired, isTypicalRequired, isYardageOnly   a number without that property cannot fill it
+ *   isSquareByDefault one number is both sides
+ *   isFabric          one number is a length off the bolt
+ *   isStripWidth      a precut strip gives its width
+ *   isPerSide         "8 in bigger" gives half of that
  */
 export const SLOT_PHRASING = {
   widthIn: {
@@ -37,6 +43,7 @@ export const SLOT_PHRASING = {
     label: 'mattress',
     question: 'What size should the quilt be, or which bed is it for? Say 60 × 80, or “a queen bed”.',
     sentenceCues: 'mattress bed drop tuck',
+    isCueRequired: true,
     typical: [20, 90],
     namedSize: 'bed',
   },
@@ -163,6 +170,7 @@ export const SLOT_PHRASING = {
   centsPerSquareInch: {
     question: 'What does your longarmer charge per square inch? Many ask 2 to 3.5 cents.',
     cues: 'at @ per longarm pantograph',
+    need: 'deferred',
     typical: [0.5, 25],
   },
   areaRateCents: {

@@ -10,6 +10,7 @@ const AMOUNT = '(LENGTH|YARDAGE|SIZE|NUMBER)';
 const PIECE = '(square|rectangle|piece|patch|brick|block|charm)';
 const NOT_FROM_FABRIC = '(?!.* (from|out of) )';
 const QUILTER = 'longarm|quilter|quilting|pantograph|squareinch';
+const FINISH_A_TOP = 'to finish (a|my) (SIZE|BED)';
 const ONE_BLOCK = { across: 1, down: 1 };
 
 /**
@@ -22,22 +23,24 @@ const TOPICS = [
     keys: ['longarm_cost'],
     all: [
       `${QUILTER}|(get|have) ~ (quilt|top|SIZE|BED|it) quilted`,
-      'cost|price|charge|pay|estimate|quote|bill|owe|fee|rate|per squareinch|much to',
+      'cost|price|charge|pay|estimate|quote|bill|owe|fee|rate|(per|many) squareinch|much to',
     ],
   },
   {
     keys: ['backing'],
     group: 'finishing',
-    all: ['backing|wideback|underside|reverse|lining( fabric)? for|(?<!(come|came|get|got|go|money) )back'],
+    all: [
+      `${FINISH_A_TOP}|backing|wideback|underside|reverse|lining( fabric)? for|(?<!(come|came|get|got|go|money) )back`,
+    ],
   },
   { keys: ['binding_bias'], group: 'finishing', all: ['bias(?! edge)'] },
   {
     keys: ['binding_straight'],
     group: 'finishing',
-    all: ['bind|straight grain|perimeter|strip ~ ~ (go|get) (around|round)'],
+    all: [`${FINISH_A_TOP}|bind|straight grain|perimeter|strip ~ ~ (go|get) (around|round)`],
     none: 'bias',
   },
-  { keys: ['batting'], group: 'finishing', all: ['batting'] },
+  { keys: ['batting'], group: 'finishing', all: [`${FINISH_A_TOP}|batting`] },
   {
     keys: ['setting_triangles', 'on_point'],
     group: 'edges',
@@ -76,12 +79,13 @@ const TOPICS = [
   { keys: ['sashing'], all: ['cornerstone'] },
   {
     keys: ['quilt_size'],
-    all: [`many ~ (square|PRECUT)${NOT_FROM_FABRIC}.* (BED|(for|make)( a)? SIZE|SIZE ~ (quilt|top))`],
+    all: [`many ~ (square|PRECUT)\\b${NOT_FROM_FABRIC}.* (BED|(for|make)( a)? SIZE|SIZE ~ (quilt|top))`],
   },
   {
     keys: ['cut_list'],
     all: [`many( \\w+){0,2} (${PIECE}|SIZE)|many PRECUT.* (${PIECE}|SIZE|PRECUT|YARDAGE)`],
   },
+  { keys: ['seam_allowance'], all: [`${AMOUNT} strip( will)? finish`] },
   { keys: ['strips', 'yardage'], all: ['strip'] },
   { keys: ['cut_list', 'yardage'], all: ['PRECUT|YARDAGE', `(LENGTH|NUMBER|SIZE) ${PIECE}`] },
   {
@@ -109,7 +113,7 @@ const TOPICS = [
   },
   {
     keys: ['seam_allowance'],
-    all: [AMOUNT, 'cut|unfinished|seam|sew|size|what', 'finish|finished|unfinished|seam|sew'],
+    all: [`${AMOUNT}(?! seam)`, 'cut|unfinished|seam|sew|size|what', 'finish|finished|unfinished|seam|sew'],
   },
   { keys: ['seam_allowance'], all: ['PRECUT', 'finish|finished'] },
   {

@@ -26,6 +26,7 @@ function readSeamState(textBefore, textAfter) {
     )
   )
     return 'cut';
+  if (/^(when|once|after) (its |they are )?(sewn|sewing|finished|done)\b/.test(textAfter)) return 'finished';
   if (/^(\w+ )?(\( )?finished\b(?! (at|size is))/.test(textAfter)) return 'finished';
   if (
     /^(\w+ )?(\( |, )?(unfinished|raw|(including|with) (the )?seams?|before sewing)\b|^cut\b/.test(textAfter)
@@ -53,7 +54,7 @@ function addContext(mention, { tokens, previous, next }) {
 
   const isInteger = mention.kind === 'number' && Number.isInteger(mention.value);
   // In "20 5 in squares", the noun after the size is also what the first number counts.
-  const countsNext = isInteger && Boolean(next) && /^(|x|-|\(|of|of the|finished)$/.test(textAfter);
+  const countsNext = isInteger && Boolean(next) && /^(|x|-|\(|\)|of|of the|finished)$/.test(textAfter);
   const precedesPlural = /^([a-z]+s|geese|hst|qst)$/.test(tokensAfter[0]?.text) && termsAfter.length > 0;
   return {
     ...mention,

@@ -34,8 +34,6 @@ function createReply(choice, toolResults) {
 
 /** Returns a function that answers a chat through an OpenAI-compatible API, and rejects when it cannot. */
 export function createModelGuide({ baseUrl, apiKey, name, timeoutMs = DEFAULT_TIMEOUT_MS }) {
-  // Without baseURL, the client would send the user's messages to its own default address.
-  if (!baseUrl) throw new TypeError('model.baseUrl is required');
   const client = new OpenAI({ baseURL: baseUrl, apiKey, maxRetries: 0, logLevel: 'off' });
 
   return async function answerWithModel({ messages, settings }) {

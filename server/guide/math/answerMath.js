@@ -102,7 +102,7 @@ function askAboutMention(mention, requests) {
   const missingSlot = requests[0].missingSlots.find(slot => slot.need === 'required' || slot.lengthField);
   const nextStep = missingSlot
     ? `so I’ve left it out. ${missingSlot.question}`
-    : 'and I won’t guess. Tell me what it measures, or say “go ahead” and I’ll leave it out.';
+    : 'and I won’t guess. Give it to me again with what it measures, or say “go ahead” and I’ll leave it out.';
   return joinParagraphs([
     `I’m not sure where “${mention.name ?? mention.text}” fits in, ${nextStep}`,
     formatInputs(`For ${requests[0].calculator.title.toLowerCase()}, so far I have`, requests[0]),

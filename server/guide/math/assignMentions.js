@@ -41,13 +41,15 @@ function namesAnotherThing(mention, slot, isCued) {
     isYardage(mention) ||
     nouns.length === 0 ||
     nouns.some(term => slot.cues.has(term))
-  )
+  ) {
     return false;
+  }
   // In "blocks 12 sashing 2", the noun after a number belongs to the next one.
   if (mention.touchesNext && isCued) return false;
   if (mention.sides) return slot.field.type !== 'count' && nouns.some(term => SIZED_TERMS.has(term));
-  if (slot.lengthField && mention.textAfter.startsWith('sq') && !mention.textAfter.startsWith('squares'))
+  if (slot.lengthField && mention.textAfter.startsWith('sq') && !mention.textAfter.startsWith('squares')) {
     return false;
+  }
   return mention.seamState !== 'finished' && (!isCued || ALL_CUES.has(nouns[0]));
 }
 
@@ -77,8 +79,9 @@ function createCandidate(mention, slot, context) {
     Math.max(...Object.values(values)) >= slot.typical[0];
 
   if (!isCued && (slot.need === 'cued' || slot.isCueRequired)) return null;
-  if (!isUsual && (slot.isTypicalRequired || mention.kind === 'precut' || (!isCued && !isQuiltSize)))
+  if (!isUsual && (slot.isTypicalRequired || mention.kind === 'precut' || (!isCued && !isQuiltSize))) {
     return null;
+  }
   if (!context.calculator.hasOwnUnits && namesAnotherThing(mention, slot, isCued)) return null;
   const replacesOneSide = slot.field.projectProperty && !isMissing && Object.keys(values).length === 1;
   const score =

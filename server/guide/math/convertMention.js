@@ -21,15 +21,17 @@ function getSeamAdjustmentIn(mention, slot, settings) {
 }
 
 function convertSides([widthIn, lengthIn], mention, slot) {
-  if (slot.field.type === 'yardage')
+  if (slot.field.type === 'yardage') {
     return slot.isFabric ? { [slot.path]: lengthIn, usableWidthIn: widthIn } : null;
+  }
   if (slot.lengthField && !(slot.hasOptionalLength && widthIn === lengthIn)) {
     return { [slot.path]: widthIn, [slot.lengthPath]: lengthIn };
   }
-  if (slot.isStripWidth)
+  if (slot.isStripWidth) {
     return mention.kind === 'precut' && widthIn !== lengthIn
       ? { [slot.path]: Math.min(widthIn, lengthIn) }
       : null;
+  }
   const longSideIn = Math.max(widthIn, lengthIn);
   const hasAspectRatio =
     Math.abs(longSideIn - Math.min(widthIn, lengthIn) * (slot.aspectRatio ?? 1)) < EPSILON;
@@ -47,8 +49,9 @@ function convertOneSide(inches, mention, slot, knownValues) {
     return { [slot.path]: inches, [slot.lengthPath]: inches };
   }
   // A length of fabric is as wide as the bolt.
-  if (slot.isFabric)
+  if (slot.isFabric) {
     return mention.axis === 'width' ? null : { [slot.lengthPath]: inches, [slot.path]: undefined };
+  }
   const lacksOnlyLength = knownValues[slot.path] !== undefined && knownValues[slot.lengthPath] === undefined;
   const isLength = mention.axis ? mention.axis === 'length' : lacksOnlyLength;
   const isComplete = knownValues[slot.path] !== undefined && knownValues[slot.lengthPath] !== undefined;
@@ -88,8 +91,9 @@ function convertLength(mention, slot, { calculator, tokens, settings, knownValue
 function convertCount(mention, slot) {
   const counts = (mention.sides ?? [mention]).map(side => side.value);
   if (mention.unit || !counts.every(Number.isInteger)) return null;
-  if (mention.kind === 'size')
+  if (mention.kind === 'size') {
     return slot.lengthField ? { [slot.path]: counts[0], [slot.lengthPath]: counts[1] } : null;
+  }
   if (mention.kind !== 'number' || Boolean(slot.lengthField) !== Boolean(mention.axis)) return null;
   return { [mention.axis === 'length' ? slot.lengthPath : slot.path]: mention.value };
 }

@@ -1,12 +1,13 @@
 import { formatAmount } from '../../../src/utils/fields/money.js';
 import { formatDecimal } from '../../../src/utils/measure/index.js';
-import { isVisible } from './createRequest.js';
+import { isVisible } from './inputs.js';
 import { getSlots } from './slots.js';
 
 function formatValue(field, [value, lengthValue], { inputs, measure }) {
   const unit = field.suffix ?? field.getUnit?.(inputs) ?? '';
-  if (field.type === 'length')
+  if (field.type === 'length') {
     return lengthValue ? measure.formatSize(value, lengthValue) : measure.formatLength(value);
+  }
   if (field.type === 'yardage') return measure.formatYardage(value);
   // A money unit is a currency symbol, and for a rate its area: "$/sq ft".
   if (field.type === 'money') return unit.slice(0, 1) + formatAmount(value) + unit.slice(1);

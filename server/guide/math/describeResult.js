@@ -23,8 +23,9 @@ export function describeResult(result, request, settings) {
     ...result.fabrics.map(({ role, detail, amount }) => `${role}: ${detail}. ${amount}`),
     ...steps.map(step => `${step.text}: ${step.result}`),
   ];
-  if (result.table)
+  if (result.table) {
     items.push(`${result.table.title}: ${result.table.rows.map(row => row.join(' ')).join(', ')}`);
+  }
   if (result.values.buyIn && measure.buyingUnits !== settings.buyingUnits) {
     const [need, buy] = [result.values.needIn, result.values.buyIn].map(inches =>
       formatPurchase(inches, settings.buyingUnits),

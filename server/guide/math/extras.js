@@ -74,10 +74,12 @@ export function describeExtras({ values, measure, assignments }, result) {
   const { count } = result.values;
   const fabricName = assignments.find(({ slot }) => slot.isFabric)?.mention.name ?? 'cut';
   const lines = [];
-  if (ownedIn)
+  if (ownedIn) {
     lines.push(`Your ${measure.formatYardage(ownedIn)} ${describeSufficiency(ownedIn, result.values)}`);
-  if (copyCount)
+  }
+  if (copyCount) {
     lines.push(`From ${formatCount(copyCount, fabricName)}: ${formatCount(copyCount * count, 'piece')}`);
+  }
   if (neededCount && count > 0) {
     lines.push(
       `For ${formatCount(neededCount, 'piece')}: ${formatCount(Math.ceil(neededCount / count), fabricName)}`,

@@ -12,8 +12,9 @@ const AMBIGUOUS_LABELS = ['Square', 'Squares', 'Triangles', 'Turned', 'Standard'
 const OPTION_PHRASES = { pieced: ['regular', 'normal', 'ordinary', 'standard width', 'piece it'] };
 
 function listPhrases(field) {
-  if (field.type === 'toggle')
+  if (field.type === 'toggle') {
     return (field.keywords ?? []).map(keyword => [keyword, { field, value: true }]);
+  }
   // "No overhang" is an overhang of 0.
   if (field.type === 'length' && field.min === 0) {
     return (field.keywords ?? []).flatMap(keyword =>

@@ -81,8 +81,9 @@ function readFollowUp(message, context) {
     state.requests[0].calculator.hasOwnUnits &&
     !message.continuesEarlier &&
     message.wordCount > MAX_WORDS_TO_CONVERT
-  )
+  ) {
     return null;
+  }
   const topics = state.requests.map(({ calculator }) => ({ calculators: [calculator], isFollowUp: true }));
   const turn = { ...readTopics(topics, message, context), isFollowUp: true };
   const isExpected = message.continuesEarlier || state.awaitsReply || message.wordCount === 0;
@@ -131,8 +132,9 @@ export function readTurn(message, context) {
   const topicTurn = topics.length > 0 ? readTopics(topics, message, context) : null;
   const isSelfContained = ({ calculator, usesEarlierValues }) => calculator.hasOwnUnits || !usesEarlierValues;
   const asksOwnQuestion = message.wordCount > MAX_WORDS_WITHOUT_NUMBERS || !context.state.awaitsReply;
-  if (topicTurn && asksOwnQuestion && isComplete(topicTurn) && topicTurn.requests.every(isSelfContained))
+  if (topicTurn && asksOwnQuestion && isComplete(topicTurn) && topicTurn.requests.every(isSelfContained)) {
     return topicTurn;
+  }
 
   const followUp = readFollowUp(message, context);
   if (followUp && (!topicTurn || explainsTopic(followUp, message))) return followUp;

@@ -17,8 +17,9 @@ export function readUnits({ mentions, outline }) {
   if (/\b(in|many|the|SIZE) yard\b/.test(outline)) units.buyingUnits = 'imperial';
   if (/\b(in|many|the|SIZE) (meter|metric)\b|\bmeterag\b/.test(outline)) units.buyingUnits = 'metric';
   if (!size && /\binch\b/.test(outline) && !/\b(many|per|an) inch\b/.test(outline)) units.units = 'imperial';
-  if (/\b(centimeter|metric)\b/.test(outline))
+  if (/\b(centimeter|metric)\b/.test(outline)) {
     Object.assign(units, { units: 'metric', buyingUnits: 'metric' });
+  }
   return units;
 }
 
@@ -27,8 +28,9 @@ export function findUnitDoubt({ assignments, measure, hasCertainUnits }) {
   if (hasCertainUnits) return undefined;
   const scale = measure.units === 'metric' ? CM_PER_INCH : 1 / CM_PER_INCH;
   return assignments.find(({ mention, slot, values }) => {
-    if (mention.unit || isNamedSize(mention) || slot.field.type !== 'length' || isTypical(values, slot))
+    if (mention.unit || isNamedSize(mention) || slot.field.type !== 'length' || isTypical(values, slot)) {
       return false;
+    }
     return isTypical(
       Object.fromEntries(Object.entries(values).map(([path, value]) => [path, value * scale])),
       slot,

@@ -109,7 +109,9 @@ const TOPICS = [
   },
   {
     keys: ['unit_converter'],
-    all: [`${UNIT} ~ (in|is|of|per|make|equal) (LENGTH|YARDAGE)|(long|big|much|what) is( a)? YARDAGE`],
+    all: [
+      `${UNIT} ~ (in|is|of|per|make|equal) (LENGTH|YARDAGE)|(long|big|much) is( a)? YARDAGE|what is YARDAGE$`,
+    ],
   },
   {
     keys: ['seam_allowance'],

@@ -72,8 +72,9 @@ function readQuantity(tokens, index) {
   if (unit === 'ft') return addInches({ ...number, kind: 'length', unit }, tokens);
   if (unit) return { ...number, kind: 'length', unit };
   // Only inches are written as fractions.
-  if (text.includes('/'))
+  if (text.includes('/')) {
     return { ...number, kind: 'length', unit: 'in', isUnitImplied: true, end: index + 1 };
+  }
   return { ...number, kind: 'number', end: index + 1 };
 }
 

@@ -24,8 +24,9 @@ function readSeamState(textBefore, textAfter) {
     /^(square|strip|piece|rectangle|block)s? (will )?(finish(es)?|end up|be (once|after|when))\b/.test(
       textAfter,
     )
-  )
+  ) {
     return 'cut';
+  }
   if (/^(when|once|after) (its |they are )?(sewn|sewing|finished|done)\b/.test(textAfter)) return 'finished';
   if (/^(\w+ )?(\( )?finished\b(?! (at|size is))/.test(textAfter)) return 'finished';
   if (

@@ -1,7 +1,6 @@
-import UPNG from '@pdf-lib/upng';
 import jpeg from 'jpeg-js';
 import { JPEG_QUALITY } from '../../src/constants/photos.js';
-import { decodePng } from '../../src/utils/image/transparency.js';
+import { decodePng, UPNG } from '../../src/utils/image/transparency.js';
 import { PhotoError } from '../../src/utils/photos/photoError.js';
 
 const isJpeg = bytes => bytes[0] === 0xff;

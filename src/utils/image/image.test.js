@@ -15,6 +15,7 @@ const listRgbSamples = ({ channels, pixels }) =>
 
 describe.each([
   ['PNG', encodePng, decodePng],
+  ['compressed PNG', image => encodePng(image, { level: 6 }), decodePng],
   ['BMP', encodeBmp, decodeBmp],
 ])('%s', (_, encode, decode) => {
   test.each([1, 3])('any image of %i channels decodes to the same pixels', channels => {

@@ -1,4 +1,7 @@
-import UPNG from '@pdf-lib/upng';
+import upngModule from '@pdf-lib/upng';
+
+// Node imports this CommonJS package as `{ default }`; bundlers unwrap it.
+export const UPNG = upngModule.default ?? upngModule;
 
 /** Returns an RGBA image, `{ width, height, channels: 4, pixels }`. */
 export function decodePng(bytes) {

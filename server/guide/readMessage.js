@@ -39,13 +39,13 @@ export function readMessage(text, units) {
   const numericMentions = mentions.filter(mention => !isNamedSize(mention));
   const terms = getContentTerms(tokens);
   return {
-    ...readQuestionForm(tokens),
-    ...createOutline(tokens, mentions),
     tokens,
     mentions,
     terms,
     otherTerms: terms.filter(term => !isMathTerm(term)),
     hasTooManyMentions,
     hasNumbers: numericMentions.length > 0,
+    ...readQuestionForm(tokens),
+    ...createOutline(tokens, mentions),
   };
 }

@@ -1,15 +1,6 @@
-import MiniSearch from 'minisearch';
-import { ANSWERS } from './answers/index.js';
-import { QUALIFIER_WORDS } from './language/lexicon.js';
-import { readQuestionForm } from './language/questionForm.js';
-import { getContentTerms, getTerm, isTopicTerm } from './language/terms.js';
-import { tokenize } from './language/tokenize.js';
+import { FIELD_WEIGHTS, findCandidates, getTermWeight, isKnownTerm } from './answerIndex.js';
+import { isTopicTerm } from './language/terms.js';
 
-const FIELD_WEIGHTS = { questions: 1, keywords: 0.9, text: 0.45 };
-const CANDIDATE_COUNT = 12;
-const UNKNOWN_TERM_WEIGHT = 3.5;
-const WEAK_TERM_FACTOR = 0.45;
-const QUALIFIER_TERMS = new Set([...QUALIFIER_WORDS].map(getTerm));
 /** The share of a score that depends on how fully the query contains one of the answer's questions. */
 const QUESTION_MATCH_SHARE = 0.4;
 /** "How much binding?" and "What is binding?" have the same terms, but only one asks for an amount. */
@@ -19,55 +10,6 @@ const MIN_SCORE_WITHOUT_TOPIC = 0.35;
 const MIN_ONE_TERM_COVERAGE = 0.4;
 const MIN_ONE_TERM_SCORE = 0.55;
 const MIN_SUBJECT_WEIGHT = 3.2;
-/** How much an answer counts toward a term's frequency when only its text has the term. */
-const TEXT_FREQUENCY = 0.1;
-
-const getTextTerms = text => getContentTerms(tokenize(text));
-
-function parseQuestion(text) {
-  const tokens = tokenize(text);
-  return { terms: getContentTerms(tokens), ...readQuestionForm(tokens) };
-}
-
-const documents = ANSWERS.map((answer, id) => {
-  const parsedQuestions = answer.questions.map(parseQuestion);
-  return {
-    id,
-    answer,
-    parsedQuestions,
-    questions: parsedQuestions.flatMap(question => question.terms),
-    keywords: getTextTerms(answer.keywords),
-    text: getTextTerms(answer.text),
-  };
-});
-
-const index = new MiniSearch({
-  fields: Object.keys(FIELD_WEIGHTS),
-  stringifyField: terms => terms.join(' '),
-  tokenize: text => text.split(' '),
-  searchOptions: { boost: FIELD_WEIGHTS },
-});
-index.addAll(documents);
-
-const documentFrequencies = new Map();
-for (const { questions, keywords, text } of documents) {
-  for (const term of new Set([...questions, ...keywords, ...text])) {
-    const frequency = questions.includes(term) || keywords.includes(term) ? 1 : TEXT_FREQUENCY;
-    documentFrequencies.set(term, (documentFrequencies.get(term) ?? 0) + frequency);
-  }
-}
-const SUBJECT_TERMS = new Set(documents.flatMap(({ questions, keywords }) => [...questions, ...keywords]));
-
-/** Each term's inverse document frequency, reduced for a qualifier and for a term that only the text of answers has. */
-const TERM_WEIGHTS = new Map(
-  Array.from(documentFrequencies, ([term, frequency]) => {
-    const weight = Math.log(1 + documents.length / (1 + frequency));
-    const isSubject = SUBJECT_TERMS.has(term) && !QUALIFIER_TERMS.has(term);
-    return [term, isSubject ? weight : weight * WEAK_TERM_FACTOR];
-  }),
-);
-
-const getTermWeight = term => TERM_WEIGHTS.get(term) ?? UNKNOWN_TERM_WEIGHT;
 
 /** Returns the mean of `getValue` over `terms`, weighted by each term's rarity. */
 function getWeightedMean(terms, getValue) {
@@ -81,14 +23,12 @@ function getWeightedMean(terms, getValue) {
   return weightSum === 0 ? 0 : weightedSum / weightSum;
 }
 
-function scoreCandidate({ id, match }, { terms, asksForAmount }) {
-  const { answer, parsedQuestions } = documents[id];
-  const getFieldWeight = term =>
-    Object.hasOwn(match, term) ? Math.max(...match[term].map(field => FIELD_WEIGHTS[field])) : 0;
+function scoreCandidate({ answer, questions, fieldWeights }, { terms, asksForAmount }) {
+  const getFieldWeight = term => fieldWeights.get(term) ?? 0;
   const getQuestionCoverage = question =>
     getWeightedMean(question.terms, term => Number(terms.includes(term))) *
     (question.asksForAmount === asksForAmount ? 1 : OTHER_FORM_FACTOR);
-  const questionCoverage = Math.max(...parsedQuestions.map(getQuestionCoverage));
+  const questionCoverage = Math.max(...questions.map(getQuestionCoverage));
   return {
     answer,
     score: getWeightedMean(terms, getFieldWeight) * (1 - QUESTION_MATCH_SHARE * (1 - questionCoverage)),
@@ -99,7 +39,7 @@ function scoreCandidate({ id, match }, { terms, asksForAmount }) {
 }
 
 function isConfident({ score, questionCoverage, subjectTerms }, { terms }) {
-  const unknownCount = terms.filter(term => !documentFrequencies.has(term)).length;
+  const unknownCount = terms.filter(term => !isKnownTerm(term)).length;
   // Without a quilting or app word, as in "how do I wash my car", most of the message must match.
   if (!terms.some(isTopicTerm)) {
     const isMostlyMatched = subjectTerms.length > unknownCount && score >= MIN_SCORE_WITHOUT_TOPIC;
@@ -112,7 +52,7 @@ function isConfident({ score, questionCoverage, subjectTerms }, { terms }) {
 }
 
 function isPlausible({ score }, { terms }) {
-  return score >= MIN_SCORE && terms.every(term => documentFrequencies.has(term));
+  return score >= MIN_SCORE && terms.every(isKnownTerm);
 }
 
 /**
@@ -123,11 +63,9 @@ function isPlausible({ score }, { terms }) {
  *   subjectTerms    the message's terms that are in the answer's questions or keywords
  */
 export function searchAnswers(message) {
-  return index
-    .search(message.terms.join(' '))
-    .slice(0, CANDIDATE_COUNT)
+  return findCandidates(message.terms)
     .map(candidate => scoreCandidate(candidate, message))
-    .map(match => ({ ...match, isConfident: isConfident(match, message) }))
+    .map(match => Object.assign(match, { isConfident: isConfident(match, message) }))
     .filter(match => match.isConfident || isPlausible(match, message))
     .sort((first, second) => second.score - first.score);
 }

@@ -101,12 +101,12 @@ export function createRequest(
   );
   const request = { calculator, values, inputs, measure, options, assignments: usedAssignments };
   return {
-    ...request,
     targetUnit: outlineTerms.map(getUnit).find(Boolean),
     hasCertainUnits: Boolean(confirmedUnits),
     missingSlots: findMissingSlots(request),
     unassigned: freeMentions.filter(
       mention => !isRedundant(mention, values) && !usedAssignments.some(used => used.mention === mention),
     ),
+    ...request,
   };
 }

@@ -55,27 +55,30 @@ function addInches(feet, tokens) {
   return { ...feet, value: feet.value + inches / INCHES_PER_FOOT, end };
 }
 
-function readQuantity(tokens, index) {
-  const { text } = tokens[index];
-  const number = { ...parseNumberToken(text), start: index, end: index + 2 };
+/** Returns how the number at `index` differs from a bare one, or null when it cannot be an input. */
+function readKind(tokens, index, value) {
   const nextTerm = tokens[index + 1]?.term;
-  const unit = readUnit(tokens, index + 1);
-  const money = { ...number, kind: 'money', value: number.value * CENTS_PER_UNIT };
-
-  if (CURRENCY_SYMBOLS.has(tokens[index - 1]?.term)) return { ...money, start: index - 1, end: index + 1 };
-  if (CURRENCY_TERMS.has(nextTerm) && tokens[index + 2]?.type !== 'number') return money;
-  if (CENT_TERMS.has(nextTerm)) return { ...number, kind: 'money' };
-  if (PERCENT_TERMS.has(nextTerm)) {
-    return FIBER_TERMS.has(tokens[index + 2]?.term) ? null : { ...number, kind: 'percent' };
-  }
+  const end = index + 2;
+  const cents = value * CENTS_PER_UNIT;
+  if (CURRENCY_SYMBOLS.has(tokens[index - 1]?.term)) return { kind: 'money', value: cents, start: index - 1 };
+  if (CURRENCY_TERMS.has(nextTerm) && tokens[end]?.type !== 'number')
+    return { kind: 'money', value: cents, end };
+  if (CENT_TERMS.has(nextTerm)) return { kind: 'money', end };
+  if (PERCENT_TERMS.has(nextTerm))
+    return FIBER_TERMS.has(tokens[end]?.term) ? null : { kind: 'percent', end };
   if (IRRELEVANT_SUFFIXES.has(nextTerm)) return null;
-  if (unit === 'ft') return addInches({ ...number, kind: 'length', unit }, tokens);
-  if (unit) return { ...number, kind: 'length', unit };
+  const unit = readUnit(tokens, index + 1);
+  if (unit) return { kind: 'length', unit, end };
   // Only inches are written as fractions.
-  if (text.includes('/')) {
-    return { ...number, kind: 'length', unit: 'in', isUnitImplied: true, end: index + 1 };
-  }
-  return { ...number, kind: 'number', end: index + 1 };
+  return tokens[index].text.includes('/') ? { kind: 'length', unit: 'in', isUnitImplied: true } : {};
+}
+
+function readQuantity(tokens, index) {
+  const { value, error } = parseNumberToken(tokens[index].text);
+  const kind = readKind(tokens, index, value);
+  if (!kind) return null;
+  const quantity = { kind: 'number', value, error, start: index, end: index + 1, ...kind };
+  return quantity.unit === 'ft' ? addInches(quantity, tokens) : quantity;
 }
 
 /**

@@ -40,7 +40,7 @@ function readSeamState(textBefore, textAfter) {
   return isCut.test(textBefore) ? 'cut' : undefined;
 }
 
-function addContext(mention, { tokens, previous, next }) {
+function readContext(mention, { tokens, previous, next }) {
   const joinText = someTokens => someTokens.map(token => token.text).join(' ');
   const tokensBefore = tokens.slice(previous?.end ?? 0, mention.start).slice(-MAX_CONTEXT_TOKENS);
   const tokensAfter = tokens.slice(mention.end, next?.start).slice(0, MAX_CONTEXT_TOKENS + 1);
@@ -58,7 +58,6 @@ function addContext(mention, { tokens, previous, next }) {
   const countsNext = isInteger && Boolean(next) && /^(|x|-|\(|\)|of|of the|finished)$/.test(textAfter);
   const precedesPlural = /^([a-z]+s|geese|hst|qst)$/.test(tokensAfter[0]?.text) && termsAfter.length > 0;
   return {
-    ...mention,
     text: joinText([
       ...tokens.slice(mention.start, mention.end),
       ...phraseTokens.slice(0, termsAfter.length),
@@ -98,11 +97,14 @@ export function readMentions(tokens, units) {
   mentions.sort((first, second) => first.start - second.start);
   // Right to left, since a count takes its noun from the mention after it.
   for (let index = mentions.length - 1; index >= 0; index -= 1) {
-    mentions[index] = addContext(mentions[index], {
-      tokens,
-      previous: mentions[index - 1],
-      next: mentions[index + 1],
-    });
+    Object.assign(
+      mentions[index],
+      readContext(mentions[index], {
+        tokens,
+        previous: mentions[index - 1],
+        next: mentions[index + 1],
+      }),
+    );
   }
   return mentions;
 }

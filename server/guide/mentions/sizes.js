@@ -27,7 +27,7 @@ function addAxes(quantities, tokens) {
     const afterIndex = quantity.end + (tokens[quantity.end]?.term === 'block' && !quantity.unit ? 1 : 0);
     const axis = findAxis(tokens[afterIndex]?.term);
     if (axis) usedIndex = afterIndex;
-    return { ...quantity, axis, axisEnd: axis && afterIndex + 1 };
+    return { axis, axisEnd: axis && afterIndex + 1, ...quantity };
   });
 }
 

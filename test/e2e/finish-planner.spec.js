@@ -151,6 +151,20 @@ test('a project forgets a half-typed value that ended up invalid', async ({ page
   await expect(getButton(page, /^Backing and binding/)).toContainText('Backing 2⅝ yd');
 });
 
+test('the project offers to update a back that changed after it was listed', async ({ page }) => {
+  await openWithSampleData(page, '/project?projectId=sample-baby-stars');
+  await getButton(page, /^Backing and binding/).click();
+  await getButton(page, 'Add to list').click();
+  await expect(getButton(page, 'Update list')).toBeVisible();
+  await getRadio(page, /^Vertical seam/).click();
+  await getButton(page, 'Back').click();
+  await expect(getText(page, 'has changed since it went on your shopping list')).toBeVisible();
+  await getButton(page, 'Update list').click();
+  await expect(getButton(page, 'Update list')).toHaveCount(0);
+  await page.goto('/shopping-list');
+  await expect(getText(page, /^3¼ yd$/)).toBeVisible();
+});
+
 test.describe('the checklist', () => {
   test.beforeEach(({ page }) => openWithSampleData(page, `${BABY_STARS_URL}&tab=checklist`));
 

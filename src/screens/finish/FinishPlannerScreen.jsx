@@ -57,7 +57,7 @@ function ProjectSize({ form, onEdit }) {
 
 function FinishPlanner({ project, tab, navigation }) {
   const form = useFinishForm(project);
-  const { addRolesToList, saveToProject } = useFinishActions(project, form);
+  const { listedRoles, addRolesToList, saveToProject } = useFinishActions(project, form);
   const [isPickingProject, setIsPickingProject] = useState(false);
   const results = getTabResults(tab, form);
   const openProjectPicker = () => setIsPickingProject(true);
@@ -67,11 +67,12 @@ function FinishPlanner({ project, tab, navigation }) {
       const openHandover = () => navigation.navigate('HandoverSheet', { projectId: project.id });
       return project ? [{ label: 'Handover sheet', onPress: openHandover }] : [];
     }
+    const roles = Object.keys(results);
     const disabled = Object.values(results).some(result => result.errors);
     const addAction = {
-      label: 'Add to list',
+      label: roles.every(role => listedRoles.includes(role)) ? 'Update list' : 'Add to list',
       disabled,
-      onPress: () => addRolesToList(Object.keys(results)),
+      onPress: () => addRolesToList(roles),
     };
     return project
       ? [addAction]

@@ -8,8 +8,14 @@ import { useRecord } from '../../hooks/useRecords.js';
 import { useMeasure } from '../../hooks/useSettings.js';
 import { getChecklistProgress } from '../../utils/finishing/checklist.js';
 import { completeChoices, selectValidChoices } from '../../utils/finishing/choices.js';
-import { calculateBinding, getChosenBacking, getChosenBatting } from '../../utils/finishing/finishPlan.js';
+import {
+  calculateBinding,
+  createFinishingEntries,
+  getChosenBacking,
+  getChosenBatting,
+} from '../../utils/finishing/finishPlan.js';
 import { ChecklistProgress } from './ChecklistProgress.jsx';
+import { OutdatedListBanner } from './OutdatedListBanner.jsx';
 import { summarizeResults } from './summarizeResults.js';
 import { useChecklist } from './useChecklist.js';
 
@@ -59,6 +65,7 @@ export function ProjectFinishing({ projectId }) {
           onPress={() => navigation.navigate('HandoverSheet', { projectId })}
         />
       </ListCard>
+      <OutdatedListBanner projectId={projectId} entries={createFinishingEntries(inputs, measure)} />
     </Section>
   );
 }

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFeedback } from '../../hooks/useFeedback.js';
-import { useRecordStore } from '../../hooks/useRecords.js';
+import { useRecords, useRecordStore } from '../../hooks/useRecords.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
 import { saveChoices } from '../../utils/finishing/choices.js';
 import { createFinishingEntries } from '../../utils/finishing/finishPlan.js';
 import {
   createFinishSource,
+  getListedRoles,
   moveItemsToProject,
   selectEntriesToList,
 } from '../../utils/finishing/listEntries.js';
@@ -17,6 +18,8 @@ import { useAddToList } from '../shopping/useAddToList.jsx';
 export function useFinishActions(project, form) {
   const navigation = useNavigation();
   const store = useRecordStore();
+  // Renders again when the list changes, which keeps `listedRoles` current.
+  useRecords('shoppingItems');
   const runTransaction = useTransaction();
   const addToList = useAddToList();
   const { showToast } = useFeedback();
@@ -45,5 +48,5 @@ export function useFinishActions(project, form) {
     navigation.setParams({ projectId });
   }
 
-  return { addRolesToList, saveToProject };
+  return { listedRoles: getListedRoles(store, source), addRolesToList, saveToProject };
 }

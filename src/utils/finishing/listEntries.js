@@ -1,6 +1,8 @@
 import { listSourceItems } from '../shopping/syncSourceItems.js';
 import { putRecord } from '../storage/changes.js';
 
+const AMOUNT_PROPERTIES = ['lengthIn', 'fabricWidthIn', 'lengthCount'];
+
 /** `id` is a project's id, or any unique id for a typed size. */
 export const createFinishSource = id => ({ type: 'finishPlan', id });
 
@@ -18,11 +20,21 @@ export function selectEntriesToList(records, { source, entries, roles }) {
   });
 }
 
+export function getListedRoles(records, source) {
+  return listSourceItems(records, source).map(item => item.source.role);
+}
+
+/** Whether an item of `source` was listed for another amount than its entry now needs. */
+export function isListOutdated(records, { source, entries }) {
+  return listSourceItems(records, source).some(item => {
+    const entry = entries.find(({ need }) => need.role === item.need?.role);
+    return Boolean(entry) && AMOUNT_PROPERTIES.some(name => entry.need[name] !== item.need[name]);
+  });
+}
+
 /** Gives the items listed for a typed size to a project, unless the project already lists that role. */
 export function moveItemsToProject(transaction, source, projectId) {
-  const takenRoles = listSourceItems(transaction, createFinishSource(projectId)).map(
-    item => item.source.role,
-  );
+  const takenRoles = getListedRoles(transaction, createFinishSource(projectId));
   return listSourceItems(transaction, source)
     .filter(item => !takenRoles.includes(item.source.role))
     .map(item =>

@@ -65,7 +65,7 @@ export const SOLIDS = {
   gold: defineSolid('Gold', '#E0A63A', 'yellow'),
   sage: defineSolid('Sage', '#7FA088', 'green'),
   sky: defineSolid('Sky', '#B4CAE4', 'blue'),
-  cornflower: defineSolid('Cornflower', '#5B87BF', 'blue'),
+  denim: defineSolid('Denim', '#5B87BF', 'blue'),
   navy: defineSolid('Navy', '#1B2545', 'blue'),
   aqua: defineSolid('Aqua', '#A9DAD5', 'teal'),
   teal: defineSolid('Teal', '#23787A', 'teal'),

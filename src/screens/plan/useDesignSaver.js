@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef } from 'react';
-import { useRecordStore } from '../../hooks/useRecords.js';
+import { useRecord, useRecordStore } from '../../hooks/useRecords.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useMeasure } from '../../hooks/useSettings.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
@@ -35,28 +35,32 @@ export function useDesignSaver(projectId) {
       );
     }, THUMBNAIL_DELAY_MS);
   }, [services, store, measure, projectId]);
-  useEffect(scheduleThumbnail, [scheduleThumbnail]);
 
-  const cancelSave = useCallback(() => controllerRef.current?.abort(), []);
+  // A plan is also saved by ticking a step or listing it, and may have been left stale by an earlier launch.
+  const isThumbnailStale = useRecord('quiltPlans', projectId)?.isThumbnailStale;
+  useEffect(() => {
+    if (isThumbnailStale) scheduleThumbnail();
+  }, [isThumbnailStale, scheduleThumbnail]);
 
-  const saveDesign = useCallback(
-    async design => {
-      cancelSave();
-      controllerRef.current = new AbortController();
-      const { signal } = controllerRef.current;
-      await waitForPaint();
-      const cutPlans =
-        isPlanListed(store, projectId) && (await runInSlices(planTopCuts(design, measure), signal));
-      if (signal.aborted) return false;
-      const commit = await runTransaction(transaction => [
-        ...savePlan(transaction, { projectId, design }, measure),
-        ...(cutPlans ? updateListedItems(transaction, { projectId, design, cutPlans }, measure) : []),
-      ]);
-      scheduleThumbnail();
-      return commit !== null;
-    },
-    [cancelSave, measure, projectId, runTransaction, scheduleThumbnail, store],
-  );
+  function cancelSave() {
+    controllerRef.current?.abort();
+  }
+
+  async function saveDesign(design) {
+    cancelSave();
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    await waitForPaint();
+    const cutPlans =
+      isPlanListed(store, projectId) && (await runInSlices(planTopCuts(design, measure), signal));
+    if (signal.aborted) return false;
+    const commit = await runTransaction(transaction => [
+      ...savePlan(transaction, { projectId, design }, measure),
+      ...(cutPlans ? updateListedItems(transaction, { projectId, design, cutPlans }, measure) : []),
+    ]);
+    scheduleThumbnail();
+    return commit !== null;
+  }
 
   return { saveDesign, cancelSave };
 }

@@ -1,7 +1,8 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useFeedback } from '../../hooks/useFeedback.js';
-import { useRecordStore, useRecordStoreState } from '../../hooks/useRecords.js';
+import { useRecord, useRecordStore } from '../../hooks/useRecords.js';
 import { useMeasure } from '../../hooks/useSettings.js';
+import { useStableCallback } from '../../hooks/useStableCallback.js';
 import { applyEdit, createStarterDesign, isSameDesign } from '../../utils/plan/designEdits.js';
 import { validateTopSize } from '../../utils/plan/quiltSize.js';
 import { validateDesign } from '../../utils/plan/validateDesign.js';
@@ -21,7 +22,7 @@ export function usePlanDesign(projectId) {
   const measure = useMeasure();
   const { showToast } = useFeedback();
   const { saveDesign, cancelSave } = useDesignSaver(projectId);
-  const savedDesign = useRecordStoreState(() => store.getRecord('quiltPlans', projectId)?.design);
+  const savedDesign = useRecord('quiltPlans', projectId)?.design;
   const [unsavedDesign, setUnsavedDesign] = useState(null);
   const [{ past, future }, setHistory] = useState({ past: [], future: [] });
   const [initialDesign] = useState(() => {
@@ -33,29 +34,22 @@ export function usePlanDesign(projectId) {
   const designJson = JSON.stringify(unsavedDesign ?? savedDesign ?? initialDesign);
   const design = useMemo(() => JSON.parse(designJson), [designJson]);
 
-  const replaceDesign = useCallback(
-    async nextDesign => {
-      setUnsavedDesign(nextDesign);
-      if (await saveDesign(nextDesign))
-        setUnsavedDesign(current => (current === nextDesign ? null : current));
-    },
-    [saveDesign],
-  );
+  async function replaceDesign(nextDesign) {
+    setUnsavedDesign(nextDesign);
+    if (await saveDesign(nextDesign)) setUnsavedDesign(current => (current === nextDesign ? null : current));
+  }
 
-  const editDesign = useCallback(
-    edit => {
-      const editedDesign = applyEdit(design, edit, measure);
-      const error = validateEdit(design, editedDesign, measure);
-      if (error) {
-        showToast(error);
-        return;
-      }
-      if (!isSameDesign(design, editedDesign))
-        setHistory(history => ({ past: [design, ...history.past].slice(0, MAX_UNDO_COUNT), future: [] }));
-      replaceDesign(editedDesign);
-    },
-    [design, measure, replaceDesign, showToast],
-  );
+  const editDesign = useStableCallback(edit => {
+    const editedDesign = applyEdit(design, edit, measure);
+    const error = validateEdit(design, editedDesign, measure);
+    if (error) {
+      showToast(error);
+      return;
+    }
+    if (!isSameDesign(design, editedDesign))
+      setHistory({ past: [design, ...past].slice(0, MAX_UNDO_COUNT), future: [] });
+    replaceDesign(editedDesign);
+  });
 
   function undoEdit() {
     setHistory({ past: past.slice(1), future: [design, ...future] });

@@ -1,16 +1,16 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { BLOCKS, PIECED_BLOCKS } from '../../../constants/blocks.js';
 import { SPACING } from '../../../constants/theme.js';
 import { useFeedback } from '../../../hooks/useFeedback.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useMeasure } from '../../../hooks/useSettings.js';
+import { useStableCallback } from '../../../hooks/useStableCallback.js';
 import { createBlockEdit } from '../../../utils/plan/designEdits.js';
-import { BlockPicture } from './BlockPicture.jsx';
-import { PictureChoice } from './PictureChoice.jsx';
+import { BlockChoice } from './BlockChoice.jsx';
+import { ChoiceCell } from './ChoiceCell.jsx';
 
 const BLOCK_KEYS = Object.keys(PIECED_BLOCKS);
 const MIN_COLUMN_WIDTH = 86;
-const PICTURE_SIZE = 62;
 const INITIAL_ROW_COUNT = 3;
 
 export function BlockPanel({ quilt: { design }, header, onEdit }) {
@@ -19,7 +19,7 @@ export function BlockPanel({ quilt: { design }, header, onEdit }) {
   const { showToast } = useFeedback();
   const columnCount = Math.max(1, Math.floor(contentWidth / (MIN_COLUMN_WIDTH * fontScale)));
 
-  function selectBlock(blockKey) {
+  const selectBlock = useStableCallback(blockKey => {
     // Choosing the current block again keeps its turns.
     const edit = blockKey === design.blockKey ? {} : createBlockEdit(design, blockKey, units);
     if (design.alternateKey && edit.alternateKey === null)
@@ -27,18 +27,16 @@ export function BlockPanel({ quilt: { design }, header, onEdit }) {
         `${BLOCKS[design.alternateKey].name} has no size in common with it, so it no longer alternates.`,
       );
     onEdit(edit);
-  }
+  });
 
-  const renderBlock = ({ item: blockKey }) => (
-    <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-      <PictureChoice
-        label={BLOCKS[blockKey].name}
-        isSelected={blockKey === design.blockKey}
-        onPress={() => selectBlock(blockKey)}
-      >
-        <BlockPicture blockKey={blockKey} size={PICTURE_SIZE} />
-      </PictureChoice>
-    </View>
+  const renderBlock = ({ item }) => (
+    <ChoiceCell
+      Choice={BlockChoice}
+      item={item}
+      width={`${100 / columnCount}%`}
+      isSelected={item === design.blockKey}
+      onSelect={selectBlock}
+    />
   );
 
   return (
@@ -59,7 +57,4 @@ export function BlockPanel({ quilt: { design }, header, onEdit }) {
   );
 }
 
-const styles = StyleSheet.create({
-  content: { padding: SPACING.sm },
-  cell: { paddingVertical: SPACING.xs, paddingHorizontal: 1 },
-});
+const styles = StyleSheet.create({ content: { padding: SPACING.md, gap: SPACING.sm } });

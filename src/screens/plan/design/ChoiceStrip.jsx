@@ -3,16 +3,30 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useLayout } from '../../../hooks/useLayout.js';
+import { useStableCallback } from '../../../hooks/useStableCallback.js';
+import { ChoiceCell } from './ChoiceCell.jsx';
 
-/** A labeled row of `items` that scrolls sideways. It opens with `selectedIndex` in view. */
-export function ChoiceStrip({ label, role = 'radiogroup', items, itemWidth, selectedIndex, renderItem }) {
+/**
+ * A labeled row of `items` that scrolls sideways, each drawn by `Choice` (see ChoiceCell). It opens with the first
+ * selected item in view. Other props are passed to `Choice`.
+ */
+export function ChoiceStrip({
+  label,
+  role = 'radiogroup',
+  items,
+  itemWidth,
+  isItemSelected,
+  onSelect,
+  ...choiceProps
+}) {
   const { contentWidth } = useLayout();
+  const selectItem = useStableCallback(onSelect);
   const visibleCount = Math.max(1, Math.floor(contentWidth / itemWidth));
-  const [initialIndex] = useState(
-    selectedIndex < visibleCount
-      ? 0
-      : Math.min(selectedIndex - Math.floor(visibleCount / 2), items.length - visibleCount),
-  );
+  const [initialIndex] = useState(() => {
+    const selectedIndex = items.findIndex(isItemSelected);
+    if (selectedIndex < visibleCount) return 0;
+    return Math.min(selectedIndex - Math.floor(visibleCount / 2), items.length - visibleCount);
+  });
   return (
     <View role={role} aria-label={label}>
       <Text aria-hidden variant="caption" color="textMuted">
@@ -22,7 +36,15 @@ export function ChoiceStrip({ label, role = 'radiogroup', items, itemWidth, sele
         horizontal
         data={items}
         keyExtractor={(_, index) => String(index)}
-        renderItem={({ item }) => <View style={[styles.item, { width: itemWidth }]}>{renderItem(item)}</View>}
+        renderItem={({ item }) => (
+          <ChoiceCell
+            item={item}
+            width={itemWidth}
+            isSelected={isItemSelected(item)}
+            onSelect={selectItem}
+            {...choiceProps}
+          />
+        )}
         getItemLayout={(_, index) => ({ index, length: itemWidth, offset: index * itemWidth })}
         initialScrollIndex={initialIndex}
         initialNumToRender={visibleCount + 1}
@@ -37,6 +59,5 @@ export function ChoiceStrip({ label, role = 'radiogroup', items, itemWidth, sele
 
 const styles = StyleSheet.create({
   list: { marginHorizontal: -SPACING.lg, marginTop: SPACING.xs },
-  content: { paddingHorizontal: SPACING.lg },
-  item: { paddingRight: SPACING.xs },
+  content: { paddingHorizontal: SPACING.md },
 });

@@ -4,6 +4,7 @@ import { SPACING } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/useColors.js';
 import { useFeedback } from '../../../hooks/useFeedback.js';
 import { useLayout } from '../../../hooks/useLayout.js';
+import { useStableCallback } from '../../../hooks/useStableCallback.js';
 import { listBlendingPairs } from '../../../utils/plan/blendingPairs.js';
 import { isBlockTurnable } from '../../../utils/plan/blockGeometry.js';
 import { createTurnEdit } from '../../../utils/plan/designEdits.js';
@@ -17,11 +18,11 @@ import { SizePanel } from './SizePanel.jsx';
 import { ToolBar } from './ToolBar.jsx';
 
 const TOOLS = {
-  block: { label: 'Block', icon: 'star-four-points-outline', Panel: BlockPanel },
-  size: { label: 'Size', icon: 'ruler-square', Panel: SizePanel },
-  layout: { label: 'Layout', icon: 'rhombus-split-outline', Panel: LayoutPanel },
-  borders: { label: 'Borders', icon: 'checkbox-intermediate', Panel: BordersPanel },
-  fabrics: { label: 'Fabrics', icon: 'palette-swatch-outline', Panel: FabricsPanel },
+  block: { label: 'Block', icon: 'star-four-points-outline', Panel: memo(BlockPanel) },
+  size: { label: 'Size', icon: 'ruler-square', Panel: memo(SizePanel) },
+  layout: { label: 'Layout', icon: 'rhombus-split-outline', Panel: memo(LayoutPanel) },
+  borders: { label: 'Borders', icon: 'checkbox-intermediate', Panel: memo(BordersPanel) },
+  fabrics: { label: 'Fabrics', icon: 'palette-swatch-outline', Panel: memo(FabricsPanel) },
 };
 
 /** The header, tabs, caption and tool bar. The picture takes a share of the height that they leave. */
@@ -43,14 +44,14 @@ export const DesignTab = memo(function DesignTab({ projectId, quilt, tool, onToo
     Math.round((height - FIXED_HEIGHT) * PICTURE_HEIGHT_RATIO),
   );
 
-  function turnBlock({ row, column, tile }) {
+  const turnBlock = useStableCallback(({ row, column, tile }) => {
     if (!isBlockTurnable(tile.blockKey)) {
       showToast('This block looks the same whichever way it is turned.');
       return;
     }
     setLastTurn({ row, column, id: (lastTurn?.id ?? 0) + 1 });
     onEdit(createTurnEdit(quilt.design, { row, column }));
-  }
+  });
 
   const caption = (
     <QuiltCaption quilt={quilt} blendingPairs={blendingPairs} isGray={isGray} onGrayChange={setIsGray} />

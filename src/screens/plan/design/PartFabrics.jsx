@@ -6,17 +6,12 @@ import { useFeedback } from '../../../hooks/useFeedback.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { createFabricEdit } from '../../../utils/plan/designEdits.js';
 import { createStashChoice, getFabricKey, toggleChoice } from '../../../utils/plan/planFabrics.js';
-import { PlanSwatch } from '../PlanSwatch.jsx';
 import { ChoiceStrip } from './ChoiceStrip.jsx';
-import { IconTile } from '../IconTile.jsx';
-import { PictureChoice } from './PictureChoice.jsx';
+import { SolidChoice, StashChoice } from './FabricChoice.jsx';
 
 const SOLID_CHOICES = Object.values(SOLIDS);
-const STASH_ITEM_WIDTH = 78;
-const SOLID_ITEM_WIDTH = 66;
-const STASH_SWATCH_SIZE = 52;
-const SOLID_SWATCH_SIZE = 40;
-const SEARCH_ITEM = 'search';
+const STASH_ITEM_WIDTH = 86;
+const SOLID_ITEM_WIDTH = 68;
 
 /** Chooses the fabric of one `part`, or a mix of several. */
 export function PartFabrics({ design, part, stashFabrics, onEdit }) {
@@ -41,39 +36,18 @@ export function PartFabrics({ design, part, stashFabrics, onEdit }) {
     if (!isOn) onEdit(createFabricEdit(design, part, choices.slice(0, 1)));
   }
 
-  const renderChoice = (choice, swatch) => (
-    <PictureChoice
-      role={isMixing ? 'checkbox' : 'radio'}
-      label={choice.name}
-      numberOfLines={1}
-      isSelected={isChosen(getFabricKey(choice))}
-      onPress={() => selectChoice(choice)}
-    >
-      {swatch}
-    </PictureChoice>
-  );
-  const renderStashItem = item =>
-    item === SEARCH_ITEM ? (
-      <PictureChoice role="button" label="Search" onPress={() => setIsSearchOpen(true)}>
-        <IconTile icon="magnify" size={STASH_SWATCH_SIZE} />
-      </PictureChoice>
-    ) : (
-      renderChoice(
-        createStashChoice(item),
-        <PlanSwatch fabric={{ stashFabric: item }} size={STASH_SWATCH_SIZE} />,
-      )
-    );
-
   return (
     <>
       {stashFabrics.length > 0 && (
         <ChoiceStrip
           label={`Your stash${mixHint}`}
           role="group"
-          items={[SEARCH_ITEM, ...stashFabrics]}
+          items={[null, ...stashFabrics]}
           itemWidth={STASH_ITEM_WIDTH * fontScale}
-          selectedIndex={1 + stashFabrics.findIndex(fabric => isChosen(fabric.id))}
-          renderItem={renderStashItem}
+          Choice={StashChoice}
+          isMixing={isMixing}
+          isItemSelected={fabric => isChosen(fabric?.id)}
+          onSelect={fabric => (fabric ? selectChoice(createStashChoice(fabric)) : setIsSearchOpen(true))}
         />
       )}
       <ChoiceStrip
@@ -81,8 +55,10 @@ export function PartFabrics({ design, part, stashFabrics, onEdit }) {
         role="group"
         items={SOLID_CHOICES}
         itemWidth={SOLID_ITEM_WIDTH * fontScale}
-        selectedIndex={SOLID_CHOICES.findIndex(solid => isChosen(getFabricKey(solid)))}
-        renderItem={solid => renderChoice(solid, <PlanSwatch fabric={solid} size={SOLID_SWATCH_SIZE} />)}
+        Choice={SolidChoice}
+        isMixing={isMixing}
+        isItemSelected={solid => isChosen(getFabricKey(solid))}
+        onSelect={selectChoice}
       />
       {MIXABLE_PARTS.includes(part) && (
         <SwitchRow

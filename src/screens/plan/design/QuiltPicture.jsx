@@ -27,7 +27,15 @@ const Layer = memo(function Layer({ uri, color, ...box }) {
 });
 
 /** Draws `quilt` as large as fits. `markedPosition` is outlined, and the block of `lastTurn` is animated. */
-export function QuiltPicture({ quilt, isGray, maxWidth, maxHeight, markedPosition, lastTurn, onBlockPress }) {
+export const QuiltPicture = memo(function QuiltPicture({
+  quilt,
+  isGray,
+  maxWidth,
+  maxHeight,
+  markedPosition,
+  lastTurn,
+  onBlockPress,
+}) {
   const measure = useMeasure();
   const [pressedPosition, setPressedPosition] = useState(null);
   const { design, grid } = quilt;
@@ -88,7 +96,7 @@ export function QuiltPicture({ quilt, isGray, maxWidth, maxHeight, markedPositio
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // With 'box-only', a touch's location is relative to this view and not to the image under the finger.

@@ -13,6 +13,10 @@ import { CountStepper } from './Stepper.jsx';
 const CHIP_PADDING = 36;
 const CHIP_TEXT_WIDTH = 48;
 
+function SizeChoice({ item, ...props }) {
+  return <Chip role="radio" label={useMeasure().formatLength(item)} {...props} />;
+}
+
 export function SizePanel({ quilt: { design }, header, onEdit }) {
   const measure = useMeasure();
   const { fontScale } = useLayout();
@@ -31,15 +35,9 @@ export function SizePanel({ quilt: { design }, header, onEdit }) {
         label="Finished block size"
         items={blockSizes}
         itemWidth={CHIP_PADDING + CHIP_TEXT_WIDTH * fontScale}
-        selectedIndex={blockSizes.indexOf(design.blockIn)}
-        renderItem={blockIn => (
-          <Chip
-            role="radio"
-            label={measure.formatLength(blockIn)}
-            isSelected={blockIn === design.blockIn}
-            onPress={() => onEdit({ blockIn })}
-          />
-        )}
+        Choice={SizeChoice}
+        isItemSelected={blockIn => blockIn === design.blockIn}
+        onSelect={blockIn => onEdit({ blockIn })}
       />
       <StepperRow>
         <CountStepper

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { decodeBmp } from '../../../../dev/standIns/memoryPhotos.js';
 import { createPlanArbitrary } from '../../../../test/support/planArbitraries.js';
 import { createPrintedFabric, createQuilt, ON_POINT_EDIT } from '../../../../test/support/planFixtures.js';
 import { IMPERIAL } from '../../../../test/support/stashFixtures.js';
 import { PART_LABELS, SOLIDS } from '../../../constants/quiltPlan.js';
 import { runToCompletion } from '../../async/slices.js';
+import { decodePng } from '../../image/transparency.js';
 import { renderQuiltImage } from './quiltImage.js';
 import { createQuiltPicture, findBlockAt } from './quiltPicture.js';
 import { createPaints } from './textures.js';
@@ -15,7 +15,7 @@ const ALL_WHITE = Object.fromEntries(Object.keys(PART_LABELS).map(part => [part,
 const SETTINGS = ['straight', 'on_point'];
 
 const renderImage = quilt => runToCompletion(renderQuiltImage(quilt, 120, IMPERIAL));
-const decodeUri = uri => decodeBmp(new Uint8Array(Buffer.from(uri.split(',')[1], 'base64')));
+const decodeUri = uri => decodePng(new Uint8Array(Buffer.from(uri.split(',')[1], 'base64')));
 
 test('a diagonal seam is anti-aliased', () => {
   const quilt = createQuilt({

@@ -5,7 +5,7 @@ import { copyImage, createImage } from './rasterize.js';
 import { createPaints } from './textures.js';
 import { encodeImageUri, getTileImage } from './tileImages.js';
 
-const SAMPLE_EDGE = 128;
+const SAMPLE_EDGE = 112;
 const ARRANGED_BLOCKS_PER_SIDE = 4;
 
 const SAMPLE_FABRICS = Object.fromEntries(MIXABLE_PARTS.map(part => [part, STARTER_FABRICS[part][0]]));

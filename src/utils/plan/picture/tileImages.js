@@ -1,7 +1,7 @@
 import { fromByteArray } from 'base64-js';
 import { BLOCKS } from '../../../constants/blocks.js';
 import { runToCompletion } from '../../async/slices.js';
-import { encodeBmp } from '../../image/bmp.js';
+import { encodePng } from '../../image/png.js';
 import { createCache } from '../createCache.js';
 import { listTilePatches } from '../quiltPatches.js';
 import { rasterizePatches } from './rasterize.js';
@@ -26,8 +26,9 @@ export function getTileImage(tile, { width, height }, paints) {
   });
 }
 
-/** BMP, because PNG's two checksums take ten times as long on Hermes. */
-export const encodeImageUri = image => `data:image/bmp;base64,${fromByteArray(encodeBmp(image))}`;
+/** It is compressed, because each view that shows the image receives and parses the whole URI. */
+export const encodeImageUri = image =>
+  `data:image/png;base64,${fromByteArray(encodePng(image, { level: 1 }))}`;
 
 /** A data URI of the image that `createPixels` returns. It is called only when `key` is not cached. */
 export function getImageUri(key, createPixels) {

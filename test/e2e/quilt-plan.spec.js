@@ -115,6 +115,8 @@ test('plans 25 blocks on point that finish at 96 × 96 in through to the list', 
 });
 
 test('a change updates the list and leaves a bought item alone', async ({ page }) => {
+  // The list mounts only the rows that are near the viewport.
+  await page.setViewportSize({ width: 390, height: 1600 });
   await openNewPlan(page);
   await getRadio(page, 'Shop').click();
   await getButton(page, 'Add to list').click();

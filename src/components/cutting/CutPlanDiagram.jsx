@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DIAGRAM_LINES, DIAGRAM_TONES, SPACING } from '../../constants/theme.js';
 import { useLayout } from '../../hooks/useLayout.js';
+import { CARD_INSET } from '../drawing/Diagram.jsx';
 import { Patch } from '../drawing/Patch.jsx';
 import { Text } from '../Text.jsx';
 
-const CARD_INSET = 30;
 const ROW_LABEL_WIDTH = 76;
 const SWATCH_SIZE = 24;
 const LABEL_FONT = { fontSize: 13, lineHeight: 14 };

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '../../components/fields/SegmentedControl.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { SPACING } from '../../constants/theme.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { createOptions } from '../../utils/fields/options.js';
 import { CutTab } from './cut/CutTab.jsx';
 import { DesignTab } from './design/DesignTab.jsx';
@@ -18,6 +19,7 @@ const TAB_OPTIONS = createOptions({ design: 'Design', cut: 'Cut', shop: 'Shop' }
 
 export const PlanEditor = memo(function PlanEditor({ projectId }) {
   const { design, editDesign, undoEdit, redoEdit, canUndo, canRedo, cancelSave } = usePlanDesign(projectId);
+  const { isLargeText } = useLayout();
   const quilt = useQuilt(design);
   const [selectedTab, setSelectedTab] = useState('design');
   const [tool, setTool] = useState('block');
@@ -32,13 +34,16 @@ export const PlanEditor = memo(function PlanEditor({ projectId }) {
     cancelSave,
   });
 
-  const printAction = { label: 'Print pattern', variant: 'outline', onPress: printPattern };
-  const footerActions = { design: [], cut: [printAction], shop: [printAction, listAction] };
+  // Large text leaves no room for a second row of buttons. The menu also prints.
+  const printActions = isLargeText
+    ? []
+    : [{ label: 'Print pattern', variant: 'outline', onPress: printPattern }];
+  const footerActions = { design: [], cut: printActions, shop: [...printActions, listAction] };
   const SuppliesTab = tab === 'cut' ? CutTab : ShopTab;
 
   return (
     <Screen
-      title="Quilt plan"
+      title={isLargeText ? 'Plan' : 'Quilt plan'}
       isScrollable={false}
       headerActions={[
         { icon: 'undo', label: 'Undo', disabled: !canUndo, onPress: undoEdit },

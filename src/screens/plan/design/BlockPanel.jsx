@@ -13,7 +13,7 @@ const BLOCK_KEYS = Object.keys(PIECED_BLOCKS);
 const MIN_COLUMN_WIDTH = 86;
 const INITIAL_ROW_COUNT = 3;
 
-export function BlockPanel({ quilt: { design }, header, onEdit }) {
+export function BlockPanel({ quilt: { design }, footer, onEdit }) {
   const { units } = useMeasure();
   const { contentWidth, fontScale } = useLayout();
   const { showToast } = useFeedback();
@@ -51,7 +51,7 @@ export function BlockPanel({ quilt: { design }, header, onEdit }) {
       numColumns={columnCount}
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={1}
-      ListHeaderComponent={header}
+      ListFooterComponent={footer}
       contentContainerStyle={styles.content}
     />
   );

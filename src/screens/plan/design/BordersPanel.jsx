@@ -54,10 +54,10 @@ function SashingOptions({ design, onEdit }) {
   );
 }
 
-export function BordersPanel({ quilt: { design }, header, onEdit }) {
+export function BordersPanel({ quilt: { design }, footer, onEdit }) {
   const { borderWidthsIn } = design;
   return (
-    <Panel header={header}>
+    <Panel footer={footer}>
       <StepperRow>
         <WidthStepper
           kind="sashing"

@@ -1,6 +1,6 @@
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/useColors.js';
 import { useFeedback } from '../../../hooks/useFeedback.js';
 import { useLayout } from '../../../hooks/useLayout.js';
@@ -74,7 +74,7 @@ export const DesignTab = memo(function DesignTab({ projectId, quilt, tool, onToo
         <Panel
           projectId={projectId}
           quilt={quilt}
-          header={isLargeText ? caption : null}
+          footer={isLargeText ? caption : null}
           markedPosition={markedPosition}
           onMark={setMarkedPosition}
           onTurn={turnBlock}
@@ -89,5 +89,5 @@ export const DesignTab = memo(function DesignTab({ projectId, quilt, tool, onToo
 const styles = StyleSheet.create({
   stage: { alignItems: 'center', justifyContent: 'center', marginTop: SPACING.sm },
   caption: { paddingHorizontal: SPACING.lg },
-  sheet: { flex: 1, marginTop: SPACING.sm, borderTopWidth: 1, borderBottomWidth: 1 },
+  sheet: { flex: 1, marginTop: SPACING.sm, borderWidth: 1, borderRadius: RADII.lg, overflow: 'hidden' },
 });

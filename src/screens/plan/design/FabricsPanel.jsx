@@ -5,7 +5,7 @@ import { Panel } from './Panel.jsx';
 import { PartChips } from './PartChips.jsx';
 import { PartFabrics } from './PartFabrics.jsx';
 
-export function FabricsPanel({ projectId, quilt, header, onEdit }) {
+export function FabricsPanel({ projectId, quilt, footer, onEdit }) {
   const allFabrics = useRecords('fabrics');
   const stashFabrics = useMemo(() => listSuggestedFabrics(allFabrics, projectId), [allFabrics, projectId]);
   const [selectedPart, setSelectedPart] = useState('main');
@@ -13,7 +13,7 @@ export function FabricsPanel({ projectId, quilt, header, onEdit }) {
   const part = quilt.parts.includes(selectedPart) ? selectedPart : quilt.parts[0];
   const chosenFabrics = Object.values(quilt.fabrics).flatMap(fabric => fabric.stashFabric ?? []);
   return (
-    <Panel header={header}>
+    <Panel footer={footer}>
       <PartChips quilt={quilt} value={part} onChange={setSelectedPart} />
       <PartFabrics
         key={part}

@@ -14,14 +14,14 @@ import { Panel } from './Panel.jsx';
 const ARRANGEMENTS = Object.keys(ARRANGEMENT_LABELS);
 const CHOICE_WIDTH = 86;
 
-export function LayoutPanel({ quilt: { design, grid }, header, markedPosition, onMark, onTurn, onEdit }) {
+export function LayoutPanel({ quilt: { design, grid }, footer, markedPosition, onMark, onTurn, onEdit }) {
   const { units } = useMeasure();
   const itemWidth = CHOICE_WIDTH * useLayout().fontScale;
   const turnableKey = findTurnableBlockKey(design);
   const alternateKeys = [null, ...listAlternateKeys(design.blockKey, units)];
 
   return (
-    <Panel header={header}>
+    <Panel footer={footer}>
       <SegmentedControl
         label="Setting"
         options={createOptions(SETTING_LABELS)}

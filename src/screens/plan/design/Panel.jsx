@@ -1,12 +1,12 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../../constants/theme.js';
 
-/** The scrolling body of a tool. `header` holds what large text displaces from above it. */
-export function Panel({ header, children }) {
+/** The scrolling body of a tool. `footer` holds what large text displaces from above it. */
+export function Panel({ footer, children }) {
   return (
     <ScrollView contentContainerStyle={styles.content}>
-      {header}
       {children}
+      {footer}
     </ScrollView>
   );
 }

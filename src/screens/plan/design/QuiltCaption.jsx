@@ -13,15 +13,18 @@ import { findTurnableBlockKey } from '../../../utils/plan/blockGeometry.js';
 import { describeBlending, getDesignTitle } from '../../../utils/plan/describeDesign.js';
 import { formatTopSize } from '../../../utils/plan/quiltSize.js';
 
-function getNote(design, [pair]) {
-  if (pair) return `${pair[0].name} and ${pair[1].name} blend`;
+const MIN_WIDE_CAPTION_WIDTH = 340;
+
+function getNote(design, [pair], isNarrow) {
+  if (pair) return isNarrow ? 'Some fabrics blend' : `${pair[0].name} and ${pair[1].name} blend`;
   return findTurnableBlockKey(design) ? 'Tap a block to turn it' : getDesignTitle(design);
 }
 
 /** The top's size, Perle's warning about `blendingPairs`, and the switch to gray. */
 export function QuiltCaption({ quilt: { design, grid }, blendingPairs, isGray, onGrayChange }) {
   const measure = useMeasure();
-  const { isLargeText } = useLayout();
+  const { isLargeText, contentWidth } = useLayout();
+  const isNarrow = contentWidth < MIN_WIDE_CAPTION_WIDTH;
   const { showPrompt } = useFeedback();
   const hasBlending = blendingPairs.length > 0;
   // A caption of constant height keeps the controls under it from moving between two taps.
@@ -43,7 +46,7 @@ export function QuiltCaption({ quilt: { design, grid }, blendingPairs, isGray, o
           {` · ${formatCount(grid.blocks.length, 'block')}`}
         </Text>
         <Text variant="caption" color={hasBlending ? 'danger' : 'textMuted'} numberOfLines={numberOfLines}>
-          {getNote(design, blendingPairs)}
+          {getNote(design, blendingPairs, isNarrow)}
         </Text>
       </View>
       {hasBlending && (
@@ -57,7 +60,7 @@ export function QuiltCaption({ quilt: { design, grid }, blendingPairs, isGray, o
       )}
       <Chip
         role="switch"
-        icon="circle-half-full"
+        icon={isNarrow ? null : 'circle-half-full'}
         label="Gray"
         isSelected={isGray}
         onPress={() => onGrayChange(!isGray)}

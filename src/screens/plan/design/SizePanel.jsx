@@ -17,7 +17,7 @@ function SizeChoice({ item, ...props }) {
   return <Chip role="radio" label={useMeasure().formatLength(item)} {...props} />;
 }
 
-export function SizePanel({ quilt: { design }, header, onEdit }) {
+export function SizePanel({ quilt: { design }, footer, onEdit }) {
   const measure = useMeasure();
   const { fontScale } = useLayout();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -30,7 +30,7 @@ export function SizePanel({ quilt: { design }, header, onEdit }) {
   }
 
   return (
-    <Panel header={header}>
+    <Panel footer={footer}>
       <ChoiceStrip
         label="Finished block size"
         items={blockSizes}

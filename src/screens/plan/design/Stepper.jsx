@@ -7,6 +7,8 @@ import { useLayout } from '../../../hooks/useLayout.js';
 import { EPSILON } from '../../../utils/measure/index.js';
 
 const MIN_VALUE_WIDTH = 56;
+/** The value may reach into the blank margin of each button. */
+const VALUE_OVERHANG = 8;
 
 /** Steps through `choices`, which ascend. `value` need not be one of them. */
 export function Stepper({ label, value, choices, formatValue = String, onChange }) {
@@ -14,7 +16,7 @@ export function Stepper({ label, value, choices, formatValue = String, onChange 
   const { fontScale } = useLayout();
   const previousValue = choices.filter(choice => choice < value - EPSILON).pop();
   const nextValue = choices.find(choice => choice > value + EPSILON);
-  const flexBasis = 2 * TOUCH_TARGET + MIN_VALUE_WIDTH * fontScale;
+  const flexBasis = 2 * (TOUCH_TARGET - VALUE_OVERHANG) + MIN_VALUE_WIDTH * fontScale;
   return (
     <View style={[styles.stepper, { flexBasis, borderColor: colors.outline }]}>
       <IconButton
@@ -55,5 +57,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.md,
     borderWidth: 1,
   },
-  value: { flex: 1, alignItems: 'center' },
+  value: { flex: 1, alignItems: 'center', marginHorizontal: -VALUE_OVERHANG, zIndex: -1 },
 });

@@ -1,5 +1,6 @@
 import { runner as runMigrations } from 'node-pg-migrate';
 import pg from 'pg';
+import { installMailQueue } from './mailQueue.js';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 10_000;
@@ -33,7 +34,7 @@ export async function runTransaction(pool, runQueries) {
   }
 }
 
-/** Creates `schema` if it is missing, and applies the pending migrations. */
+/** Creates `schema` if it is missing, applies the pending migrations and installs the job queue. */
 export async function migrateDatabase({ url, schema }, migrationsDirectory, log) {
   const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
   await client.connect();
@@ -51,6 +52,7 @@ export async function migrateDatabase({ url, schema }, migrationsDirectory, log)
       noLock: true,
       logger: log,
     });
+    await installMailQueue(client, schema);
   } finally {
     await client.end();
   }

@@ -9,19 +9,33 @@ const POLL_INTERVAL_MS = 500;
 const RETRY_LIMIT = 2 ** 31 - 1;
 const JOB_RETENTION_DAYS = 3650;
 
+/** Adapts a pg pool or client to the database interface of pg-boss. */
+function createExecutor(queryable) {
+  return { executeSql: (text, values) => queryable.query(text, values) };
+}
+
+function createBoss(queryable, schema, options) {
+  return new PgBoss({ db: createExecutor(queryable), schema: `${schema}_jobs`, schedule: false, ...options });
+}
+
+/** Creates or upgrades the queue's tables. `client` must hold the migration lock: concurrent calls can deadlock. */
+export async function installMailQueue(client, schema) {
+  const boss = createBoss(client, schema, { supervise: false });
+  await boss.start();
+  await boss.createQueue(QUEUE_NAME);
+  await boss.stop();
+}
+
 /** Starts the job queue and a worker that calls `mailRequest(requestId)` for each job until it resolves. */
 export async function startMailQueue({ pool, database, mailRequest, log }) {
-  const boss = new PgBoss({
-    db: createExecutor(pool),
-    schema: `${database.schema}_jobs`,
-    schedule: false,
+  const boss = createBoss(pool, database.schema, {
+    migrate: false,
     // Maintenance requeues the jobs of a worker that died.
     maintenanceIntervalSeconds: database.mailRetrySeconds,
   });
   const logQueueError = error => log.error({ err: error }, 'Mail queue operation failed');
   boss.on('error', logQueueError);
   await boss.start();
-  await boss.createQueue(QUEUE_NAME);
   let isStopping = false;
 
   async function processJob({ id, data: { requestId } }) {
@@ -78,9 +92,4 @@ export async function startMailQueue({ pool, database, mailRequest, log }) {
       await boss.stop();
     },
   };
-}
-
-/** Adapts a pg pool or client to the database interface of pg-boss. */
-function createExecutor(queryable) {
-  return { executeSql: (text, values) => queryable.query(text, values) };
 }

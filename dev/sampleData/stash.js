@@ -1,6 +1,5 @@
 import { DEFAULT_SETTINGS } from '../../src/constants/settings.js';
 import { calculate } from '../../src/utils/calculators/index.js';
-import { createPhotoFile } from '../../src/utils/photos/photoFiles.js';
 import { createDemand } from '../../src/utils/shopping/demand.js';
 import { saveItem } from '../../src/utils/shopping/itemChanges.js';
 import { markItemBought } from '../../src/utils/shopping/purchaseChanges.js';
@@ -35,12 +34,10 @@ const SAMPLE_FABRICS = [
 const createFabricId = name => `sample-${name.toLowerCase().replace(/ /g, '-')}`;
 
 async function savePrint(services, print) {
-  const { encodePng } = await import('../../src/utils/image/png.js');
+  const { savePng } = await import('../../src/utils/photos/photoImages.js');
   const [pattern, ground, ink] = print.split(' ');
   const image = drawFabricPrint({ pattern, ground, ink }, PRINT_SIZE);
-  const name = await createPhotoFile(services, 'png', path =>
-    services.files.writeFile(path, encodePng(image)),
-  );
+  const name = await savePng(services, image);
   return { photoPath: name, thumbnailPath: name, averageColor: formatHexColor(getMeanColor(image)) };
 }
 

@@ -90,7 +90,14 @@ export function CheckStashScreen({ navigation, route }) {
       footerActions={item.reservations.length > 0 ? [doneAction] : []}
     >
       {!fabrics && <LoadingState label="Opening your stash" />}
-      {isMatching && <MatchList item={item} fabrics={fabrics} header={<CoverageSummary item={item} />} />}
+      {isMatching && (
+        <MatchList
+          key={item.reservations.length}
+          item={item}
+          fabrics={fabrics}
+          header={<CoverageSummary item={item} />}
+        />
+      )}
       {fabrics && !isMatching && <CoverageSummary item={item} />}
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.jsx';
 import { ListCard } from '../../components/Card.jsx';
@@ -73,7 +73,6 @@ function useStashMatches({ item, fabrics, reservationsByFabric, query }) {
 /** The fabrics that can cover `item`, under `header`. */
 export function MatchList({ item, fabrics, header }) {
   const reservationsByFabric = useReservationsByFabric();
-  const listRef = useRef(null);
   const [query, setQuery] = useState('');
   const [groupName, setGroupName] = useState(null);
   const { groups, totalCount, isPending } = useStashMatches({
@@ -84,13 +83,8 @@ export function MatchList({ item, fabrics, header }) {
   });
   const group = groups.find(({ name }) => name === groupName) ?? groups[0];
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [item]);
-
   return (
     <ScreenList
-      ref={listRef}
       data={group?.matches ?? []}
       keyExtractor={match => match.fabric.id}
       renderItem={({ item: match }) => (
@@ -100,7 +94,12 @@ export function MatchList({ item, fabrics, header }) {
         <View style={styles.header}>
           {header}
           {(totalCount >= MIN_SEARCHABLE_COUNT || query !== '') && (
-            <SearchField label="Search by name or color" value={query} onChange={setQuery} />
+            <SearchField
+              label="Search the matches"
+              placeholder="Name or color"
+              value={query}
+              onChange={setQuery}
+            />
           )}
           {groups.length > 1 && (
             <SegmentedControl

@@ -11,7 +11,7 @@ import { DesignerLineField } from '../../components/stash/SuggestionField.jsx';
 import { CUT_TYPES } from '../../constants/fabrics.js';
 import { useFormValues } from '../../hooks/useFormValues.js';
 import { useNavigateBack } from '../../hooks/useNavigateBack.js';
-import { useRecord } from '../../hooks/useRecords.js';
+import { useRetainedRecord } from '../../hooks/useRetainedRecord.js';
 import { useMeasure } from '../../hooks/useSettings.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
 import { useUndoableChange } from '../../hooks/useUndoableChange.js';
@@ -129,6 +129,6 @@ function ShoppingItemEditor({ item, projectId }) {
 /** Route parameters: `itemId` to edit, or optionally `projectId` for a new item. */
 export function ShoppingItemEditorScreen({ route }) {
   const { itemId, projectId } = route.params ?? {};
-  const item = useRecord('shoppingItems', itemId);
+  const item = useRetainedRecord('shoppingItems', itemId);
   return itemId && !item ? <MissingItemScreen /> : <ShoppingItemEditor item={item} projectId={projectId} />;
 }

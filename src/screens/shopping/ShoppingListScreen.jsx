@@ -5,19 +5,16 @@ import { EmptyState, LoadingState } from '../../components/EmptyState.jsx';
 import { AnswerCard } from '../../components/results/AnswerCard.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { ScreenList } from '../../components/ScreenList.jsx';
-import { Section } from '../../components/Section.jsx';
 import { ChipScroller } from '../../components/stash/FilterChip.jsx';
-import { Text } from '../../components/Text.jsx';
 import { SPACING } from '../../constants/theme.js';
 import { useFabrics } from '../../hooks/useFabrics.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useProjects, useRecords, useRecordStore } from '../../hooks/useRecords.js';
 import { useServices } from '../../hooks/useServices.js';
 import { useMeasure } from '../../hooks/useSettings.js';
-import { useUndoableChange } from '../../hooks/useUndoableChange.js';
 import { formatCount } from '../../utils/measure/index.js';
 import { formatListText, groupItems, listTotals } from '../../utils/shopping/describeItems.js';
-import { deleteItems } from '../../utils/shopping/itemChanges.js';
+import { GroupHeading } from './GroupHeading.jsx';
 import { ShoppingItemCard } from './ShoppingItemCard.jsx';
 
 function ListTotal({ items }) {
@@ -43,29 +40,6 @@ function ProjectFilter({ projects, value, onChange }) {
         />
       ))}
     </ChipScroller>
-  );
-}
-
-function GroupHeading({ group: { status, title, items } }) {
-  const measure = useMeasure();
-  const runUndoableChange = useUndoableChange();
-  if (status !== 'bought') return <Section title={title} />;
-
-  const clearItems = () =>
-    runUndoableChange(`${formatCount(items.length, 'item')} cleared.`, transaction =>
-      deleteItems(
-        transaction,
-        items.map(item => item.id),
-      ),
-    );
-  return (
-    <>
-      <Section
-        title={title}
-        action={{ label: 'Clear', 'aria-label': 'Clear bought items', onPress: clearItems }}
-      />
-      <Text color="textMuted">{listTotals(items, measure).join(' · ')}</Text>
-    </>
   );
 }
 

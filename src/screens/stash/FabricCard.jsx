@@ -7,26 +7,10 @@ import { Text } from '../../components/Text.jsx';
 import { SPACING } from '../../constants/theme.js';
 import { useMeasure } from '../../hooks/useSettings.js';
 import { formatStockAmount } from '../../utils/stash/fabricAmount.js';
-import { formatFabricColor, getFabricLightness } from '../../utils/stash/fabricColor.js';
-import { getGrayHex } from '../../utils/value/lightness.js';
+import { formatFabricColor } from '../../utils/stash/fabricColor.js';
+import { GraySwatch } from './GraySwatch.jsx';
 
 export const CARD_MARGIN = 6;
-
-/** The gray of the fabric's lightness, with a small swatch that tells which fabric it is. */
-function GrayPicture({ fabric }) {
-  return (
-    <View
-      testID="gray-picture"
-      style={[
-        styles.picture,
-        styles.grayPicture,
-        { backgroundColor: getGrayHex(getFabricLightness(fabric)) },
-      ]}
-    >
-      <FabricSwatch fabric={fabric} size={30} />
-    </View>
-  );
-}
 
 export const FabricCard = memo(function FabricCard({ fabric, reservations = [], isGray }) {
   const navigation = useNavigation();
@@ -37,7 +21,11 @@ export const FabricCard = memo(function FabricCard({ fabric, reservations = [], 
       onPress={() => navigation.navigate('Fabric', { fabricId: fabric.id })}
       style={styles.card}
     >
-      {isGray ? <GrayPicture fabric={fabric} /> : <FabricSwatch fabric={fabric} style={styles.picture} />}
+      {isGray ? (
+        <GraySwatch fabric={fabric} style={styles.picture} />
+      ) : (
+        <FabricSwatch fabric={fabric} style={styles.picture} />
+      )}
       <View style={styles.text}>
         <Text variant="strong" numberOfLines={2}>
           {fabric.name}
@@ -53,6 +41,5 @@ export const FabricCard = memo(function FabricCard({ fabric, reservations = [], 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, margin: CARD_MARGIN, padding: 0, gap: 0, overflow: 'hidden' },
   picture: { height: 120 },
-  grayPicture: { alignItems: 'flex-end', justifyContent: 'flex-end', padding: SPACING.sm },
   text: { gap: 2, paddingHorizontal: SPACING.md, paddingTop: 6, paddingBottom: 10 },
 });

@@ -1,4 +1,5 @@
 import { useRef } from 'react';
+import { StyleSheet } from 'react-native';
 import { DeclaredFields } from '../../components/fields/DeclaredFields.jsx';
 import { FieldRow } from '../../components/fields/FieldFrame.jsx';
 import { SelectField } from '../../components/fields/SelectField.jsx';
@@ -13,6 +14,7 @@ import { useFeedback } from '../../hooks/useFeedback.js';
 import { useNavigateBack } from '../../hooks/useNavigateBack.js';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
 import { createOptions } from '../../utils/fields/options.js';
+import { applyProjectLink } from '../../utils/stash/fabricChanges.js';
 import { getCutValues, getSizeFields, NO_PHOTO, QUANTITY_FIELD } from '../../utils/stash/fabricForm.js';
 import { FabricLoader } from './FabricLoader.jsx';
 import { FabricPhotoField } from './FabricPhotoField.jsx';
@@ -31,8 +33,11 @@ function FabricFields({ form }) {
   const numberProps = { values, errors, measure, onChange: (name, value) => updateValues({ [name]: value }) };
 
   function linkProject(projectId, isLinked) {
-    const otherIds = values.projectIds.filter(id => id !== projectId);
-    updateValues({ projectIds: isLinked ? [...otherIds, projectId] : otherIds });
+    updateValues(applyProjectLink(values, projectId, isLinked));
+  }
+
+  function changeCutType(cutType) {
+    if (cutType !== values.cutType) updateValues(getCutValues(cutType, measure));
   }
 
   return (
@@ -43,15 +48,15 @@ function FabricFields({ form }) {
       <ColorFamilyField
         value={values.colorFamily}
         error={errors.colorFamily}
-        onChange={colorFamily => updateValues({ colorFamily })}
+        onChange={colorFamily => form.chooseColor({ colorFamily })}
       />
-      <ValueField value={values.value} onChange={value => updateValues({ value })} />
+      <ValueField value={values.value} onChange={value => form.chooseColor({ value })} />
       <FieldRow>
         <SelectField
           label="Cut"
           options={createOptions(CUT_TYPES)}
           value={values.cutType}
-          onChange={cutType => cutType === values.cutType || updateValues(getCutValues(cutType, measure))}
+          onChange={changeCutType}
         />
         <DeclaredFields fields={[QUANTITY_FIELD]} {...numberProps} />
       </FieldRow>
@@ -95,17 +100,23 @@ function FabricEditor({ fabric, initialValues }) {
     scrollToTop();
   }
 
-  const saveAction = { label: 'Save', onPress: () => submitForm(closeEditor) };
+  const isUntouched = form.isNextFabric && !form.hasChanges;
+  const saveAction = isUntouched
+    ? { label: 'Done', onPress: closeEditor }
+    : { label: 'Save', disabled: form.photoPicker.isSaving, onPress: () => submitForm(closeEditor) };
   const addAnotherAction = {
     label: 'Save and add another',
     variant: 'outline',
+    disabled: isUntouched || form.photoPicker.isSaving,
     onPress: () => submitForm(addAnother),
   };
   return (
     <Screen
       title={fabric ? 'Edit fabric' : 'Add fabric'}
       scrollRef={scrollRef}
-      footerActions={fabric ? [saveAction] : [addAnotherAction, { ...saveAction, style: { flexGrow: 1 } }]}
+      footerActions={
+        fabric ? [saveAction] : [addAnotherAction, { ...saveAction, style: styles.narrowAction }]
+      }
     >
       <FabricFields form={form} />
     </Screen>
@@ -119,3 +130,5 @@ export function FabricEditorScreen({ route }) {
     return <FabricLoader fabricId={fabricId}>{fabric => <FabricEditor fabric={fabric} />}</FabricLoader>;
   return <FabricEditor initialValues={{ ...inputs, ...(projectId && { projectIds: [projectId] }) }} />;
 }
+
+const styles = StyleSheet.create({ narrowAction: { flexGrow: 1 } });

@@ -10,7 +10,7 @@ import { CARD_MARGIN, FabricCard } from './FabricCard.jsx';
 import { StashToolbar } from './StashToolbar.jsx';
 
 const MIN_CARD_WIDTH = 140;
-const MAX_COLUMNS = 4;
+const MAX_COLUMNS = 3;
 const FLOATING_BUTTON_CLEARANCE = 96;
 
 export const FabricGrid = memo(function FabricGrid({ fabrics, filters, onChangeFilters }) {

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { EmptyState, LoadingState } from '../../components/EmptyState.jsx';
 import { Screen } from '../../components/Screen.jsx';
-import { useRecord, useRecordStoreState } from '../../hooks/useRecords.js';
+import { useRecordStoreState } from '../../hooks/useRecords.js';
+import { useRetainedRecord } from '../../hooks/useRetainedRecord.js';
 
 /** Renders `children(fabric)` once the fabric has loaded, and otherwise a screen that says why it cannot. */
 export function FabricLoader({ fabricId, children }) {
   const navigation = useNavigation();
   const isFullyLoaded = useRecordStoreState(state => state.isFullyLoaded);
-  const fabric = useRecord('fabrics', fabricId);
+  const fabric = useRetainedRecord('fabrics', fabricId);
   if (fabric) return children(fabric);
   return (
     <Screen title="Fabric">

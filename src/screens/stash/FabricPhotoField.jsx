@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
 import { Banner } from '../../components/Banner.jsx';
 import { Button, IconButton } from '../../components/Button.jsx';
 import { Icon } from '../../components/Icon.jsx';
@@ -15,7 +16,7 @@ export function FabricPhotoField({ values, picker, onRemove }) {
     <>
       <View style={styles.row}>
         <View>
-          {values.colorFamily ? (
+          {values.colorFamily && !picker.isSaving ? (
             <FabricSwatch fabric={values} size={PICTURE_SIZE} style={styles.picture} />
           ) : (
             <View
@@ -25,7 +26,11 @@ export function FabricPhotoField({ values, picker, onRemove }) {
                 { borderColor: colors.outline, backgroundColor: colors.surfaceMuted },
               ]}
             >
-              <Icon name="texture-box" size={40} color="outline" />
+              {picker.isSaving ? (
+                <ActivityIndicator aria-label="Reading the photo" />
+              ) : (
+                <Icon name="texture-box" size={40} color="outline" />
+              )}
             </View>
           )}
           {values.photoPath && (

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useFormValues } from '../../hooks/useFormValues.js';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker.js';
@@ -24,6 +24,7 @@ function useDraftPhotos(initialValues, onSave) {
   const services = useServices();
   const store = useRecordStore();
   const [draftNames] = useState(() => listPhotoNames('fabrics', initialValues));
+  const [isSaving, setIsSaving] = useState(false);
 
   useEffect(() => {
     return () => {
@@ -31,11 +32,13 @@ function useDraftPhotos(initialValues, onSave) {
     };
   }, [services, store, draftNames]);
 
-  return usePhotoPicker(async pickedPhoto => {
-    const photoValues = await saveFabricPhoto(services, pickedPhoto);
+  const picker = usePhotoPicker(async pickedPhoto => {
+    setIsSaving(true);
+    const photoValues = await saveFabricPhoto(services, pickedPhoto).finally(() => setIsSaving(false));
     draftNames.push(...listPhotoNames('fabrics', photoValues));
     onSave(photoValues);
   });
+  return { ...picker, isSaving };
 }
 
 /** The state of a form that edits `fabric`, or creates one from `initialValues`. */
@@ -48,7 +51,17 @@ export function useFabricForm({ fabric, initialValues = {} }) {
     () => createFabricValues(fabric ?? { ...initialValues, id: createId() }, measure),
     values => validateFabricValues(values, measure),
   );
-  const photoPicker = useDraftPhotos(initialValues, form.updateValues);
+  // The color family and value that the user chose, which a photo's suggestions do not replace.
+  const chosenColorRef = useRef(fabric ? { colorFamily: fabric.colorFamily, value: fabric.value } : {});
+  const photoPicker = useDraftPhotos(initialValues, photoValues =>
+    form.updateValues({ ...photoValues, ...chosenColorRef.current }),
+  );
+  const [isNextFabric, setIsNextFabric] = useState(false);
+
+  function chooseColor(colorValues) {
+    Object.assign(chosenColorRef.current, colorValues);
+    form.updateValues(colorValues);
+  }
 
   /** Resolves to whether the values, which must be valid, were saved. */
   async function saveValues() {
@@ -65,6 +78,8 @@ export function useFabricForm({ fabric, initialValues = {} }) {
 
   function startNextFabric() {
     const { designerLine, cutType, widthIn, lengthIn, fiber, projectIds } = form.values;
+    chosenColorRef.current = {};
+    setIsNextFabric(true);
     form.resetForm(
       createFabricValues(
         { id: createId(), designerLine, cutType, widthIn, lengthIn, fiber, projectIds },
@@ -73,5 +88,5 @@ export function useFabricForm({ fabric, initialValues = {} }) {
     );
   }
 
-  return { ...form, measure, photoPicker, saveValues, startNextFabric };
+  return { ...form, measure, photoPicker, isNextFabric, chooseColor, saveValues, startNextFabric };
 }

@@ -127,6 +127,7 @@ test('no sequence of operations reserves more of a copy than exists', () => {
         }
       },
     ),
+    { numRuns: 100 },
   );
 });
 

@@ -40,5 +40,9 @@ export function describeMatch(item, match, measure) {
     { ...item, shortfall: planShortfall(match.shortfall, measure) },
     measure,
   );
-  return `${describeYield(getOpenDemand(item).need, match)} Buy ${remainingAmount} for the rest.`;
+  const advice =
+    remainingAmount === formatItemAmount(item, measure)
+      ? `You would still buy ${remainingAmount}.`
+      : `Buy ${remainingAmount} for the rest.`;
+  return `${describeYield(getOpenDemand(item).need, match)} ${advice}`;
 }

@@ -14,9 +14,12 @@ export function deleteFabric(transaction, fabricId) {
   return buildCoverageChanges(transaction, { fabricChanges: [deleteRecord('fabrics', fabricId)] });
 }
 
+export function applyProjectLink(fabric, projectId, isLinked) {
+  const otherIds = fabric.projectIds.filter(id => id !== projectId);
+  return { ...fabric, projectIds: isLinked ? [...otherIds, projectId] : otherIds };
+}
+
 export function setProjectLink({ getRecord }, fabricId, projectId, isLinked) {
   const fabric = getRecord('fabrics', fabricId);
-  if (!fabric) return [];
-  const otherIds = fabric.projectIds.filter(id => id !== projectId);
-  return [putRecord('fabrics', { ...fabric, projectIds: isLinked ? [...otherIds, projectId] : otherIds })];
+  return fabric ? [putRecord('fabrics', applyProjectLink(fabric, projectId, isLinked))] : [];
 }

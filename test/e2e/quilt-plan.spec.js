@@ -135,6 +135,7 @@ test('a change updates the list and leaves a bought item alone', async ({ page }
 test('a tap turns one block, and Undo turns it back', async ({ page }) => {
   await openNewPlan(page);
   await getRadio(page, 'Rail Fence').click();
+  await expect(getPicture(page)).toHaveAccessibleName(/^Rail Fence/);
   const sources = await readImageSources(page);
   const listChangedIndexes = async () =>
     (await readImageSources(page)).flatMap((source, index) => (source === sources[index] ? [] : index));
@@ -149,6 +150,7 @@ test('a tap turns one block, and Undo turns it back', async ({ page }) => {
 test('a block can be turned by its row and column', async ({ page }) => {
   await openNewPlan(page);
   await getRadio(page, 'Rail Fence').click();
+  await expect(getPicture(page)).toHaveAccessibleName(/^Rail Fence/);
   const sources = await readImageSources(page);
   await getTool(page, 'Layout').click();
   await getButton(page, /^Turn one block/).click();

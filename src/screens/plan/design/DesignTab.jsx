@@ -39,6 +39,10 @@ export const DesignTab = memo(function DesignTab({ projectId, quilt, tool, onToo
   const [lastTurn, setLastTurn] = useState(null);
   const blendingPairs = useMemo(() => listBlendingPairs(quilt), [quilt]);
   const { Panel } = TOOLS[useDeferredValue(tool)];
+  // The control that was tapped paints first, and the picture follows in the next render.
+  const drawnState = useDeferredValue(
+    useMemo(() => ({ quilt, isGray, lastTurn }), [quilt, isGray, lastTurn]),
+  );
   const pictureHeight = Math.max(
     MIN_PICTURE_HEIGHT,
     Math.round((height - FIXED_HEIGHT) * PICTURE_HEIGHT_RATIO),
@@ -60,12 +64,10 @@ export const DesignTab = memo(function DesignTab({ projectId, quilt, tool, onToo
     <>
       <View style={[styles.stage, { height: pictureHeight }]}>
         <QuiltPicture
-          quilt={quilt}
-          isGray={isGray}
+          {...drawnState}
           maxWidth={contentWidth}
           maxHeight={pictureHeight}
           markedPosition={tool === 'layout' ? markedPosition : null}
-          lastTurn={lastTurn}
           onBlockPress={turnBlock}
         />
       </View>

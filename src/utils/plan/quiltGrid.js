@@ -77,7 +77,7 @@ export function createPartTile(design, part) {
   return createTile({ part, fabricKeys: { plain: getPartFabricKey(design, part) } });
 }
 
-export function createBlockTile(design, blockKey, turn = 0, variant = 0) {
+function createBlockTile(design, blockKey, turn, variant) {
   const entries = listBlockParts(blockKey).map(part => [part, getPartFabricKey(design, part, variant)]);
   return createTile({ blockKey, turn, fabricKeys: Object.fromEntries(entries) });
 }

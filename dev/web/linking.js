@@ -1,10 +1,9 @@
 import { LOCKED_ROUTES, PUBLIC_ROUTES, SUBSCRIBER_ROUTES } from '../../src/screens/routes.js';
-
-const convertToPath = routeName => routeName.replace(/(?<=.)[A-Z]/g, '-$&').toLowerCase();
+import { getRoutePath } from './routePath.js';
 
 // `inputs` is the only route parameter that is not a string.
 const createScreenConfig = routeName => ({
-  path: routeName === 'Home' ? '' : convertToPath(routeName),
+  path: getRoutePath(routeName),
   parse: { inputs: JSON.parse },
   stringify: { inputs: JSON.stringify },
 });

@@ -23,7 +23,7 @@ export function EmptyState({ title, message, mood, actions = [] }) {
 
 export function LoadingState({ label }) {
   return (
-    <View style={styles.container}>
+    <View testID="loading" style={styles.container}>
       <ActivityIndicator aria-label={label} />
       <Text color="textMuted" align="center">
         {label}

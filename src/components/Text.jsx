@@ -17,4 +17,4 @@ export function Heading({ level = 2, variant = 'title', ...props }) {
   return <Text role="heading" aria-level={level} variant={variant} {...props} />;
 }
 
-const styles = StyleSheet.create({ ...TYPOGRAPHY, base: { flexShrink: 1, maxWidth: '100%' } });
+const styles = StyleSheet.create({ ...TYPOGRAPHY, base: { flexShrink: 1, minWidth: 0, maxWidth: '100%' } });

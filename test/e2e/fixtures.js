@@ -42,6 +42,7 @@ export async function openWithSampleData(page, url = '/') {
   await startTrial(page);
   await page.evaluate(() => window.piecewiseDev.loadSampleData());
   await page.goto(url);
+  await expect(page.getByRole('heading').first()).toBeVisible();
 }
 
 export async function fillQuiltSize(scope, width, length) {

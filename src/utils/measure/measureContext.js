@@ -9,12 +9,12 @@ export function createMeasureContext(settings) {
   );
   const { units, buyingUnits } = resolved;
   return {
-    ...resolved,
     formatLength: inches => formatLength(inches, units),
     formatSize: (widthIn, lengthIn) => formatSize(widthIn, lengthIn, units),
     formatYardage: inches => formatYardage(inches, buyingUnits),
     formatPurchase: inches => formatPurchase(inches, buyingUnits),
     roundCutSize: inches => roundCutSize(inches, units),
     roundFinishedSize: inches => roundFinishedSize(inches, units),
+    ...resolved,
   };
 }

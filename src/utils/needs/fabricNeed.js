@@ -1,5 +1,5 @@
 import { measureCutPlan } from '../cutting/index.js';
-import { ceilCount, floorCount, roundUpToYards } from '../measure/index.js';
+import { roundUpToYards } from '../measure/index.js';
 
 /**
  * Builds a fabric need, the one shape that calculators, planners and shopping items share.
@@ -16,13 +16,6 @@ export function createFabricNeed({
   pack = null,
 }) {
   return { role, kind, lengthIn, fabricWidthIn, lengthCount, pieces, directional, pack };
-}
-
-/** Builds the need for `count` squares of side `sideIn`, cut from crosswise strips. */
-export function createSquaresNeed({ role, sideIn, count, fabricWidthIn }) {
-  const stripCount = ceilCount(count / floorCount(fabricWidthIn / sideIn));
-  const pieces = [{ widthIn: sideIn, lengthIn: sideIn, count }];
-  return createFabricNeed({ role, lengthIn: stripCount * sideIn, fabricWidthIn, pieces });
 }
 
 /** Builds the need for `pieces`, with its length from the cutting planner. Returns `{ error }` if it refuses. */

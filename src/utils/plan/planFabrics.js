@@ -27,10 +27,12 @@ export function toggleChoice(choices, choice) {
   return otherChoices.length < choices.length ? otherChoices : [...choices, choice];
 }
 
-/** The stash fabrics offered without a search: those linked to the project, then the newest. */
-export function listSuggestedFabrics(stashFabrics, projectId) {
+/** The stash fabrics offered without a search: those chosen or linked to the project, then the newest. */
+export function listSuggestedFabrics(stashFabrics, projectId, chosenIds) {
   const newestFabrics = sortFabrics(stashFabrics, 'newest');
-  const linkedFabrics = newestFabrics.filter(fabric => fabric.projectIds.includes(projectId));
+  const linkedFabrics = newestFabrics.filter(
+    fabric => chosenIds.includes(fabric.id) || fabric.projectIds.includes(projectId),
+  );
   return Array.from(new Set([...linkedFabrics, ...newestFabrics.slice(0, MAX_SUGGESTED_FABRICS)]));
 }
 

@@ -6,6 +6,7 @@ import { PIECED_BLOCKS } from '../../constants/blocks.js';
 import { SETTING_LABELS, SOLIDS } from '../../constants/quiltPlan.js';
 import { runToCompletion } from '../async/slices.js';
 import { listPlacements } from '../cutting/placements.js';
+import { sumValues } from '../shopping/supply.js';
 import { planTopCuts } from './planEntries.js';
 import { listQuiltPatches } from './quiltPatches.js';
 import { measureTop } from './quiltSize.js';
@@ -24,7 +25,6 @@ const RULER_STEP_IN = 0.125;
 const HALVED_LABELS = ['half-square triangle', 'sky of a goose', 'block corner', 'corner square'];
 const QUARTERED_LABELS = ['hourglass', 'goose', 'setting square', 'edge square'];
 
-const sumValues = values => values.reduce((sum, value) => sum + value, 0);
 const sortSides = sides => [...sides].sort((first, second) => first - second);
 
 function getPieces(edit, measure = IMPERIAL) {

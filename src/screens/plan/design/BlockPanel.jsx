@@ -1,4 +1,4 @@
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { BLOCKS, PIECED_BLOCKS } from '../../../constants/blocks.js';
 import { SPACING } from '../../../constants/theme.js';
 import { useFeedback } from '../../../hooks/useFeedback.js';
@@ -7,7 +7,7 @@ import { useMeasure } from '../../../hooks/useSettings.js';
 import { useStableCallback } from '../../../hooks/useStableCallback.js';
 import { createBlockEdit } from '../../../utils/plan/designEdits.js';
 import { BlockChoice } from './BlockChoice.jsx';
-import { ChoiceCell } from './ChoiceCell.jsx';
+import { ChoiceList } from './ChoiceList.jsx';
 
 const BLOCK_KEYS = Object.keys(PIECED_BLOCKS);
 const MIN_COLUMN_WIDTH = 86;
@@ -29,25 +29,17 @@ export function BlockPanel({ quilt: { design }, footer, onEdit }) {
     onEdit(edit);
   });
 
-  const renderBlock = ({ item }) => (
-    <ChoiceCell
-      Choice={BlockChoice}
-      item={item}
-      width={`${100 / columnCount}%`}
-      isSelected={item === design.blockKey}
-      onSelect={selectBlock}
-    />
-  );
-
   return (
-    <FlatList
+    <ChoiceList
       // FlatList cannot change its column count while mounted.
       key={columnCount}
       role="radiogroup"
       aria-label="Block"
-      data={BLOCK_KEYS}
-      keyExtractor={blockKey => blockKey}
-      renderItem={renderBlock}
+      items={BLOCK_KEYS}
+      itemWidth={`${100 / columnCount}%`}
+      Choice={BlockChoice}
+      isItemSelected={blockKey => blockKey === design.blockKey}
+      onSelect={selectBlock}
       numColumns={columnCount}
       initialNumToRender={INITIAL_ROW_COUNT}
       maxToRenderPerBatch={1}

@@ -1,57 +1,50 @@
-import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useLayout } from '../../../hooks/useLayout.js';
-import { useStableCallback } from '../../../hooks/useStableCallback.js';
-import { ChoiceCell } from './ChoiceCell.jsx';
+import { ChoiceList } from './ChoiceList.jsx';
 
-/**
- * A labeled row of `items` that scrolls sideways, each drawn by `Choice` (see ChoiceCell). It opens with the first
- * selected item in view. Other props are passed to `Choice`.
- */
-export function ChoiceStrip({
-  label,
-  role = 'radiogroup',
-  items,
-  itemWidth,
-  isItemSelected,
-  onSelect,
-  ...choiceProps
-}) {
-  const { contentWidth } = useLayout();
-  const selectItem = useStableCallback(onSelect);
-  const visibleCount = Math.max(1, Math.floor(contentWidth / itemWidth));
-  const [initialIndex] = useState(() => {
-    const selectedIndex = items.findIndex(isItemSelected);
-    if (selectedIndex < visibleCount) return 0;
-    return Math.min(selectedIndex - Math.floor(visibleCount / 2), items.length - visibleCount);
-  });
+/** A labeled ChoiceList that scrolls sideways. It shows the selection when it opens and when `scrollKey` changes. */
+export function ChoiceStrip({ label, role = 'radiogroup', scrollKey, ...props }) {
+  const { items, itemWidth, isItemSelected } = props;
+  const visibleCount = Math.max(1, Math.floor(useLayout().contentWidth / itemWidth));
+  const selectedIndex = items.findIndex(isItemSelected);
+  const startIndex =
+    selectedIndex < visibleCount
+      ? 0
+      : Math.min(selectedIndex - Math.floor(visibleCount / 2), items.length - visibleCount);
+  const [initialIndex] = useState(startIndex);
+  const listRef = useRef(null);
+  const scrollKeyRef = useRef(scrollKey);
+
+  useEffect(() => {
+    if (scrollKeyRef.current !== scrollKey)
+      listRef.current.scrollToIndex({ index: startIndex, animated: false });
+    scrollKeyRef.current = scrollKey;
+  }, [scrollKey, startIndex]);
+
+  const getItemLayout = useCallback(
+    (_, index) => ({ index, length: itemWidth, offset: index * itemWidth }),
+    [itemWidth],
+  );
+
   return (
     <View role={role} aria-label={label}>
       <Text aria-hidden variant="caption" color="textMuted">
         {label}
       </Text>
-      <FlatList
+      <ChoiceList
+        ref={listRef}
         horizontal
-        data={items}
-        keyExtractor={(_, index) => String(index)}
-        renderItem={({ item }) => (
-          <ChoiceCell
-            item={item}
-            width={itemWidth}
-            isSelected={isItemSelected(item)}
-            onSelect={selectItem}
-            {...choiceProps}
-          />
-        )}
-        getItemLayout={(_, index) => ({ index, length: itemWidth, offset: index * itemWidth })}
-        initialScrollIndex={initialIndex}
+        getItemLayout={getItemLayout}
+        initialScrollIndex={Math.min(initialIndex, items.length - 1)}
         initialNumToRender={visibleCount + 1}
         maxToRenderPerBatch={visibleCount}
         showsHorizontalScrollIndicator={false}
         style={styles.list}
         contentContainerStyle={styles.content}
+        {...props}
       />
     </View>
   );

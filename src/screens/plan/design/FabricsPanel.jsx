@@ -7,20 +7,24 @@ import { PartFabrics } from './PartFabrics.jsx';
 
 export function FabricsPanel({ projectId, quilt, footer, onEdit }) {
   const allFabrics = useRecords('fabrics');
-  const stashFabrics = useMemo(() => listSuggestedFabrics(allFabrics, projectId), [allFabrics, projectId]);
+  // Only a search result joins these while the panel is open, so that the strip does not reorder under a finger.
+  const [chosenIds, setChosenIds] = useState(() => Object.keys(quilt.fabrics));
+  const stashFabrics = useMemo(
+    () => listSuggestedFabrics(allFabrics, projectId, chosenIds),
+    [allFabrics, projectId, chosenIds],
+  );
   const [selectedPart, setSelectedPart] = useState('main');
   // Undo can take the selected part out of the quilt.
   const part = quilt.parts.includes(selectedPart) ? selectedPart : quilt.parts[0];
-  const chosenFabrics = Object.values(quilt.fabrics).flatMap(fabric => fabric.stashFabric ?? []);
   return (
     <Panel footer={footer}>
       <PartChips quilt={quilt} value={part} onChange={setSelectedPart} />
       <PartFabrics
-        key={part}
         design={quilt.design}
         part={part}
-        stashFabrics={[...chosenFabrics.filter(fabric => !stashFabrics.includes(fabric)), ...stashFabrics]}
+        stashFabrics={stashFabrics}
         onEdit={onEdit}
+        onSearchResult={({ id }) => setChosenIds([...chosenIds, id])}
       />
     </Panel>
   );

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { SegmentedControl } from '../../../components/fields/SegmentedControl.jsx';
 import { ARRANGEMENT_LABELS, SETTING_LABELS } from '../../../constants/quiltPlan.js';
 import { useLayout } from '../../../hooks/useLayout.js';
@@ -18,7 +19,10 @@ export function LayoutPanel({ quilt: { design, grid }, footer, markedPosition, o
   const { units } = useMeasure();
   const itemWidth = CHOICE_WIDTH * useLayout().fontScale;
   const turnableKey = findTurnableBlockKey(design);
-  const alternateKeys = [null, ...listAlternateKeys(design.blockKey, units)];
+  const alternateKeys = useMemo(
+    () => [null, ...listAlternateKeys(design.blockKey, units)],
+    [design.blockKey, units],
+  );
 
   return (
     <Panel footer={footer}>
@@ -34,7 +38,7 @@ export function LayoutPanel({ quilt: { design, grid }, footer, markedPosition, o
           items={ARRANGEMENTS}
           itemWidth={itemWidth}
           Choice={ArrangementChoice}
-          blockKey={turnableKey}
+          choiceProps={{ blockKey: turnableKey }}
           isItemSelected={arrangement => arrangement === design.arrangement}
           onSelect={arrangement => onEdit(createArrangementEdit(arrangement))}
         />

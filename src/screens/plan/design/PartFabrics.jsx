@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { SwitchRow } from '../../../components/fields/SwitchRow.jsx';
 import { FabricPickerDialog } from '../../../components/stash/FabricPickerDialog.jsx';
 import { MAX_MIXED_FABRICS, MIXABLE_PARTS, PART_LABELS, SOLIDS } from '../../../constants/quiltPlan.js';
@@ -14,25 +14,33 @@ const STASH_ITEM_WIDTH = 86;
 const SOLID_ITEM_WIDTH = 68;
 
 /** Chooses the fabric of one `part`, or a mix of several. */
-export function PartFabrics({ design, part, stashFabrics, onEdit }) {
+export function PartFabrics({ design, part, stashFabrics, onEdit, onSearchResult }) {
   const { fontScale } = useLayout();
   const { showToast } = useFeedback();
   const choices = design.fabrics[part];
-  const [isMixRequested, setIsMixRequested] = useState(choices.length > 1);
+  const stashItems = useMemo(() => [null, ...stashFabrics], [stashFabrics]);
+  // A part with one fabric is mixing only while it is the part named here.
+  const [mixingPart, setMixingPart] = useState(null);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const isMixing = isMixRequested || choices.length > 1;
+  const isMixing = mixingPart === part || choices.length > 1;
   const mixHint = isMixing ? ': tap to add to the mix or remove' : '';
   const isChosen = key => choices.some(choice => getFabricKey(choice) === key);
 
   function selectChoice(choice) {
-    setIsSearchOpen(false);
+    if (isMixing) setMixingPart(part);
     const nextChoices = isMixing ? toggleChoice(choices, choice) : [choice];
     if (nextChoices.length > MAX_MIXED_FABRICS) showToast(`A mix takes up to ${MAX_MIXED_FABRICS} fabrics.`);
     else if (nextChoices.length > 0) onEdit(createFabricEdit(design, part, nextChoices));
   }
 
+  function selectSearchResult(fabric) {
+    setIsSearchOpen(false);
+    onSearchResult(fabric);
+    selectChoice(createStashChoice(fabric));
+  }
+
   function changeMixing(isOn) {
-    setIsMixRequested(isOn);
+    setMixingPart(isOn ? part : null);
     if (!isOn) onEdit(createFabricEdit(design, part, choices.slice(0, 1)));
   }
 
@@ -45,7 +53,8 @@ export function PartFabrics({ design, part, stashFabrics, onEdit }) {
           items={[null, ...stashFabrics]}
           itemWidth={STASH_ITEM_WIDTH * fontScale}
           Choice={StashChoice}
-          isMixing={isMixing}
+          choiceProps={{ isMixing }}
+          scrollKey={part}
           isItemSelected={fabric => isChosen(fabric?.id)}
           onSelect={fabric => (fabric ? selectChoice(createStashChoice(fabric)) : setIsSearchOpen(true))}
         />
@@ -56,7 +65,8 @@ export function PartFabrics({ design, part, stashFabrics, onEdit }) {
         items={SOLID_CHOICES}
         itemWidth={SOLID_ITEM_WIDTH * fontScale}
         Choice={SolidChoice}
-        isMixing={isMixing}
+        choiceProps={{ isMixing }}
+        scrollKey={part}
         isItemSelected={solid => isChosen(getFabricKey(solid))}
         onSelect={selectChoice}
       />
@@ -72,7 +82,7 @@ export function PartFabrics({ design, part, stashFabrics, onEdit }) {
         <FabricPickerDialog
           title={`Fabric for ${PART_LABELS[part].toLowerCase()}`}
           excludedIds={choices.map(choice => choice.stashId)}
-          onSelect={fabric => selectChoice(createStashChoice(fabric))}
+          onSelect={selectSearchResult}
           onDismiss={() => setIsSearchOpen(false)}
         />
       )}

@@ -55,7 +55,7 @@ export function usePlanActions({ projectId, quilt, plan, supplies, cancelSave })
     const isConfirmed = await confirmAction({
       title: 'Remove this plan?',
       message:
-        'Fabric for the top comes off your list, unless you have bought it, and your stash is free again. The project stays.',
+        'Fabric for the top comes off your list, unless you have bought it, and the stash reserved for it is free again. The project stays.',
       confirmLabel: 'Remove',
       isDestructive: true,
     });

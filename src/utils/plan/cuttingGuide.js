@@ -18,9 +18,16 @@ function createPurchaseSource(item, measure) {
   return { ...source, layouts };
 }
 
-function listSources(item, measure) {
+/** A fabric that was chosen for the item on the list, and not in the plan, is named. */
+function describeOrigin(stashFabric, supply) {
+  if (!stashFabric) return 'that you bought';
+  return stashFabric.id === supply.fabric.key ? 'in your stash' : `of ${stashFabric.name} in your stash`;
+}
+
+function listSources(supply, measure) {
+  const { item } = supply;
   const ownedSources = item.allocations.map(({ fabric, purchase, need, layouts }) => ({
-    origin: fabric ? 'in your stash' : 'that you bought',
+    origin: describeOrigin(fabric, supply),
     cutType: (fabric ?? purchase).cutType,
     lengthIn: (fabric ?? purchase).lengthIn,
     need,
@@ -48,7 +55,7 @@ function* planWholeLength(need, supply) {
 
 function* listSections(supply, measure) {
   const sections = [];
-  for (const source of listSources(supply.item, measure)) {
+  for (const source of listSources(supply, measure)) {
     const layouts = source.layouts ?? (yield* planWholeLength(source.need, supply));
     for (const [layoutIndex, layout] of layouts.entries()) {
       const { diagram, legend, steps } = describeCutPlan(layout.plan, measure);

@@ -111,6 +111,18 @@ describe('the cutting guide', () => {
     ]);
   });
 
+  test('names a stash fabric that was chosen on the list', async () => {
+    const store = await createPlanStore({ fabrics: [FAT_QUARTERS] });
+    const { top } = createListRequests(store, createPlan(BABY_EDIT), IMPERIAL);
+    await store.commit(syncSourceItems, {
+      ...top,
+      entries: [{ ...top.entries[0], chosenFabricIds: ['Dots'] }],
+    });
+    expect(listCuttingSections(store, BABY_EDIT)[0].title).toBe(
+      'From each of 4 fat quarters of Dots in your stash',
+    );
+  });
+
   test('keeps its step keys when the fabric is bought', async () => {
     const store = await createListedPlan(STASH_EDIT);
     const listKeys = () =>

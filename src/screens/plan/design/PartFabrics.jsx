@@ -50,7 +50,7 @@ export function PartFabrics({ design, part, stashFabrics, onEdit, onSearchResult
         <ChoiceStrip
           label={`Your stash${mixHint}`}
           role="group"
-          items={[null, ...stashFabrics]}
+          items={stashItems}
           itemWidth={STASH_ITEM_WIDTH * fontScale}
           Choice={StashChoice}
           choiceProps={{ isMixing }}

@@ -276,6 +276,6 @@ export const PLAIN_BLOCK_KEY = 'plain';
 
 /** The blocks that may alternate with a pieced one. */
 export const BLOCKS = {
-  [PLAIN_BLOCK_KEY]: { name: 'Plain square', gridSize: 1, units: [definePatch(0, 0, 'plain')] },
+  [PLAIN_BLOCK_KEY]: { name: 'Plain Squares', gridSize: 1, units: [definePatch(0, 0, 'plain')] },
   ...PIECED_BLOCKS,
 };

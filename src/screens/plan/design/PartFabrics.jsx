@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { SwitchRow } from '../../../components/fields/SwitchRow.jsx';
 import { FabricPickerDialog } from '../../../components/stash/FabricPickerDialog.jsx';
+import { Text } from '../../../components/Text.jsx';
 import { MAX_MIXED_FABRICS, MIXABLE_PARTS, PART_LABELS, SOLIDS } from '../../../constants/quiltPlan.js';
 import { useFeedback } from '../../../hooks/useFeedback.js';
 import { useLayout } from '../../../hooks/useLayout.js';
@@ -77,6 +78,11 @@ export function PartFabrics({ design, part, stashFabrics, onEdit, onSearchResult
           value={isMixing}
           onChange={changeMixing}
         />
+      )}
+      {stashFabrics.length === 0 && (
+        <Text variant="caption" color="textMuted">
+          Add fabrics to your stash, with a photo, to see this quilt in your own prints.
+        </Text>
       )}
       {isSearchOpen && (
         <FabricPickerDialog

@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { groupReservationsByFabric } from '../utils/shopping/supply.js';
 import { loadDuplicateIndex } from '../utils/stash/loadDuplicateIndex.js';
 import { listDesignerLines } from '../utils/stash/queryFabrics.js';
@@ -14,8 +14,13 @@ export function useFabrics() {
   return useRecordStoreState(({ isFullyLoaded }) => (isFullyLoaded ? store.listRecords('fabrics') : null));
 }
 
+/** Like useFabrics, but one render behind, so that a tap paints before thousands of fabrics are processed. */
+export function useDeferredFabrics() {
+  return useDeferredValue(useFabrics(), null);
+}
+
 export function useDesignerLines() {
-  const fabrics = useFabrics();
+  const fabrics = useDeferredFabrics();
   return useMemo(() => listDesignerLines(fabrics ?? []), [fabrics]);
 }
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { shallow } from 'zustand/shallow';
 
 /**
@@ -9,6 +9,10 @@ export function useFormValues(createStartValues, validateValues) {
   const [startValues, setStartValues] = useState(createStartValues);
   const [values, setValues] = useState(startValues);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const updateValues = useCallback(
+    changedValues => setValues(current => ({ ...current, ...changedValues })),
+    [],
+  );
   const errorEntries = Object.entries(validateValues(values));
 
   return {
@@ -17,7 +21,7 @@ export function useFormValues(createStartValues, validateValues) {
       errorEntries.filter(([name]) => hasSubmitted || values[name] !== startValues[name]),
     ),
     hasChanges: !shallow(values, startValues),
-    updateValues: changedValues => setValues(current => ({ ...current, ...changedValues })),
+    updateValues,
 
     /** Shows every error, and returns the names of the invalid fields. */
     validateForm() {

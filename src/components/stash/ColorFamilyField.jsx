@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLOR_FAMILIES } from '../../constants/fabrics.js';
 import { PALETTE, TOUCH_TARGET } from '../../constants/theme.js';
@@ -27,7 +28,12 @@ export function ColorDot({ colorFamily, size, children }) {
 }
 
 /** Picks one of the 12 color families. With `isOptional`, pressing the selected one clears it to null. */
-export function ColorFamilyField({ value, onChange, error, isOptional = false }) {
+export const ColorFamilyField = memo(function ColorFamilyField({
+  value,
+  onChange,
+  error,
+  isOptional = false,
+}) {
   const colors = useColors();
   const emptyLabel = isOptional ? 'Color (optional)' : 'Color';
   return (
@@ -66,7 +72,7 @@ export function ColorFamilyField({ value, onChange, error, isOptional = false })
       ) : null}
     </LabeledControl>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },

@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useFabrics, useReservationsByFabric } from '../../hooks/useFabrics.js';
+import { useDeferredFabrics, useReservationsByFabric } from '../../hooks/useFabrics.js';
 import { createFabricFilter, sortFabrics } from '../../utils/stash/queryFabrics.js';
 import { Button } from '../Button.jsx';
 import { StitchedRows } from '../Card.jsx';
@@ -53,7 +53,7 @@ function FabricOptions({ fabrics, excludedIds, onSelect }) {
 
 /** Calls `onSelect` with a fabric record. `actions` are Button props, shown after Cancel. */
 export function FabricPickerDialog({ title, excludedIds = [], actions = [], onSelect, onDismiss }) {
-  const fabrics = useFabrics();
+  const fabrics = useDeferredFabrics();
   return (
     <Dialog
       title={title}

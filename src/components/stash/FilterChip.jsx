@@ -9,7 +9,7 @@ import { SearchField } from '../fields/SearchField.jsx';
 import { OptionDialog } from '../OptionDialog.jsx';
 import { ColorDot } from './ColorFamilyField.jsx';
 
-const MAX_VISIBLE_OPTIONS = 15;
+const MAX_VISIBLE_OPTIONS = 12;
 
 const COLOR_OPTIONS = createOptions(COLOR_FAMILIES).map(option => ({
   ...option,

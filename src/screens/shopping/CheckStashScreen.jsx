@@ -5,7 +5,7 @@ import { PerleNote } from '../../components/perle/PerleNote.jsx';
 import { AnswerCard } from '../../components/results/AnswerCard.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { FabricRow } from '../../components/stash/FabricRow.jsx';
-import { useFabrics } from '../../hooks/useFabrics.js';
+import { useDeferredFabrics } from '../../hooks/useFabrics.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useMeasure } from '../../hooks/useSettings.js';
@@ -75,7 +75,7 @@ function CoverageSummary({ item }) {
 /** Route parameters: `itemId`. */
 export function CheckStashScreen({ navigation, route }) {
   const item = useRecord('shoppingItems', route.params?.itemId);
-  const fabrics = useFabrics();
+  const fabrics = useDeferredFabrics();
   if (!item) return <MissingItemScreen />;
 
   const isMatching = fabrics !== null && item.status === 'to_buy';

@@ -81,7 +81,8 @@ export function MatchList({ item, fabrics, header }) {
     reservationsByFabric,
     query: useDeferredValue(query),
   });
-  const group = groups.find(({ name }) => name === groupName) ?? groups[0];
+  const deferredGroupName = useDeferredValue(groupName);
+  const group = groups.find(({ name }) => name === deferredGroupName) ?? groups[0];
 
   return (
     <ScreenList

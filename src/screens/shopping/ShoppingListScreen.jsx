@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen.jsx';
 import { ScreenList } from '../../components/ScreenList.jsx';
 import { ChipScroller } from '../../components/stash/FilterChip.jsx';
 import { SPACING } from '../../constants/theme.js';
-import { useFabrics } from '../../hooks/useFabrics.js';
+import { useDeferredFabrics } from '../../hooks/useFabrics.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useProjects, useRecords, useRecordStore } from '../../hooks/useRecords.js';
 import { useServices } from '../../hooks/useServices.js';
@@ -53,7 +53,7 @@ export function ShoppingListScreen({ navigation, route }) {
   const { showToast } = useFeedback();
   const store = useRecordStore();
   const measure = useMeasure();
-  const isLoaded = useFabrics() !== null;
+  const isLoaded = useDeferredFabrics() !== null;
   const allItems = useRecords('shoppingItems');
   const [selectedProjectId, setSelectedProjectId] = useState(route.params?.projectId);
 

@@ -1,77 +1,15 @@
 import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
-import { DeclaredFields } from '../../components/fields/DeclaredFields.jsx';
-import { FieldRow } from '../../components/fields/FieldFrame.jsx';
-import { SelectField } from '../../components/fields/SelectField.jsx';
-import { TextField } from '../../components/fields/TextField.jsx';
 import { Screen } from '../../components/Screen.jsx';
-import { ColorFamilyField } from '../../components/stash/ColorFamilyField.jsx';
-import { DesignerLineField, SuggestionField } from '../../components/stash/SuggestionField.jsx';
-import { ValueField } from '../../components/stash/ValueField.jsx';
-import { COMMON_FIBERS, CUT_TYPES } from '../../constants/fabrics.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useNavigateBack } from '../../hooks/useNavigateBack.js';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
-import { createOptions } from '../../utils/fields/options.js';
-import { applyProjectLink } from '../../utils/stash/fabricChanges.js';
-import { getCutValues, getSizeFields, NO_PHOTO, QUANTITY_FIELD } from '../../utils/stash/fabricForm.js';
+import { FabricFields } from './FabricFields.jsx';
 import { FabricLoader } from './FabricLoader.jsx';
-import { FabricPhotoField } from './FabricPhotoField.jsx';
-import { ProjectLinks } from './ProjectLinks.jsx';
 import { useFabricForm } from './useFabricForm.js';
 
 const TOP_FIELD_NAMES = ['name', 'colorFamily'];
-
-function FabricFields({ form }) {
-  const { values, errors, measure, updateValues } = form;
-  const bindText = name => ({
-    value: values[name],
-    error: errors[name],
-    onChangeText: text => updateValues({ [name]: text }),
-  });
-  const numberProps = { values, errors, measure, onChange: (name, value) => updateValues({ [name]: value }) };
-
-  function linkProject(projectId, isLinked) {
-    updateValues(applyProjectLink(values, projectId, isLinked));
-  }
-
-  function changeCutType(cutType) {
-    if (cutType !== values.cutType) updateValues(getCutValues(cutType, measure));
-  }
-
-  return (
-    <>
-      <FabricPhotoField values={values} picker={form.photoPicker} onRemove={() => updateValues(NO_PHOTO)} />
-      <TextField label="Name" autoCapitalize="words" {...bindText('name')} />
-      <DesignerLineField {...bindText('designerLine')} />
-      <ColorFamilyField
-        value={values.colorFamily}
-        error={errors.colorFamily}
-        onChange={colorFamily => form.chooseColor({ colorFamily })}
-      />
-      <ValueField value={values.value} onChange={value => form.chooseColor({ value })} />
-      <FieldRow>
-        <SelectField
-          label="Cut"
-          options={createOptions(CUT_TYPES)}
-          value={values.cutType}
-          onChange={changeCutType}
-        />
-        <DeclaredFields fields={[QUANTITY_FIELD]} {...numberProps} />
-      </FieldRow>
-      <DeclaredFields fields={getSizeFields(values.cutType)} {...numberProps} />
-      <SuggestionField label="Fiber" suggestions={COMMON_FIBERS} {...bindText('fiber')} />
-      <ProjectLinks projectIds={values.projectIds} onChange={linkProject} />
-      <TextField
-        label="Notes"
-        placeholder="Where it is kept, where it came from"
-        multiline
-        {...bindText('notes')}
-      />
-    </>
-  );
-}
 
 function FabricEditor({ fabric, initialValues }) {
   const navigateBack = useNavigateBack();

@@ -6,7 +6,7 @@ import { ListRow } from '../../components/ListRow.jsx';
 import { Section } from '../../components/Section.jsx';
 import { FabricPickerDialog } from '../../components/stash/FabricPickerDialog.jsx';
 import { FabricRow } from '../../components/stash/FabricRow.jsx';
-import { useFabrics, useReservationsByFabric } from '../../hooks/useFabrics.js';
+import { useDeferredFabrics, useReservationsByFabric } from '../../hooks/useFabrics.js';
 import { useProjectRecords } from '../../hooks/useRecords.js';
 import { useMeasure } from '../../hooks/useSettings.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
@@ -19,7 +19,7 @@ export function ProjectFabrics({ projectId }) {
   const navigation = useNavigation();
   const measure = useMeasure();
   const runTransaction = useTransaction();
-  const fabrics = useFabrics();
+  const fabrics = useDeferredFabrics();
   const reservationsByFabric = useReservationsByFabric();
   const openItems = useProjectRecords('shoppingItems', projectId).filter(item => item.status === 'to_buy');
   const [isPicking, setIsPicking] = useState(false);

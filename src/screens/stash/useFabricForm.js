@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useFormValues } from '../../hooks/useFormValues.js';
 import { usePhotoPicker } from '../../hooks/usePhotoPicker.js';
@@ -58,10 +58,14 @@ export function useFabricForm({ fabric, initialValues = {} }) {
   );
   const [isNextFabric, setIsNextFabric] = useState(false);
 
-  function chooseColor(colorValues) {
-    Object.assign(chosenColorRef.current, colorValues);
-    form.updateValues(colorValues);
-  }
+  const { updateValues } = form;
+  const chooseColor = useCallback(
+    colorValues => {
+      Object.assign(chosenColorRef.current, colorValues);
+      updateValues(colorValues);
+    },
+    [updateValues],
+  );
 
   /** Resolves to whether the values, which must be valid, were saved. */
   async function saveValues() {

@@ -1,7 +1,8 @@
-import { useState } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { useDeferredValue, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { COLOR_FAMILIES } from '../../constants/fabrics.js';
 import { SPACING } from '../../constants/theme.js';
+import { useOptionDialog } from '../../hooks/useOptionDialog.js';
 import { createOptions } from '../../utils/fields/options.js';
 import { filterTexts } from '../../utils/stash/queryFabrics.js';
 import { Chip } from '../Chip.jsx';
@@ -23,7 +24,8 @@ function FilterDialog({ anyLabel, options, ...props }) {
     query,
     MAX_VISIBLE_OPTIONS,
   );
-  const visibleOptions = options.filter(option => visibleLabels.includes(option.label));
+  // The dialog starts to fade in before its rows are rendered.
+  const visibleOptions = useDeferredValue(options, []).filter(option => visibleLabels.includes(option.label));
   return (
     <OptionDialog options={[{ value: null, label: anyLabel }, ...visibleOptions]} {...props}>
       {options.length > MAX_VISIBLE_OPTIONS && (
@@ -35,18 +37,8 @@ function FilterDialog({ anyLabel, options, ...props }) {
 
 /** A chip that opens a choice of `options` (see OptionDialog). A null `value` means no filter. */
 export function FilterChip({ label, options, value = null, onChange }) {
-  const [isOpen, setIsOpen] = useState(false);
+  const { isOpen, openDialog, dialogProps } = useOptionDialog(onChange);
   const selected = options.find(option => option.value === value);
-
-  function openDialog() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
-  function selectOption(nextValue) {
-    setIsOpen(false);
-    onChange(nextValue);
-  }
 
   return (
     <>
@@ -63,8 +55,7 @@ export function FilterChip({ label, options, value = null, onChange }) {
           anyLabel={`Any ${label.toLowerCase()}`}
           options={options}
           value={value}
-          onSelect={selectOption}
-          onDismiss={() => setIsOpen(false)}
+          {...dialogProps}
         />
       )}
     </>

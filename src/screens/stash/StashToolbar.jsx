@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.jsx';
 import { SwitchRow } from '../../components/fields/SwitchRow.jsx';
@@ -7,6 +7,7 @@ import { Text } from '../../components/Text.jsx';
 import { STASH_SORT_LABELS } from '../../constants/fabrics.js';
 import { SPACING } from '../../constants/theme.js';
 import { useLayout } from '../../hooks/useLayout.js';
+import { useOptionDialog } from '../../hooks/useOptionDialog.js';
 import { useMeasure } from '../../hooks/useSettings.js';
 import { createOptions } from '../../utils/fields/options.js';
 import { formatOwnedLength, getTotalLengthIn } from '../../utils/stash/fabricAmount.js';
@@ -19,17 +20,12 @@ const SWITCH_LABEL_WIDTH = 36;
 export function StashToolbar({ fabrics, isFiltered, view, onChangeView }) {
   const measure = useMeasure();
   const { fontScale } = useLayout();
-  const [isSorting, setIsSorting] = useState(false);
+  const sortDialog = useOptionDialog(sortOrder => onChangeView({ sortOrder, isGray: false }));
   const total = formatOwnedLength(
     useMemo(() => getTotalLengthIn(fabrics), [fabrics]),
     measure,
   );
   const sortLabel = view.isGray ? 'Light first' : STASH_SORT_LABELS[view.sortOrder];
-
-  function selectSortOrder(sortOrder) {
-    setIsSorting(false);
-    onChangeView({ sortOrder, isGray: false });
-  }
 
   return (
     <View style={styles.toolbar}>
@@ -41,19 +37,18 @@ export function StashToolbar({ fabrics, isFiltered, view, onChangeView }) {
         icon="swap-vertical"
         label={sortLabel}
         aria-label={`Sort: ${sortLabel}`}
-        onPress={() => setIsSorting(true)}
+        onPress={sortDialog.openDialog}
         style={styles.sortButton}
       />
       <View style={{ width: SWITCH_WIDTH + SWITCH_LABEL_WIDTH * fontScale }}>
         <SwitchRow label="Gray" value={view.isGray} onChange={isGray => onChangeView({ ...view, isGray })} />
       </View>
-      {isSorting && (
+      {sortDialog.isOpen && (
         <OptionDialog
           title="Sort by"
           options={createOptions(STASH_SORT_LABELS)}
           value={view.isGray ? null : view.sortOrder}
-          onSelect={selectSortOrder}
-          onDismiss={() => setIsSorting(false)}
+          {...sortDialog.dialogProps}
         />
       )}
     </View>

@@ -48,8 +48,16 @@ function listProviders(item, fabricIds, getFabric) {
   );
 }
 
+/** A bare amount keeps the usable width at which it was bought, so a later change of that setting cannot reopen it. */
+function getItemSettings({ need, purchases: [purchase] }, settings) {
+  return !need && purchase?.cutType === 'yardage'
+    ? { ...settings, usableWidthIn: purchase.widthIn }
+    : settings;
+}
+
 /** Returns `item` with its reservations, shortfall and status computed from `fabricIds` and its purchases. */
-function resolveItem({ item, fabricIds }, { getFabric, listReservations, settings }) {
+function resolveItem({ item, fabricIds }, { getFabric, listReservations, currentSettings }) {
+  const settings = getItemSettings(item, currentSettings);
   const { amountYards, need, cutType } = item;
   const wholeDemand = { amountYards, need };
   const reservations = [];
@@ -102,12 +110,12 @@ export function resolveItems(records, { requests = [], fabricChanges = [], delet
   const reservationsByFabric = groupReservationsByFabric(otherItems);
   resizedIds.forEach(id => reservationsByFabric.delete(id));
 
-  const settings = getSettings(records);
+  const currentSettings = getSettings(records);
   return [...requests, ...sortAscending(dependentItems, 'createdAt').map(item => createRequest(item))].map(
     request => {
       const listReservations = fabricId =>
         (reservationsByFabric.get(fabricId) ?? []).filter(({ item }) => item.id !== request.item.id);
-      const item = resolveItem(request, { getFabric, listReservations, settings });
+      const item = resolveItem(request, { getFabric, listReservations, currentSettings });
       for (const { fabricId, lengthsIn } of item.reservations) {
         reservationsByFabric.set(fabricId, [...listReservations(fabricId), { item, lengthsIn }]);
       }

@@ -6,7 +6,10 @@ import {
   createStash,
   CRIB_BATTING_NEED,
 } from '../../../test/support/stashFixtures.js';
+import { DEFAULT_SETTINGS, SETTINGS_ID } from '../../constants/settings.js';
 import { deleteFabric, saveFabric } from '../stash/fabricChanges.js';
+import { putRecord } from '../storage/changes.js';
+import { saveItem } from './itemChanges.js';
 import { markItemBought, movePurchaseToStash, unmarkItemBought } from './purchaseChanges.js';
 
 const AS_RED = { values: { id: 'purchase', colorFamily: 'red' } };
@@ -91,4 +94,13 @@ test('unmarking a purchase keeps what the stash covers', async () => {
     coveredByStashId: 'dot',
     shortfall: { amountYards: 0.25 },
   });
+});
+
+test('a bought amount stays bought after the usable width is raised', async () => {
+  const stash = await buyItem({ cutType: 'yardage', amountYards: 2 });
+  await stash.commit(() => [
+    putRecord('settings', { ...DEFAULT_SETTINGS, id: SETTINGS_ID, usableWidthIn: 42 }),
+  ]);
+  await stash.commit(saveItem, { id: 'item', description: 'Renamed' });
+  expect(stash.getItem('item').status).toBe('bought');
 });

@@ -74,3 +74,5 @@ export const MAX_DESCRIPTION_LENGTH = 200;
 export const MIN_REMNANT_LENGTH_IN = 2;
 
 export const STASH_SORT_LABELS = { newest: 'Newest', name: 'Name', color: 'Color', amount: 'Most fabric' };
+
+export const FAT_CUT_TYPES = ['fat_quarter', 'fat_eighth'];

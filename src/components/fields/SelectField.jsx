@@ -1,6 +1,6 @@
-import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
+import { useOptionDialog } from '../../hooks/useOptionDialog.js';
 import { Icon } from '../Icon.jsx';
 import { OptionDialog } from '../OptionDialog.jsx';
 import { Text } from '../Text.jsx';
@@ -9,18 +9,8 @@ import { FieldFrame } from './FieldFrame.jsx';
 
 /** Picks one of `options` (see OptionDialog) in a dialog. */
 export function SelectField({ label, options, value, onChange, placeholder = 'Choose', error, hint }) {
-  const [isOpen, setIsOpen] = useState(false);
+  const { isOpen, openDialog, dialogProps } = useOptionDialog(onChange);
   const selected = options.find(option => option.value === value);
-
-  function openDialog() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
-  function selectOption(nextValue) {
-    setIsOpen(false);
-    onChange(nextValue);
-  }
 
   return (
     <FieldFrame error={error} hint={hint}>
@@ -34,15 +24,7 @@ export function SelectField({ label, options, value, onChange, placeholder = 'Ch
         </View>
         <Icon name="chevron-down" />
       </Touchable>
-      {isOpen && (
-        <OptionDialog
-          title={label}
-          options={options}
-          value={value}
-          onSelect={selectOption}
-          onDismiss={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && <OptionDialog title={label} options={options} value={value} {...dialogProps} />}
     </FieldFrame>
   );
 }

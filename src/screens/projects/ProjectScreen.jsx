@@ -9,7 +9,7 @@ import { PROJECT_STATUS_LABELS } from '../../constants/projects.js';
 import { SPACING } from '../../constants/theme.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useRecord } from '../../hooks/useRecords.js';
+import { useRetainedRecord } from '../../hooks/useRetainedRecord.js';
 import { useMeasure } from '../../hooks/useSettings.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
 import { createOptions } from '../../utils/fields/options.js';
@@ -45,7 +45,7 @@ function ProjectSummary({ project }) {
 /** Route parameters: `projectId`. */
 export function ProjectScreen({ navigation, route }) {
   const projectId = route.params?.projectId;
-  const project = useRecord('projects', projectId);
+  const project = useRetainedRecord('projects', projectId);
   const runTransaction = useTransaction();
   const { confirmAction } = useFeedback();
 

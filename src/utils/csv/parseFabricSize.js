@@ -1,4 +1,4 @@
-import { CUT_TYPES } from '../../constants/fabrics.js';
+import { CUT_TYPES, FAT_CUT_TYPES } from '../../constants/fabrics.js';
 import { MAX_DIMENSION_IN, MAX_YARDAGE_IN } from '../../constants/limits.js';
 import { INCHES_PER_UNIT, SEWING_UNIT } from '../../constants/units.js';
 import { EPSILON } from '../measure/index.js';
@@ -6,7 +6,6 @@ import { isPrecut } from '../stash/index.js';
 import { collectStatedSize } from './collectStatedSize.js';
 import { CsvError } from './CsvError.js';
 
-const FAT_CUT_TYPES = ['fat_quarter', 'fat_eighth'];
 const MIN_BOLT_WIDTH_IN = 35;
 // Beside the name of a pack, a count from this value up is of pieces. A smaller one may be of whole packs.
 const MIN_PACK_PIECE_COUNT = 10;

@@ -1,3 +1,4 @@
+export * from './arithmetic.js';
 export * from './parse.js';
 export * from './round.js';
 export * from './format.js';

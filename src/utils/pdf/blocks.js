@@ -1,4 +1,5 @@
 import { LIGHT_COLORS } from '../../constants/theme.js';
+import { sumValues } from '../measure/index.js';
 import { createText, TEXT_STYLES } from './textBlock.js';
 
 /*
@@ -8,8 +9,6 @@ import { createText, TEXT_STYLES } from './textBlock.js';
  */
 
 const CHECKBOX_SIZE = 10;
-
-const sumValues = values => values.reduce((sum, value) => sum + value, 0);
 
 /** A block of fixed `height`, painted by `drawContent(canvas, { x, y, width })`. See canvas.js. */
 export function createDrawing(height, drawContent) {

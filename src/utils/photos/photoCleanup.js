@@ -1,4 +1,5 @@
 import { COLLECTION_NAMES } from '../storage/collections.js';
+import { waitUntilFullyLoaded } from '../storage/waitUntilFullyLoaded.js';
 import { deleteUnreferencedPhotos, listPhotoNames, PHOTO_DIRECTORY, runWithPhotoLock } from './photoFiles.js';
 
 /** Longer than a toast offers Undo for a deleted fabric. */
@@ -11,17 +12,6 @@ function listReleasedNames(store, undoChanges) {
   return undoChanges.flatMap(({ collection, id, record }) => {
     const currentNames = listPhotoNames(collection, store.getRecord(collection, id) ?? {});
     return listPhotoNames(collection, record ?? {}).filter(name => !currentNames.includes(name));
-  });
-}
-
-function waitUntilFullyLoaded({ state }) {
-  return new Promise(resolve => {
-    if (state.getState().isFullyLoaded) return resolve();
-    const unsubscribe = state.subscribe(({ isFullyLoaded }) => {
-      if (!isFullyLoaded) return;
-      unsubscribe();
-      resolve();
-    });
   });
 }
 

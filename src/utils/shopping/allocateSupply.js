@@ -2,10 +2,9 @@ import { CUT_TYPES, SQ_IN_PER_YARD } from '../../constants/fabrics.js';
 import { INCHES_PER_YARD } from '../../constants/units.js';
 import { fitPieces } from '../cutting/index.js';
 import { getJoinLossIn } from '../cutting/joinedStrips.js';
-import { isAtMost } from '../measure/index.js';
+import { isAtMost, sumValues } from '../measure/index.js';
 import { isPrecut } from '../stash/fabricAmount.js';
 import { createDemand, isBatting, listPieces } from './demand.js';
-import { sumValues } from './supply.js';
 
 /** A shorter part of a binding saves less than one strip off the bolt. */
 const MIN_PARTIAL_STRIP_IN = 40;

@@ -7,13 +7,13 @@ import {
 } from '../../../test/support/stashFixtures.js';
 import { calculate } from '../calculators/index.js';
 import { layOutOneSize } from '../cutting/index.js';
+import { sumValues } from '../measure/index.js';
 import { createPiecesNeed } from '../needs/fabricNeed.js';
 import { deleteFabric, saveFabric } from '../stash/fabricChanges.js';
 import { revertCommit } from '../stash/revertCommit.js';
 import { recordFabricUse, recordItemUse } from '../stash/usageChanges.js';
 import { deleteItems, releaseFabric, reserveFabric, saveItem } from './itemChanges.js';
 import { markItemBought, movePurchaseToStash, unmarkItemBought } from './purchaseChanges.js';
-import { sumValues } from './supply.js';
 
 const TOLERANCE = 1e-6;
 const ITEM_IDS = ['item-0', 'item-1', 'item-2', 'item-3'];

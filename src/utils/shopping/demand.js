@@ -1,10 +1,10 @@
 import { INCHES_PER_YARD } from '../../constants/units.js';
+import { sumValues } from '../measure/index.js';
 import { createPiecesNeed, getBuyLengthIn } from '../needs/fabricNeed.js';
-import { sumValues } from './supply.js';
+import { countPieces } from '../piecing/pieces.js';
 
 // A demand is `{ amountYards, need }`: a shopping item, or its shortfall.
 
-export const countPieces = pieces => sumValues(pieces.map(piece => piece.count));
 export const getPiecesArea = pieces =>
   sumValues(pieces.map(piece => piece.count * piece.widthIn * piece.lengthIn));
 

@@ -1,14 +1,12 @@
-import { COLOR_FAMILIES, CUT_TYPES, FABRIC_VALUE_LABELS } from '../../constants/fabrics.js';
+import { COLOR_FAMILIES, CUT_TYPES, FABRIC_VALUE_LABELS, FAT_CUT_TYPES } from '../../constants/fabrics.js';
 import { INCHES_PER_YARD } from '../../constants/units.js';
-import { formatCount, isAtMost } from '../measure/index.js';
+import { formatCount, isAtMost, sumValues } from '../measure/index.js';
 import { formatCutCount, isPrecut } from '../stash/fabricAmount.js';
 import { sortAscending } from '../storage/sortRecords.js';
 import { isBatting } from './demand.js';
 import { planPurchase } from './planPurchase.js';
-import { sumValues } from './supply.js';
 
 const GROUP_TITLES = { to_buy: 'To buy', covered: 'Covered by your stash', bought: 'Bought' };
-const FAT_CUT_TYPES = ['fat_quarter', 'fat_eighth'];
 
 /** What a bought item's purchases were, or else what there is to buy. */
 const listShownPurchases = (item, settings) =>

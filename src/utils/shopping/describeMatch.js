@@ -1,6 +1,7 @@
 import { formatCount, isAtMost } from '../measure/index.js';
+import { countPieces } from '../piecing/pieces.js';
 import { formatReservedAmount } from '../stash/fabricAmount.js';
-import { countPieces, getPiecesArea, listPieces, planShortfall } from './demand.js';
+import { getPiecesArea, listPieces, planShortfall } from './demand.js';
 import { getOpenDemand } from './coverage.js';
 import { formatItemAmount } from './describeItems.js';
 

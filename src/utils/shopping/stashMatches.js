@@ -1,9 +1,10 @@
 import { COLOR_FAMILIES, NEIGHBORING_COLORS } from '../../constants/fabrics.js';
+import { sumValues } from '../measure/index.js';
 import { createTextKey, getFabricKeys, normalizeSearchText } from '../stash/fabricKeys.js';
 import { allocateSupply } from './allocateSupply.js';
 import { dependsOnFabric, getOpenDemand } from './coverage.js';
 import { getPiecesArea, isBatting, listPieces } from './demand.js';
-import { createFabricSupply, sumValues } from './supply.js';
+import { createFabricSupply } from './supply.js';
 
 /** The item's color family, or else the first one that its description names, or null. */
 export function inferColorFamily({ colorFamily, description }) {

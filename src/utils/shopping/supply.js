@@ -6,8 +6,6 @@ import { isAtMost } from '../measure/index.js';
 /** Quilting cotton is sold up to this wide, selvages included. */
 const MAX_BOLT_WIDTH_IN = 45;
 
-export const sumValues = values => values.reduce((total, value) => total + value, 0);
-
 /** Yardage entered at its bolt width, such as 44 in, counts only for the usable width that `need` or `settings` assume. */
 export function getUsableWidthIn({ cutType, widthIn }, need, settings) {
   if (cutType !== 'yardage' || !isAtMost(widthIn, MAX_BOLT_WIDTH_IN)) return widthIn;

@@ -1,7 +1,6 @@
 import { CUT_TYPES, SQ_IN_PER_YARD } from '../../constants/fabrics.js';
 import { INCHES_PER_YARD } from '../../constants/units.js';
-import { floorCount, formatCount, roundPurchase } from '../measure/index.js';
-import { sumValues } from '../shopping/supply.js';
+import { floorCount, formatCount, roundPurchase, sumValues } from '../measure/index.js';
 
 const EIGHTH_YARD_IN = INCHES_PER_YARD / 8;
 

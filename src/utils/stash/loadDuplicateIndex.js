@@ -1,19 +1,9 @@
 import { runInSlices } from '../async/slices.js';
 import { yieldToEventLoop } from '../async/timing.js';
+import { waitUntilFullyLoaded } from '../storage/waitUntilFullyLoaded.js';
 import { createDuplicateIndex } from './duplicates.js';
 
 const indexPromisesByStore = new WeakMap();
-
-function waitUntilFullyLoaded({ state }) {
-  if (state.getState().isFullyLoaded) return Promise.resolve();
-  return new Promise(resolve => {
-    const unsubscribe = state.subscribe(({ isFullyLoaded }) => {
-      if (!isFullyLoaded) return;
-      unsubscribe();
-      resolve();
-    });
-  });
-}
 
 function* indexFabrics(store, index) {
   for (const fabric of store.listRecords('fabrics')) {

@@ -1,11 +1,10 @@
 import { MAX_PIN_COUNT, PATCH_SIZES } from '../../constants/valueCheck.js';
 import { cropImage } from '../image/cropImage.js';
+import { clampValue } from '../measure/index.js';
 import { getMeanColor, getRgbLightness } from './lightness.js';
 
 // A pin's shape is in storage/schemas/valueCheck.js. A `frame` is the `{ width, height }` of the photo, in
 // pixels or on screen.
-
-const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 
 const createGrid = size =>
   Array.from({ length: size * size }, (_, index) => ({
@@ -22,8 +21,8 @@ const SUFFICIENT_CLEARANCE = 0.25;
 export function getPatchRect({ x, y, size }, frame) {
   const side = Math.max(1, Math.round(PATCH_SIZES[size].fraction * Math.min(frame.width, frame.height)));
   return {
-    left: clamp(Math.round(x * frame.width - side / 2), 0, frame.width - side),
-    top: clamp(Math.round(y * frame.height - side / 2), 0, frame.height - side),
+    left: clampValue(Math.round(x * frame.width - side / 2), 0, frame.width - side),
+    top: clampValue(Math.round(y * frame.height - side / 2), 0, frame.height - side),
     width: side,
     height: side,
   };

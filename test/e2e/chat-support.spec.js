@@ -1,56 +1,18 @@
 import { expect, getAnswer, getButton, getField, getText, startTrial, test } from './fixtures.js';
-import { expectNoAxeViolations, expectNoHorizontalOverflow } from './screenChecks.js';
-
-const QUESTION = 'How do I cancel my subscription?';
-const MESSAGE = 'My backing came out short.';
-
-const getQuestions = page => page.getByTestId('user-message');
-const getReplies = page => page.getByTestId('guide-message');
-const getStatusBadge = (page, label) => getText(page, new RegExp(`^${label}$`));
-
-async function askQuestion(page, text = QUESTION) {
-  await getField(page, 'Your question').fill(text);
-  await getButton(page, 'Send').click();
-}
-
-async function fillSupportForm(page) {
-  await getField(page, 'Your name').fill('Test Quilter');
-  await getField(page, 'Email for our reply').fill('quilter@example.com');
-  await getField(page, 'Message').fill(MESSAGE);
-}
+import {
+  QUESTION,
+  MESSAGE,
+  getQuestions,
+  getReplies,
+  getStatusBadge,
+  askQuestion,
+  fillSupportForm,
+} from './messagingFixtures.js';
+import { expectAccessibleLayout } from './screenChecks.js';
 
 function failNextRequest(page, path, status) {
   return page.route(`**/api/${path}`, route => route.fulfill({ status }), { times: 1 });
 }
-
-async function expectAccessibleLayout(page) {
-  await expectNoAxeViolations(page);
-  await expectNoHorizontalOverflow(page);
-}
-
-test('9. offline, chat fails with a retry, and support queues until the connection returns', async ({
-  page,
-  context,
-}) => {
-  await startTrial(page);
-  await page.goto('/chat');
-  await getField(page, 'Your question').waitFor();
-  await context.setOffline(true);
-  await askQuestion(page);
-  await expect(getQuestions(page)).toContainText(/Failed.*offline, try later/);
-  await context.setOffline(false);
-  await getButton(page, 'Retry').click();
-  await expect(getReplies(page)).toHaveCount(1);
-  await expect(getQuestions(page)).toHaveText([QUESTION]);
-
-  await page.goto('/support');
-  await fillSupportForm(page);
-  await context.setOffline(true);
-  await getButton(page, 'Send').click();
-  await expect(getStatusBadge(page, 'Queued')).toBeVisible();
-  await context.setOffline(false);
-  await expect(getStatusBadge(page, 'Sent')).toBeVisible();
-});
 
 test.describe('chat', () => {
   test.beforeEach(async ({ page }) => {

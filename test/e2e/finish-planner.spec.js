@@ -7,6 +7,7 @@ import {
   getAnswer,
   getButton,
   getField,
+  getRadio,
   getText,
   openWithSampleData,
   startTrial,
@@ -17,7 +18,6 @@ import { expectNoAxeViolations, expectNoHorizontalOverflow } from './screenCheck
 const BABY_STARS_URL = '/finish-planner?projectId=sample-baby-stars';
 
 const getTab = (page, name) => page.getByRole('tab', { name });
-const getRadio = (page, name) => page.getByRole('radio', { name, exact: true });
 const openFabricOptions = page => getButton(page, /^Fabric, print and overhang/).click();
 
 async function fillFields(page, textByLabel) {

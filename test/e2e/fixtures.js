@@ -62,3 +62,8 @@ export async function createFirstProject(page, { name = 'Baby Stars', width = '3
 export function openCalculator(page, calculatorKey) {
   return page.goto(`/calculator?calculatorKey=${calculatorKey}`);
 }
+
+export const listPhotoFiles = page =>
+  page.evaluate(() => window.piecewiseDev.services.files.listFiles('photos'));
+
+export const getRadio = (scope, name) => scope.getByRole('radio', { name, exact: true });

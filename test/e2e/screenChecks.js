@@ -29,3 +29,9 @@ export async function expectNoAxeViolations(page) {
     violations.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.slice(0, 200)}`)),
   ).toEqual([]);
 }
+
+export async function expectAccessibleLayout(page) {
+  await expect(page.getByTestId('loading').filter({ visible: true })).toHaveCount(0);
+  await expectNoHorizontalOverflow(page);
+  await expectNoAxeViolations(page);
+}

@@ -1,7 +1,7 @@
 import { getRoutePath } from '../../dev/web/routePath.js';
 import { SCREEN_VIEWS } from '../support/screenViews.js';
 import { controlBilling, expect, getButton, openWithSampleData, startTrial, test } from './fixtures.js';
-import { expectNoAxeViolations, expectNoHorizontalOverflow } from './screenChecks.js';
+import { expectAccessibleLayout } from './screenChecks.js';
 
 const DISPLAYS = [
   { colorScheme: 'light', width: 390, height: 844, fontScale: 1 },
@@ -9,12 +9,6 @@ const DISPLAYS = [
   { colorScheme: 'dark', width: 820, height: 1180, fontScale: 1 },
   { colorScheme: 'light', width: 320, height: 568, fontScale: 2 },
 ];
-
-async function expectAccessibleLayout(page) {
-  await expect(page.getByTestId('loading').filter({ visible: true })).toHaveCount(0);
-  await expectNoHorizontalOverflow(page);
-  await expectNoAxeViolations(page);
-}
 
 async function visitView(page, { route, params, heading, tabs = [] }) {
   await test.step(route, async () => {

@@ -3,13 +3,14 @@ import {
   expect,
   getButton,
   getField,
+  getRadio,
   getText,
   openCalculator,
   openWithSampleData,
   startTrial,
   test,
 } from './fixtures.js';
-import { chooseCut, fillFabric, getDuplicatePrompt, getFabricCard, getRadio } from './stashFixtures.js';
+import { chooseCut, fillFabric, getDuplicatePrompt, getFabricCard } from './stashFixtures.js';
 
 const getItem = (page, description) => page.getByRole('checkbox', { name: description });
 

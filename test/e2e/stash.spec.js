@@ -1,19 +1,26 @@
 import { drawFabricPrint } from '../../dev/sampleData/fabricPrints.js';
 import { encodePng } from '../../src/utils/image/png.js';
-import { expect, getButton, getField, getText, openWithSampleData, startTrial, test } from './fixtures.js';
+import {
+  expect,
+  getButton,
+  getField,
+  getRadio,
+  getText,
+  listPhotoFiles,
+  openWithSampleData,
+  startTrial,
+  test,
+} from './fixtures.js';
 import { expectNoAxeViolations, expectNoHorizontalOverflow } from './screenChecks.js';
 import {
   addBlueDot,
   chooseCut,
   fillFabric,
-  getDuplicatePrompt,
   getFabricCard,
   getFabricCards,
-  getRadio,
+  saveSecondBlueDot,
   storeGeneratedFabrics,
 } from './stashFixtures.js';
-
-const listPhotoFiles = page => page.evaluate(() => window.piecewiseDev.services.files.listFiles('photos'));
 
 async function chooseNavyPhoto(page) {
   const image = drawFabricPrint({ pattern: 'dots', ground: '#1F3566', ink: '#4E6DA3' }, 200);
@@ -29,32 +36,6 @@ test.describe('with Blue Dot in the stash', () => {
   test.beforeEach(async ({ page }) => {
     await startTrial(page);
     await addBlueDot(page);
-  });
-
-  async function saveSecondBlueDot(page) {
-    await getButton(page, 'Add fabric').click();
-    await fillFabric(page, 'blue dot');
-    await getButton(page, 'Save').click();
-  }
-
-  test('7. a second "blue dot" raises the duplicate prompt', async ({ page }) => {
-    await saveSecondBlueDot(page);
-    await expect(getDuplicatePrompt(page)).toContainText(/Blue Dot.*1 fat quarter/);
-  });
-
-  test('8. Blue Dot is suggested for 0.25 yd of a blue fat quarter, and covers it', async ({ page }) => {
-    await page.goto('/shopping-list');
-    await getButton(page, 'Add item').click();
-    await getField(page, 'What to buy').fill('Star points');
-    await getField(page, 'Amount').fill('0.25');
-    await chooseCut(page, 'Fat quarter');
-    await getRadio(page, 'Blue').click();
-    await getButton(page, 'Add to list').click();
-    await getButton(page, /^Check stash/).click();
-    await getButton(page, 'Use this: Blue Dot').click();
-    await getButton(page, 'Back to the list').click();
-    await expect(page.getByRole('heading', { name: 'Covered by your stash' })).toBeVisible();
-    await expect(getText(page, '1 fat quarter of your Blue Dot')).toBeVisible();
   });
 
   test('Keep adds the duplicate as a fabric of its own', async ({ page }) => {

@@ -1,9 +1,8 @@
 import { addGeneratedFabrics } from '../../dev/sampleData/generateFabrics.js';
 import { createMemoryStorage } from '../../dev/standIns/memoryStorage.js';
 import { createTestStore } from '../support/createTestStore.js';
-import { expect, getButton, getField } from './fixtures.js';
+import { expect, getButton, getField, getRadio } from './fixtures.js';
 
-export const getRadio = (scope, name) => scope.getByRole('radio', { name, exact: true });
 export const getDuplicatePrompt = page => page.getByRole('dialog', { name: 'You already own this' });
 export const getFabricCards = page => page.getByTestId('fabric-card').filter({ visible: true });
 export const getFabricCard = (page, name) => getFabricCards(page).filter({ hasText: name });
@@ -36,4 +35,10 @@ export async function storeGeneratedFabrics(page, count) {
     entries => window.piecewiseDev.services.storage.setMany(entries),
     Object.fromEntries(storage.entries),
   );
+}
+
+export async function saveSecondBlueDot(page) {
+  await getButton(page, 'Add fabric').click();
+  await fillFabric(page, 'blue dot');
+  await getButton(page, 'Save').click();
 }

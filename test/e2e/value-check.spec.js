@@ -15,11 +15,20 @@ import {
   getButton,
   getField,
   getText,
+  listPhotoFiles,
   openWithSampleData,
-  startTrial,
   test,
 } from './fixtures.js';
 import { expectNoAxeViolations, expectNoHorizontalOverflow } from './screenChecks.js';
+import {
+  chooseFile,
+  getGrayPicture,
+  openPhoto,
+  openScene,
+  openValueCheck,
+  readPicture,
+  setDevSettings,
+} from './valueCheckFixtures.js';
 
 const SAMPLE_URL = '/value-check?valueCheckId=sample-value-check';
 
@@ -36,36 +45,9 @@ const ROTATED_GPS_EXIF = Buffer.from(
 );
 
 const getColorPicture = page => page.getByRole('img', { name: 'Your photo in color' });
-const getGrayPicture = page => page.getByRole('img', { name: 'Your photo in gray' });
 const getPin = (page, number) => getButton(page, new RegExp(`^Pin ${number},`));
 const getSlider = page => page.getByRole('slider', { name: 'Compare color and gray' });
-const listPhotoFiles = page => page.evaluate(() => window.piecewiseDev.services.files.listFiles('photos'));
 const expectPhotoFileCount = (page, count) => expect.poll(() => listPhotoFiles(page)).toHaveLength(count);
-
-function setDevSettings(page, settings) {
-  return page.evaluate(entries => {
-    for (const [name, value] of entries) localStorage.setItem(`dev.${name}`, JSON.stringify(value));
-  }, Object.entries(settings));
-}
-
-async function openValueCheck(page, settings = {}) {
-  await startTrial(page);
-  await setDevSettings(page, settings);
-  await page.goto('/value-check');
-}
-
-async function chooseFile(page, buffer, { mimeType = 'image/jpeg', button = 'Choose a photo' } = {}) {
-  const chooser = page.waitForEvent('filechooser');
-  await getButton(page, button).click();
-  await (await chooser).setFiles({ name: 'photo', mimeType, buffer });
-}
-
-async function openPhoto(page, buffer, options) {
-  await chooseFile(page, buffer, options);
-  await expect(getButton(page, 'Save to project')).toBeEnabled();
-}
-
-const openScene = (page, scene) => openPhoto(page, encodeJpeg(scene));
 
 /** `x` and `y` are fractions of the color picture. */
 async function getPicturePoint(page, x, y) {
@@ -82,15 +64,6 @@ async function dragTo(page, locator, x, y = 0.5) {
   await page.mouse.down();
   await page.mouse.move(...(await getPicturePoint(page, x, y)), { steps: 30 });
   await page.mouse.up();
-}
-
-/** Decodes the JPEG that `picture` shows. */
-async function readPicture(picture) {
-  const bytes = await picture
-    .locator('img')
-    .last()
-    .evaluate(async image => [...new Uint8Array(await (await fetch(image.src)).arrayBuffer())]);
-  return jpeg.decode(Buffer.from(bytes));
 }
 
 /** Encodes a picture whose left and right halves have the two CSS `colors`. */
@@ -117,18 +90,6 @@ async function saveToNewProject(page) {
   await getButton(page, 'Create').click();
   await expect(page.getByRole('heading', { name: 'Baby Stars' })).toBeVisible();
 }
-
-test('6. with the camera denied, a library photo of two mid-tones shows in gray and blends', async ({
-  page,
-}) => {
-  await openValueCheck(page, { cameraPermission: 'denied' });
-  await expect(getText(page, /Camera access is off. You can still choose a photo/)).toBeVisible();
-  await expect(getButton(page, 'Open Settings')).toBeVisible();
-  await openScene(page, drawSimilarPair());
-  await expect(getAnswer(page)).toHaveText('Whole photo: blends');
-  const [red, green, blue] = (await readPicture(getGrayPicture(page))).data;
-  expect([green, blue]).toEqual([red, red]);
-});
 
 test.describe('permissions', () => {
   test('with both sources refused, the screen explains and disables the picker', async ({ page }) => {

@@ -17,6 +17,14 @@ import { useQuilt } from './useQuilt.js';
 
 const TAB_OPTIONS = createOptions({ design: 'Design', cut: 'Cut', shop: 'Shop' });
 
+const PlanTabs = memo(function PlanTabs(props) {
+  return (
+    <View style={styles.tabs}>
+      <SegmentedControl label="Step" options={TAB_OPTIONS} {...props} />
+    </View>
+  );
+});
+
 export const PlanEditor = memo(function PlanEditor({ projectId }) {
   const { design, editDesign, undoEdit, redoEdit, canUndo, canRedo, cancelSave } = usePlanDesign(projectId);
   const { isLargeText } = useLayout();
@@ -52,9 +60,7 @@ export const PlanEditor = memo(function PlanEditor({ projectId }) {
       ]}
       footerActions={error ? [] : footerActions[tab]}
     >
-      <View style={styles.tabs}>
-        <SegmentedControl label="Step" options={TAB_OPTIONS} value={selectedTab} onChange={setSelectedTab} />
-      </View>
+      <PlanTabs value={selectedTab} onChange={setSelectedTab} />
       {tab === 'design' ? (
         <DesignTab
           projectId={projectId}

@@ -4,14 +4,13 @@ import { useServices } from '../../hooks/useServices.js';
 import { useMeasure } from '../../hooks/useSettings.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
 import { runInSlices } from '../../utils/async/slices.js';
-import { yieldToEventLoop } from '../../utils/async/timing.js';
 import { refreshThumbnail } from '../../utils/plan/picture/refreshThumbnail.js';
 import { isPlanListed, savePlan, updateListedItems } from '../../utils/plan/planChanges.js';
 import { planTopCuts } from '../../utils/plan/planEntries.js';
 
+/** Long enough for the quilt to repaint before the write starts. */
+const SAVE_DELAY_MS = 150;
 const THUMBNAIL_DELAY_MS = 1000;
-
-const waitForPaint = () => new Promise(resolve => requestAnimationFrame(resolve)).then(yieldToEventLoop);
 
 /**
  * Returns `{ saveDesign, cancelSave }`. `saveDesign(design)` writes the plan, the project's size and the listed
@@ -50,7 +49,7 @@ export function useDesignSaver(projectId) {
     cancelSave();
     controllerRef.current = new AbortController();
     const { signal } = controllerRef.current;
-    await waitForPaint();
+    await new Promise(resolve => setTimeout(resolve, SAVE_DELAY_MS));
     const cutPlans =
       isPlanListed(store, projectId) && (await runInSlices(planTopCuts(design, measure), signal));
     if (signal.aborted) return false;

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { startTransition, useMemo, useRef, useState } from 'react';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useRecord, useRecordStore } from '../../hooks/useRecords.js';
 import { useMeasure } from '../../hooks/useSettings.js';
@@ -16,58 +16,73 @@ function validateEdit(design, editedDesign, measure) {
   return error && validateDesign(design, measure) ? validateTopSize(editedDesign, measure) : error;
 }
 
-/** The project's design, or a starter that is not saved until it is changed. Each edit saves itself. */
+/**
+ * The project's design, or a starter that is not saved until it is changed. `editDesign` takes an edit, or a function
+ * from the latest design to an edit. Each edit saves itself.
+ */
 export function usePlanDesign(projectId) {
   const store = useRecordStore();
   const measure = useMeasure();
   const { showToast } = useFeedback();
   const { saveDesign, cancelSave } = useDesignSaver(projectId);
   const savedDesign = useRecord('quiltPlans', projectId)?.design;
-  const [unsavedDesign, setUnsavedDesign] = useState(null);
-  const [{ past, future }, setHistory] = useState({ past: [], future: [] });
   const [initialDesign] = useState(() => {
     const { finishedWidthIn: widthIn, finishedLengthIn: lengthIn } = store.getRecord('projects', projectId);
     return savedDesign ?? createStarterDesign({ widthIn, lengthIn }, measure);
   });
+  // Redrawing is a transition, so that it never blocks a tap. The ref lets that tap build on the one before.
+  const [draft, setDraft] = useState({ unsavedDesign: null, past: [], future: [] });
+  const draftRef = useRef(draft);
+  const getDesign = ({ unsavedDesign }) => unsavedDesign ?? savedDesign ?? initialDesign;
 
   // Each write stores a copy of the design. Keying on its JSON keeps one object, so nothing is recomputed.
-  const designJson = JSON.stringify(unsavedDesign ?? savedDesign ?? initialDesign);
+  const designJson = JSON.stringify(getDesign(draft));
   const design = useMemo(() => JSON.parse(designJson), [designJson]);
 
-  async function replaceDesign(nextDesign) {
-    setUnsavedDesign(nextDesign);
-    if (await saveDesign(nextDesign)) setUnsavedDesign(current => (current === nextDesign ? null : current));
+  function updateDraft(values) {
+    draftRef.current = { ...draftRef.current, ...values };
+    startTransition(() => setDraft(draftRef.current));
+  }
+
+  async function replaceDesign(unsavedDesign, history) {
+    updateDraft({ unsavedDesign, ...history });
+    const isSaved = await saveDesign(unsavedDesign);
+    if (isSaved && draftRef.current.unsavedDesign === unsavedDesign) updateDraft({ unsavedDesign: null });
   }
 
   const editDesign = useStableCallback(edit => {
-    const editedDesign = applyEdit(design, edit, measure);
-    const error = validateEdit(design, editedDesign, measure);
+    const latestDesign = getDesign(draftRef.current);
+    const editedDesign = applyEdit(
+      latestDesign,
+      typeof edit === 'function' ? edit(latestDesign) : edit,
+      measure,
+    );
+    const error = validateEdit(latestDesign, editedDesign, measure);
     if (error) {
       showToast(error);
       return;
     }
-    if (!isSameDesign(design, editedDesign))
-      setHistory({ past: [design, ...past].slice(0, MAX_UNDO_COUNT), future: [] });
-    replaceDesign(editedDesign);
+    const past = [latestDesign, ...draftRef.current.past].slice(0, MAX_UNDO_COUNT);
+    replaceDesign(editedDesign, isSameDesign(latestDesign, editedDesign) ? {} : { past, future: [] });
   });
 
-  function undoEdit() {
-    setHistory({ past: past.slice(1), future: [design, ...future] });
-    replaceDesign(past[0]);
-  }
-
-  function redoEdit() {
-    setHistory({ past: [design, ...past], future: future.slice(1) });
-    replaceDesign(future[0]);
+  /** Moves one step from the `source` list of the history, 'past' or 'future', toward the `target` list. */
+  function moveInHistory(source, target) {
+    const [nextDesign, ...otherDesigns] = draftRef.current[source];
+    if (!nextDesign) return;
+    replaceDesign(nextDesign, {
+      [source]: otherDesigns,
+      [target]: [getDesign(draftRef.current), ...draftRef.current[target]],
+    });
   }
 
   return {
     design,
     editDesign,
-    undoEdit,
-    redoEdit,
-    canUndo: past.length > 0,
-    canRedo: future.length > 0,
+    undoEdit: () => moveInHistory('past', 'future'),
+    redoEdit: () => moveInHistory('future', 'past'),
+    canUndo: draft.past.length > 0,
+    canRedo: draft.future.length > 0,
     cancelSave,
   };
 }

@@ -4,7 +4,6 @@ import { SPACING } from '../../../constants/theme.js';
 import { useFeedback } from '../../../hooks/useFeedback.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useMeasure } from '../../../hooks/useSettings.js';
-import { useStableCallback } from '../../../hooks/useStableCallback.js';
 import { createBlockEdit } from '../../../utils/plan/designEdits.js';
 import { BlockChoice } from './BlockChoice.jsx';
 import { ChoiceList } from './ChoiceList.jsx';
@@ -19,7 +18,7 @@ export function BlockPanel({ quilt: { design }, footer, onEdit }) {
   const { showToast } = useFeedback();
   const columnCount = Math.max(1, Math.floor(contentWidth / (MIN_COLUMN_WIDTH * fontScale)));
 
-  const selectBlock = useStableCallback(blockKey => {
+  function selectBlock(blockKey) {
     // Choosing the current block again keeps its turns.
     const edit = blockKey === design.blockKey ? {} : createBlockEdit(design, blockKey, units);
     if (design.alternateKey && edit.alternateKey === null)
@@ -27,7 +26,7 @@ export function BlockPanel({ quilt: { design }, footer, onEdit }) {
         `${BLOCKS[design.alternateKey].name} has no size in common with it, so it no longer alternates.`,
       );
     onEdit(edit);
-  });
+  }
 
   return (
     <ChoiceList

@@ -71,7 +71,7 @@ export function BordersPanel({ quilt: { design }, footer, onEdit }) {
             kind="border"
             label={PART_LABELS[part]}
             value={borderWidthsIn[index] ?? 0}
-            onChange={widthIn => onEdit(createBorderEdit(design, index, widthIn))}
+            onChange={widthIn => onEdit(latest => createBorderEdit(latest, index, widthIn))}
           />
         ))}
       </StepperRow>

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, startTransition, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/useColors.js';
@@ -39,10 +39,7 @@ export const DesignTab = memo(function DesignTab({ projectId, quilt, tool, onToo
   const [lastTurn, setLastTurn] = useState(null);
   const blendingPairs = useMemo(() => listBlendingPairs(quilt), [quilt]);
   const { Panel } = TOOLS[useDeferredValue(tool)];
-  // The control that was tapped paints first, and the picture follows in the next render.
-  const drawnState = useDeferredValue(
-    useMemo(() => ({ quilt, isGray, lastTurn }), [quilt, isGray, lastTurn]),
-  );
+  const isDrawnGray = useDeferredValue(isGray);
   const pictureHeight = Math.max(
     MIN_PICTURE_HEIGHT,
     Math.round((height - FIXED_HEIGHT) * PICTURE_HEIGHT_RATIO),
@@ -53,8 +50,10 @@ export const DesignTab = memo(function DesignTab({ projectId, quilt, tool, onToo
       showToast('This block looks the same whichever way it is turned.');
       return;
     }
-    setLastTurn({ row, column, id: (lastTurn?.id ?? 0) + 1 });
-    onEdit(createTurnEdit(quilt.design, { row, column }));
+    startTransition(() => {
+      setLastTurn(previous => ({ row, column, id: (previous?.id ?? 0) + 1 }));
+      onEdit(design => createTurnEdit(design, { row, column }));
+    });
   });
 
   const caption = (
@@ -64,7 +63,9 @@ export const DesignTab = memo(function DesignTab({ projectId, quilt, tool, onToo
     <>
       <View style={[styles.stage, { height: pictureHeight }]}>
         <QuiltPicture
-          {...drawnState}
+          quilt={quilt}
+          isGray={isDrawnGray}
+          lastTurn={lastTurn}
           maxWidth={contentWidth}
           maxHeight={pictureHeight}
           markedPosition={tool === 'layout' ? markedPosition : null}

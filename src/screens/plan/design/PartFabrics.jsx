@@ -29,9 +29,12 @@ export function PartFabrics({ design, part, stashFabrics, onEdit, onSearchResult
 
   function selectChoice(choice) {
     if (isMixing) setMixingPart(part);
-    const nextChoices = isMixing ? toggleChoice(choices, choice) : [choice];
-    if (nextChoices.length > MAX_MIXED_FABRICS) showToast(`A mix takes up to ${MAX_MIXED_FABRICS} fabrics.`);
-    else if (nextChoices.length > 0) onEdit(createFabricEdit(design, part, nextChoices));
+    onEdit(latest => {
+      const nextChoices = isMixing ? toggleChoice(latest.fabrics[part], choice) : [choice];
+      const isTooMany = nextChoices.length > MAX_MIXED_FABRICS;
+      if (isTooMany) showToast(`A mix takes up to ${MAX_MIXED_FABRICS} fabrics.`);
+      return isTooMany || nextChoices.length === 0 ? {} : createFabricEdit(latest, part, nextChoices);
+    });
   }
 
   function selectSearchResult(fabric) {

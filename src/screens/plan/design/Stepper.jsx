@@ -1,3 +1,4 @@
+import { startTransition, useOptimistic } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/Button.jsx';
 import { Text } from '../../../components/Text.jsx';
@@ -14,9 +15,19 @@ const VALUE_OVERHANG = 8;
 export function Stepper({ label, value, choices, formatValue = String, onChange }) {
   const colors = useColors();
   const { fontScale } = useLayout();
-  const previousValue = choices.filter(choice => choice < value - EPSILON).pop();
-  const nextValue = choices.find(choice => choice > value + EPSILON);
+  // The number changes at once, and `value` follows when the quilt has been redrawn.
+  const [shownValue, setShownValue] = useOptimistic(value);
+  const previousValue = choices.filter(choice => choice < shownValue - EPSILON).pop();
+  const nextValue = choices.find(choice => choice > shownValue + EPSILON);
   const flexBasis = 2 * (TOUCH_TARGET - VALUE_OVERHANG) + MIN_VALUE_WIDTH * fontScale;
+
+  function changeValue(choice) {
+    startTransition(() => {
+      setShownValue(choice);
+      onChange(choice);
+    });
+  }
+
   return (
     <View style={[styles.stepper, { flexBasis, borderColor: colors.outline }]}>
       <IconButton
@@ -24,20 +35,20 @@ export function Stepper({ label, value, choices, formatValue = String, onChange 
         color="primary"
         label={`Decrease ${label}`}
         disabled={previousValue === undefined}
-        onPress={() => onChange(previousValue)}
+        onPress={() => changeValue(previousValue)}
       />
       <View accessible role="status" aria-live="polite" style={styles.value}>
         <Text variant="caption" color="textMuted">
           {label}
         </Text>
-        <Text variant="large">{formatValue(value)}</Text>
+        <Text variant="large">{formatValue(shownValue)}</Text>
       </View>
       <IconButton
         icon="plus"
         color="primary"
         label={`Increase ${label}`}
         disabled={nextValue === undefined}
-        onPress={() => onChange(nextValue)}
+        onPress={() => changeValue(nextValue)}
       />
     </View>
   );

@@ -6,7 +6,7 @@ import { PIECED_BLOCKS } from '../../constants/blocks.js';
 import { SETTING_LABELS, SOLIDS } from '../../constants/quiltPlan.js';
 import { runToCompletion } from '../async/slices.js';
 import { listPlacements } from '../cutting/placements.js';
-import { sumValues } from '../shopping/supply.js';
+import { sumValues } from '../measure/arithmetic.js';
 import { planTopCuts } from './planEntries.js';
 import { listQuiltPatches } from './quiltPatches.js';
 import { measureTop } from './quiltSize.js';

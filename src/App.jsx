@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { DialogBackground } from './components/providers/DialogBackground.jsx';
 import { FeedbackProvider } from './components/providers/FeedbackProvider.jsx';
 import { LayoutProvider } from './components/providers/LayoutProvider.jsx';
 import { MessagingProvider } from './components/providers/MessagingProvider.jsx';
@@ -34,11 +35,13 @@ export function App({ services, linking }) {
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <LayoutProvider>
             <ThemeProvider>
-              <FeedbackProvider>
-                <MessagingProvider>
-                  <RootNavigator linking={linking} />
-                </MessagingProvider>
-              </FeedbackProvider>
+              <DialogBackground>
+                <FeedbackProvider>
+                  <MessagingProvider>
+                    <RootNavigator linking={linking} />
+                  </MessagingProvider>
+                </FeedbackProvider>
+              </DialogBackground>
             </ThemeProvider>
           </LayoutProvider>
         </SafeAreaProvider>

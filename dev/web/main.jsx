@@ -5,6 +5,7 @@ import { loadSampleData } from '../sampleData/index.js';
 import { createBrowserServices } from './browserServices.js';
 import { DevControls } from './DevControls.jsx';
 import { readDevSetting } from './devSettings.js';
+import { imitatePhoneKeyboard } from './imitatePhoneKeyboard.js';
 import { linking } from './linking.js';
 import { scaleStylesheetText } from './scaleStylesheetText.js';
 
@@ -14,6 +15,7 @@ const devApi = { services, billingControls, loadSampleData: () => loadSampleData
 // Browser tests and benchmarks drive the same controls as the panel.
 window.piecewiseDev = devApi;
 
+imitatePhoneKeyboard();
 scaleStylesheetText(readDevSetting('fontScale'));
 createRoot(document.getElementById('app')).render(<App services={services} linking={linking} />);
 createRoot(document.getElementById('dev-controls')).render(

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../constants/theme.js';
+import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useColors } from '../hooks/useColors.js';
 import { Button } from './Button.jsx';
 import { Icon } from './Icon.jsx';
@@ -15,6 +16,7 @@ const TONES = {
 export function Banner({ tone = 'info', text, action }) {
   const colors = useColors();
   const { icon, color, fill } = TONES[tone];
+  useAnnouncement(text);
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }]}>
       <View role="alert" aria-live="polite" style={styles.message}>

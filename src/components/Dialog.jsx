@@ -1,9 +1,11 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Dialog as PaperDialog, Portal } from 'react-native-paper';
 import { SPACING } from '../constants/theme.js';
 import { useLayout } from '../hooks/useLayout.js';
 import { Button } from './Button.jsx';
+import { FormScrollView } from './fields/FormScrollView.jsx';
 import { KeyboardAccessory, KeyboardAccessoryProvider } from './fields/KeyboardAccessory.jsx';
+import { useHiddenBackground } from './providers/DialogBackground.jsx';
 import { Heading } from './Text.jsx';
 
 const MAX_WIDTH = 480;
@@ -14,6 +16,7 @@ const MAX_WIDTH = 480;
  */
 export function Dialog({ title, onDismiss, actions = [], children }) {
   const { contentWidth } = useLayout();
+  useHiddenBackground();
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -25,14 +28,10 @@ export function Dialog({ title, onDismiss, actions = [], children }) {
           >
             <View role="dialog" aria-modal aria-label={title} style={styles.body}>
               <KeyboardAccessoryProvider>
-                <ScrollView
-                  tabIndex={0}
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={styles.content}
-                >
+                <FormScrollView contentContainerStyle={styles.content}>
                   <Heading>{title}</Heading>
                   {children}
-                </ScrollView>
+                </FormScrollView>
                 <View style={styles.actions}>
                   {actions.map(action => (
                     <Button key={action.label} variant="text" {...action} />
@@ -50,7 +49,14 @@ export function Dialog({ title, onDismiss, actions = [], children }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  dialog: { alignSelf: 'center', marginHorizontal: 0, marginVertical: 0, maxHeight: '90%' },
+  // On iOS, Paper applies maxHeight to an inner layer, where less than 100% would clip the content.
+  dialog: {
+    alignSelf: 'center',
+    flexShrink: 1,
+    marginHorizontal: 0,
+    marginVertical: SPACING.xl,
+    maxHeight: '100%',
+  },
   body: { flexShrink: 1, marginTop: 0, borderRadius: 21, overflow: 'hidden' },
   content: { padding: 20, paddingBottom: SPACING.sm, gap: SPACING.md },
   actions: {

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '../constants/theme.js';
 import { useColors } from '../hooks/useColors.js';
@@ -6,6 +6,7 @@ import { useKeyboardVisible } from '../hooks/useKeyboardVisible.js';
 import { useLayout } from '../hooks/useLayout.js';
 import { useNavigateBack } from '../hooks/useNavigateBack.js';
 import { Button, IconButton } from './Button.jsx';
+import { FormScrollView } from './fields/FormScrollView.jsx';
 import { KeyboardAccessory, KeyboardAccessoryProvider } from './fields/KeyboardAccessory.jsx';
 import { Heading } from './Text.jsx';
 
@@ -22,7 +23,7 @@ function Header({ title, isRoot, actions }) {
         {title}
       </Heading>
       {actions.map(action => (
-        <IconButton key={action.label} {...action} />
+        <IconButton key={action.label} onPressIn={() => Keyboard.dismiss()} {...action} />
       ))}
     </View>
   );
@@ -77,14 +78,13 @@ export function Screen({
         <KeyboardAccessoryProvider>
           {title ? <Header title={title} isRoot={isRoot} actions={headerActions} /> : null}
           {isScrollable ? (
-            <ScrollView
+            <FormScrollView
               ref={scrollRef}
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
+
               contentContainerStyle={styles.content}
             >
               {children}
-            </ScrollView>
+            </FormScrollView>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}

@@ -9,7 +9,8 @@ import { LaunchScreen, StorageErrorScreen } from './LaunchScreen.jsx';
 import { LOCKED_ROUTES, PUBLIC_ROUTES, SUBSCRIBER_ROUTES } from './routes.js';
 
 const Stack = createNativeStackNavigator();
-const SCREEN_OPTIONS = { headerShown: false };
+// A full-screen back swipe would compete with dragging a pin or the compare slider.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 const DOCUMENT_TITLE = { enabled: false };
 
 const renderScreenLayout = ({ navigation, children }) => (

@@ -51,6 +51,22 @@ test('a fraction key completes the typed number', async ({ page }) => {
   await expect(getField(page, 'Finished width')).toHaveValue('36⅞');
 });
 
+test('a fraction key replaces the text that focus selected', async ({ page }) => {
+  await openCalculator(page, 'hst');
+  await getField(page, 'Finished size').focus();
+  await getButton(page, '¾').click();
+  await expect(getField(page, 'Finished size')).toHaveValue('¾');
+});
+
+test('the focused field stays in view when the keyboard takes the lower part of the screen', async ({
+  page,
+}) => {
+  await page.goto('/settings');
+  await getField(page, 'Squaring allowance').focus();
+  await page.setViewportSize({ width: 390, height: 500 });
+  await expect(getField(page, 'Squaring allowance')).toBeInViewport({ ratio: 1 });
+});
+
 test('switching units and back leaves a size unchanged', async ({ page }) => {
   await page.goto('/project-editor');
   await getField(page, 'Finished width').fill('3⅞');

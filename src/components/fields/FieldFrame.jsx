@@ -1,11 +1,21 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../constants/theme.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useColors } from '../../hooks/useColors.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { Text } from '../Text.jsx';
 
 const MIN_FIELD_WIDTH = 132;
+
+export function FieldError({ message }) {
+  useAnnouncement(message);
+  return (
+    <Text role="alert" aria-live="polite" variant="caption" color="danger">
+      {message}
+    </Text>
+  );
+}
 
 /** The outlined box of a field, with its error or hint underneath. */
 export function FieldFrame({ error, hint, isFocused, children }) {
@@ -22,11 +32,7 @@ export function FieldFrame({ error, hint, isFocused, children }) {
       >
         {children}
       </View>
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
       {hint && !error ? (
         <Text variant="caption" color="textMuted">
           {hint}

@@ -23,6 +23,10 @@ export function KeyboardAccessoryProvider({ children }) {
   );
 }
 
+export function useActiveField() {
+  return useContext(ActiveFieldContext);
+}
+
 /** Registers the focused field with the nearest KeyboardAccessory. */
 export function useKeyboardAccessory({ isFocused, onFractionKey, inputRef }) {
   const setActiveField = useContext(SetActiveFieldContext);
@@ -47,12 +51,11 @@ export function useKeyboardAccessory({ isFocused, onFractionKey, inputRef }) {
 export function KeyboardAccessory({ summary }) {
   const colors = useColors();
   const { isLargeText } = useLayout();
-  const field = useContext(ActiveFieldContext);
+  const field = useActiveField();
   if (!field) return null;
 
   return (
-    // Cancelling mousedown keeps a pointer click on a key from taking focus from the field.
-    <View onMouseDown={event => event.preventDefault()} style={{ backgroundColor: colors.track }}>
+    <View testID="keyboard-accessory" style={{ backgroundColor: colors.track }}>
       <View style={styles.summaryRow}>
         <Text aria-hidden variant="strong" numberOfLines={1}>
           {summary}

@@ -12,6 +12,7 @@ import { Button, IconButton } from '../Button.jsx';
 import { StitchLine } from '../StitchLine.jsx';
 import { Text } from '../Text.jsx';
 import { DeclaredField, isTypedField } from './DeclaredField.jsx';
+import { FieldError } from './FieldFrame.jsx';
 
 const MIN_CELL_WIDTH = 92;
 /** The remove button's width, less the part that lies in the page margin. */
@@ -108,11 +109,7 @@ export function ListField({ field, rows, error, measure, onChange }) {
           onRemove={removeRow}
         />
       ))}
-      {isErrorShown ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      {isErrorShown ? <FieldError message={error} /> : null}
       {rows.length < field.maxItems ? (
         <Button
           variant="text"

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   appendFraction,
   formatDecimal,
@@ -16,6 +16,7 @@ import { TextField } from './TextField.jsx';
  */
 function ParsedField({ value, onChange, parseText, formatValue, suffix, error, hasFractionKeys, ...props }) {
   const [draft, setDraft] = useState(null);
+  const isTextSelectedRef = useRef(false);
   const isDraftCurrent =
     draft !== null && Object.is(draft.value, value) && (draft.suffix === suffix || Boolean(draft.error));
   const formattedValue = Number.isFinite(value) ? formatValue(value) : '';
@@ -24,9 +25,14 @@ function ParsedField({ value, onChange, parseText, formatValue, suffix, error, h
   function handleChangeText(nextText) {
     const parsed = nextText.trim() === '' ? { value: null } : parseText(nextText);
     const nextValue = parsed.error ? NaN : parsed.value;
+    isTextSelectedRef.current = false;
     setDraft({ text: nextText, value: nextValue, error: parsed.error, suffix });
     onChange(nextValue);
   }
+
+  // Focus selects the whole text, and a fraction key replaces a selection as any other key does.
+  const insertFraction = glyph =>
+    handleChangeText(appendFraction(isTextSelectedRef.current ? '' : text, glyph));
 
   return (
     <TextField
@@ -34,10 +40,16 @@ function ParsedField({ value, onChange, parseText, formatValue, suffix, error, h
       suffix={suffix}
       error={(isDraftCurrent && draft.error) || error}
       onChangeText={handleChangeText}
-      onFractionKey={hasFractionKeys ? glyph => handleChangeText(appendFraction(text, glyph)) : undefined}
+      onFractionKey={hasFractionKeys ? insertFraction : undefined}
       inputMode="decimal"
       autoCorrect={false}
       selectTextOnFocus
+      onFocus={() => {
+        isTextSelectedRef.current = true;
+      }}
+      onSelectionChange={({ nativeEvent: { selection } }) => {
+        isTextSelectedRef.current = selection.start === 0 && selection.end === text.length;
+      }}
       {...props}
     />
   );

@@ -1,11 +1,13 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { FONTS, RADII, SPACING, TOUCH_TARGET, TYPOGRAPHY } from '../../constants/theme.js';
 import { useColors } from '../../hooks/useColors.js';
+import { useControlledText } from '../../hooks/useControlledText.js';
 import { IconButton } from '../Button.jsx';
 import { Icon } from '../Icon.jsx';
 
 export function SearchField({ label, placeholder = label, value, onChange }) {
   const colors = useColors();
+  const textProps = useControlledText(value, onChange);
   return (
     <View style={[styles.box, { backgroundColor: colors.surface, borderColor: colors.outline }]}>
       <Icon name="magnify" />
@@ -14,8 +16,7 @@ export function SearchField({ label, placeholder = label, value, onChange }) {
         aria-label={label}
         placeholder={placeholder}
         placeholderTextColor={colors.textMuted}
-        value={value}
-        onChangeText={onChange}
+        {...textProps}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

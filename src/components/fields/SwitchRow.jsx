@@ -21,7 +21,7 @@ export function SwitchRow({ label, hint, value, onChange }) {
           </Text>
         ) : null}
       </Touchable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} style={styles.switch} />
+      <Switch accessibilityLabel={label} value={value} onValueChange={onChange} style={styles.switch} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { FONTS, SPACING, TYPOGRAPHY } from '../../constants/theme.js';
 import { useColors } from '../../hooks/useColors.js';
+import { useControlledText } from '../../hooks/useControlledText.js';
 import { Text } from '../Text.jsx';
 import { FieldFrame } from './FieldFrame.jsx';
 import { useKeyboardAccessory } from './KeyboardAccessory.jsx';
@@ -9,6 +10,8 @@ import { useKeyboardAccessory } from './KeyboardAccessory.jsx';
 /** Other props go to TextInput. With `onFractionKey`, fraction keys appear above the keyboard. */
 export function TextField({
   label,
+  value,
+  onChangeText,
   suffix,
   error,
   hint,
@@ -19,6 +22,7 @@ export function TextField({
   ...inputProps
 }) {
   const colors = useColors();
+  const textProps = useControlledText(value, onChangeText);
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
   const focusInput = () => inputRef.current?.focus();
@@ -49,9 +53,10 @@ export function TextField({
             style={[
               styles.input,
               multiline && styles.multilineInput,
-              !inputProps.value && styles.emptyInput,
+              !value && styles.emptyInput,
               { color: colors.text },
             ]}
+            {...textProps}
             {...inputProps}
           />
           {suffix ? (

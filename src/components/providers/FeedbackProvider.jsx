@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { MAX_CONTENT_WIDTH, RADII, TOUCH_TARGET, TYPOGRAPHY } from '../../constants/theme.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { FeedbackContext } from '../../hooks/useFeedback.js';
 import { Dialog } from '../Dialog.jsx';
 import { Text } from '../Text.jsx';
@@ -13,6 +14,7 @@ const FOOTER_CLEARANCE = 76;
 export function FeedbackProvider({ children }) {
   const [prompts, setPrompts] = useState([]);
   const [toast, setToast] = useState(null);
+  useAnnouncement(toast?.message);
 
   const feedback = useMemo(() => {
     function showPrompt(options) {

@@ -3,9 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { COLOR_FAMILIES } from '../../constants/fabrics.js';
 import { PALETTE, TOUCH_TARGET } from '../../constants/theme.js';
 import { useColors } from '../../hooks/useColors.js';
-import { LabeledControl } from '../fields/FieldFrame.jsx';
+import { FieldError, LabeledControl } from '../fields/FieldFrame.jsx';
 import { Icon } from '../Icon.jsx';
-import { Text } from '../Text.jsx';
 import { Touchable } from '../Touchable.jsx';
 
 const DOT_SIZE = 38;
@@ -65,11 +64,7 @@ export const ColorFamilyField = memo(function ColorFamilyField({
           );
         })}
       </View>
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
     </LabeledControl>
   );
 });

@@ -1,27 +1,13 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Dialog } from '../../components/Dialog.jsx';
+import { ProgressBar } from '../../components/ProgressBar.jsx';
 import { Text } from '../../components/Text.jsx';
-import { useColors } from '../../hooks/useColors.js';
-
-const BAR_HEIGHT = 8;
 
 function ProgressDialog({ title, percent, onCancel }) {
-  const colors = useColors();
   return (
     // A stray tap outside the dialog must not cancel a long task.
     <Dialog title={title} onDismiss={() => {}} actions={[{ label: 'Stop', onPress: onCancel }]}>
-      <View
-        accessible
-        role="progressbar"
-        aria-label={title}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={[styles.bar, { backgroundColor: colors.border }]}
-      >
-        <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.primary }]} />
-      </View>
+      <ProgressBar label={title} value={percent} max={100} />
       <Text color="textMuted">{percent}% done. Keep Piecewise open.</Text>
     </Dialog>
   );
@@ -54,5 +40,3 @@ export function useProgressDialog() {
     progressDialog: activeTask && <ProgressDialog {...activeTask} percent={percent} />,
   };
 }
-
-const styles = StyleSheet.create({ bar: { height: BAR_HEIGHT, borderRadius: BAR_HEIGHT / 2 } });

@@ -2,7 +2,7 @@ import { useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PerleNote } from '../../components/perle/PerleNote.jsx';
 import { AnswerCard } from '../../components/results/AnswerCard.jsx';
-import { CalculationDetails } from '../../components/results/CalculationResult.jsx';
+import { CalculationDetails } from '../../components/results/CalculationDetails.jsx';
 import { SPACING } from '../../constants/theme.js';
 
 const PENDING_ANSWER = { headline: 'Planning…', detail: 'Looking for the least waste' };

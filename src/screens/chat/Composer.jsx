@@ -1,8 +1,8 @@
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../components/Button.jsx';
+import { FieldError } from '../../components/fields/FieldFrame.jsx';
 import { StitchLine } from '../../components/StitchLine.jsx';
-import { Text } from '../../components/Text.jsx';
 import { RADII, SPACING, TYPOGRAPHY } from '../../constants/theme.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useColors } from '../../hooks/useColors.js';
@@ -24,21 +24,10 @@ export function Composer({ isAwaitingReply, onSend }) {
     if (!(await onSend({ text }))) chatSession.prependDraftText(text);
   });
 
-  // react-native-web ignores `submitBehavior`. Only its key events have `key`.
-  function submitOnEnter(event) {
-    if (event.key !== 'Enter' || event.shiftKey) return;
-    event.preventDefault();
-    sendDraft();
-  }
-
   return (
     <View style={styles.composer}>
       <StitchLine />
-      {error && draftText.trim() ? (
-        <Text role="alert" variant="caption" color="danger">
-          {error.issues[0].message}
-        </Text>
-      ) : null}
+      {error && draftText.trim() ? <FieldError message={error.issues[0].message} /> : null}
       <View style={styles.row}>
         <TextInput
           aria-label="Your question"
@@ -50,7 +39,6 @@ export function Composer({ isAwaitingReply, onSend }) {
           enterKeyHint="send"
           submitBehavior="submit"
           onSubmitEditing={sendDraft}
-          onKeyPress={submitOnEnter}
           style={[
             styles.input,
             { color: colors.text, backgroundColor: colors.surface, borderColor: colors.outline },

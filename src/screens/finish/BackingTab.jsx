@@ -1,6 +1,6 @@
 import { memo, useDeferredValue } from 'react';
 import { DeclaredFields } from '../../components/fields/DeclaredFields.jsx';
-import { CalculationDetails } from '../../components/results/CalculationResult.jsx';
+import { CalculationDetails } from '../../components/results/CalculationDetails.jsx';
 import { CollapsibleSection, Section } from '../../components/Section.jsx';
 import { createCuttingDiagrams } from '../../utils/finishing/backing/diagrams.js';
 import { createSewingSteps, createYardageSteps } from '../../utils/finishing/backing/steps.js';

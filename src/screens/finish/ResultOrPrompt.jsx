@@ -1,7 +1,7 @@
 import { useDeferredValue } from 'react';
 import { PerleNote } from '../../components/perle/PerleNote.jsx';
 import { AnswerCard } from '../../components/results/AnswerCard.jsx';
-import { CalculationDetails } from '../../components/results/CalculationResult.jsx';
+import { CalculationDetails } from '../../components/results/CalculationDetails.jsx';
 
 /** A calculator's result, or a prompt to correct the field that prevents one. Details render behind typing. */
 export function ResultOrPrompt({ result, testID }) {

@@ -78,7 +78,7 @@ export function CompareSlider({ aspectRatio, colorPhoto, grayPhoto, renderPins }
         {renderPins({ frame })}
 
         <Animated.View
-          role="slider"
+          accessibilityRole="adjustable"
           accessible
           tabIndex={0}
           aria-label="Compare color and gray"

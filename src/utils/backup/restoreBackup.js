@@ -33,7 +33,7 @@ async function writeUndoCopy({ services, recordStore }, path, monitor) {
  */
 export function restoreBackup(app, backup, { onProgress, signal } = {}) {
   const { files, clock } = app.services;
-  const monitorHalf = halfIndex => ({
+  const createPhaseMonitor = halfIndex => ({
     signal,
     onProgress: fraction => onProgress?.((halfIndex + fraction) / 2),
   });
@@ -46,10 +46,10 @@ export function restoreBackup(app, backup, { onProgress, signal } = {}) {
     const storedNames = new Set(await files.listFiles(PHOTO_DIRECTORY));
     const newNames = backup.photoNames.filter(photoName => !storedNames.has(photoName));
     try {
-      await writeUndoCopy(app, undoCopyPath, monitorHalf(0));
+      await writeUndoCopy(app, undoCopyPath, createPhaseMonitor(0));
       await runSteps(
         newNames.map(photoName => () => copyPhoto(photoName)),
-        monitorHalf(1),
+        createPhaseMonitor(1),
       );
       await commitTransaction(transaction => listReplacementChanges(transaction, backup));
     } catch (error) {

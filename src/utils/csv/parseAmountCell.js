@@ -49,8 +49,9 @@ export function parseAmountCell(cell, sewingUnit) {
     /^(?:a )?(half|quarter|one)[ -](?:a )?(?=y|m)/i,
     (_, word) => `${FRACTION_WORDS[word.toLowerCase()]} `,
   );
-  const unreadableError = () => createCellError(cell, 'Write a cut or a size, like FQ, 1½ yd or 9 x 12 in');
-  if (text.length > MAX_AMOUNT_LENGTH) throw unreadableError();
+  const createUnreadableError = () =>
+    createCellError(cell, 'Write a cut or a size, like FQ, 1½ yd or 9 x 12 in');
+  if (text.length > MAX_AMOUNT_LENGTH) throw createUnreadableError();
 
   if (PIECE_WORDS.test(text)) return {};
   const countFirst = COUNT_THEN_WORDS.exec(text);
@@ -69,7 +70,7 @@ export function parseAmountCell(cell, sewingUnit) {
 
   if (!/[\d¼-¾⅐-⅞]/.test(text)) {
     if (isBoltUnit(parseUnit(text))) return { cutType: 'yardage' };
-    throw unreadableError();
+    throw createUnreadableError();
   }
   const dimensions = text.split(DIMENSION_SEPARATOR);
   if (dimensions.length === 2)

@@ -1,3 +1,4 @@
+import { fromByteArray } from 'base64-js';
 import { gzipSync, strToU8, zlibSync } from 'fflate';
 import { concatBytes } from '../backup/concatBytes.js';
 
@@ -31,3 +32,7 @@ export function encodePng({ width, height, channels, pixels }, { level = 0 } = {
     ...encodeChunk('IEND', []),
   ]);
 }
+
+/** It is compressed, because each view that shows the image receives and parses the whole URI. */
+export const encodeImageUri = image =>
+  `data:image/png;base64,${fromByteArray(encodePng(image, { level: 1 }))}`;

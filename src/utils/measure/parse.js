@@ -14,7 +14,7 @@ const UNIT_PATTERNS = {
 /** The smaller unit that may follow each unit in a compound length, such as 5 ft 6 in. */
 const COMPOUND_UNITS = { ft: 'in', yd: 'in', m: 'cm', cm: 'mm' };
 
-const NOT_A_NUMBER = { error: 'Use a number, like 12, 2.5 or 3 7/8' };
+const NOT_A_NUMBER = { error: 'Use a number, like 12, 2.5 or 3⅞' };
 
 /** Rewrites fraction glyphs, typographic quotes, dashes and spacing in ASCII. */
 function normalizeText(text) {

@@ -1,6 +1,5 @@
-import { fromByteArray } from 'base64-js';
 import { createSerialQueue } from '../async/createSerialQueue.js';
-import { encodePng } from '../image/png.js';
+import { encodeImageUri } from '../image/png.js';
 import { readResizedImage } from '../photos/photoImages.js';
 import { convertToGray } from '../value/luminance.js';
 
@@ -19,7 +18,7 @@ export async function loadGrayThumbnail(services, name, signal) {
   return enqueueTask(async () => {
     if (signal.aborted) return null;
     const { grayImage } = convertToGray(await readResizedImage(services, name, GRAY_EDGE));
-    const uri = `data:image/png;base64,${fromByteArray(encodePng(grayImage))}`;
+    const uri = encodeImageUri(grayImage);
     if (urisByName.size >= MAX_CACHED_COUNT) urisByName.delete(urisByName.keys().next().value);
     urisByName.set(name, uri);
     return uri;

@@ -1,5 +1,6 @@
 import { memo, startTransition, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../../../constants/theme.js';
 import { useColors } from '../../../hooks/useColors.js';
 import { useFeedback } from '../../../hooks/useFeedback.js';
@@ -33,6 +34,7 @@ const MIN_PICTURE_HEIGHT = 80;
 export const DesignTab = memo(function DesignTab({ projectId, quilt, tool, onToolChange, onEdit }) {
   const colors = useColors();
   const { height, contentWidth, isLargeText } = useLayout();
+  const insets = useSafeAreaInsets();
   const { showToast } = useFeedback();
   const [isGray, setIsGray] = useState(false);
   const [markedPosition, setMarkedPosition] = useState(null);
@@ -42,7 +44,7 @@ export const DesignTab = memo(function DesignTab({ projectId, quilt, tool, onToo
   const isDrawnGray = useDeferredValue(isGray);
   const pictureHeight = Math.max(
     MIN_PICTURE_HEIGHT,
-    Math.round((height - FIXED_HEIGHT) * PICTURE_HEIGHT_RATIO),
+    Math.round((height - insets.top - insets.bottom - FIXED_HEIGHT) * PICTURE_HEIGHT_RATIO),
   );
 
   const turnBlock = useStableCallback(({ row, column, tile }) => {
@@ -61,7 +63,7 @@ export const DesignTab = memo(function DesignTab({ projectId, quilt, tool, onToo
   );
   return (
     <>
-      <View style={[styles.stage, { height: pictureHeight }]}>
+      <View style={[styles.pictureContainer, { height: pictureHeight }]}>
         <QuiltPicture
           quilt={quilt}
           isGray={isDrawnGray}
@@ -90,7 +92,7 @@ export const DesignTab = memo(function DesignTab({ projectId, quilt, tool, onToo
 });
 
 const styles = StyleSheet.create({
-  stage: { alignItems: 'center', justifyContent: 'center', marginTop: SPACING.sm },
+  pictureContainer: { alignItems: 'center', justifyContent: 'center', marginTop: SPACING.sm },
   caption: { paddingHorizontal: SPACING.lg },
   sheet: { flex: 1, marginTop: SPACING.sm, borderWidth: 1, borderRadius: RADII.lg, overflow: 'hidden' },
 });

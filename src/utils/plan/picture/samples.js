@@ -1,9 +1,10 @@
 import { MIXABLE_PARTS, STARTER_FABRICS } from '../../../constants/quiltPlan.js';
+import { encodeImageUri } from '../../image/png.js';
 import { getArrangementTurn } from '../arrangements.js';
 import { createCache } from '../createCache.js';
 import { copyImage, createImage } from './rasterize.js';
 import { createPaints } from './textures.js';
-import { encodeImageUri, getTileImage } from './tileImages.js';
+import { getTileImage } from './tileImages.js';
 
 const SAMPLE_EDGE = 112;
 const ARRANGED_BLOCKS_PER_SIDE = 4;

@@ -1,7 +1,6 @@
-import { fromByteArray } from 'base64-js';
 import { BLOCKS } from '../../../constants/blocks.js';
 import { runToCompletion } from '../../async/slices.js';
-import { encodePng } from '../../image/png.js';
+import { encodeImageUri } from '../../image/png.js';
 import { createCache } from '../createCache.js';
 import { listTilePatches } from '../quiltPatches.js';
 import { rasterizePatches } from './rasterize.js';
@@ -25,10 +24,6 @@ export function getTileImage(tile, { width, height }, paints) {
     return runToCompletion(rasterizePatches({ width, height, patches }, getTexture, { hasSeams }));
   });
 }
-
-/** It is compressed, because each view that shows the image receives and parses the whole URI. */
-export const encodeImageUri = image =>
-  `data:image/png;base64,${fromByteArray(encodePng(image, { level: 1 }))}`;
 
 /** A data URI of the image that `createPixels` returns. It is called only when `key` is not cached. */
 export function getImageUri(key, createPixels) {

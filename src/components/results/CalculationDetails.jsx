@@ -5,7 +5,6 @@ import { ListCard } from '../Card.jsx';
 import { CutPlanDiagram } from '../cutting/CutPlanDiagram.jsx';
 import { DiagramSequence } from '../drawing/DiagramSequence.jsx';
 import { PerleNote } from '../perle/PerleNote.jsx';
-import { AnswerCard } from './AnswerCard.jsx';
 import { FabricList } from './FabricList.jsx';
 import { ReferenceTable } from './ReferenceTable.jsx';
 import { Steps } from './Steps.jsx';
@@ -30,15 +29,5 @@ export const CalculationDetails = memo(function CalculationDetails({ result, mea
     </>
   );
 });
-
-/** A successful result of `calculate`: the answer, then its details. */
-export function CalculationResult({ result, measure, testID }) {
-  return (
-    <>
-      <AnswerCard headline={result.headline} detail={result.detail} testID={testID} />
-      <CalculationDetails result={result} measure={measure} />
-    </>
-  );
-}
 
 const styles = StyleSheet.create({ cutPlan: { paddingVertical: SPACING.md } });

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH, SPACING } from '../constants/theme.js';
@@ -60,6 +61,8 @@ export function Screen({
   children,
 }) {
   const colors = useColors();
+  // The header paints and the transition starts before the body renders.
+  const isBodyRendered = useDeferredValue(true, isRoot || !title);
   const insets = useSafeAreaInsets();
   const safeArea = {
     paddingTop: insets.top,
@@ -67,6 +70,25 @@ export function Screen({
     paddingLeft: insets.left,
     paddingRight: insets.right,
   };
+
+  const body = (
+    <>
+      {' '}
+      {isScrollable ? (
+        <FormScrollView
+          ref={scrollRef}
+
+          contentContainerStyle={styles.content}
+        >
+          {children}
+        </FormScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      <KeyboardAccessory summary={keyboardSummary} />
+      {footerActions.length > 0 && <Footer actions={footerActions} />}
+    </>
+  );
 
   return (
     <KeyboardAvoidingView
@@ -77,19 +99,7 @@ export function Screen({
       <View style={[styles.column, safeArea]}>
         <KeyboardAccessoryProvider>
           {title ? <Header title={title} isRoot={isRoot} actions={headerActions} /> : null}
-          {isScrollable ? (
-            <FormScrollView
-              ref={scrollRef}
-
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </FormScrollView>
-          ) : (
-            <View style={styles.fill}>{children}</View>
-          )}
-          <KeyboardAccessory summary={keyboardSummary} />
-          {footerActions.length > 0 && <Footer actions={footerActions} />}
+          {isBodyRendered && body}
         </KeyboardAccessoryProvider>
       </View>
     </KeyboardAvoidingView>

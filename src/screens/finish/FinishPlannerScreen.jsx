@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.jsx';
 import { EmptyState } from '../../components/EmptyState.jsx';
@@ -55,10 +55,13 @@ function ProjectSize({ form, onEdit }) {
   );
 }
 
-function FinishPlanner({ project, tab, navigation }) {
+function FinishPlanner({ project, selectedTab, navigation }) {
+  // The tapped tab paints before its content renders.
+  const tab = useDeferredValue(selectedTab);
   const form = useFinishForm(project);
   const { listedRoles, addRolesToList, saveToProject } = useFinishActions(project, form);
   const [isPickingProject, setIsPickingProject] = useState(false);
+  const hasQuiltPlan = useRecord('quiltPlans', project?.id) !== null;
   const results = getTabResults(tab, form);
   const openProjectPicker = () => setIsPickingProject(true);
 
@@ -97,14 +100,16 @@ function FinishPlanner({ project, tab, navigation }) {
       {project ? (
         <ProjectSize
           form={form}
-          onEdit={() => navigation.navigate('ProjectEditor', { projectId: project.id })}
+          onEdit={() =>
+            navigation.navigate(hasQuiltPlan ? 'QuiltPlan' : 'ProjectEditor', { projectId: project.id })
+          }
         />
       ) : (
         <DeclaredFields {...form.getFieldProps(SIZE_FIELDS)} />
       )}
       <Tabs
         options={createOptions(TAB_LABELS)}
-        value={tab}
+        value={selectedTab}
         onChange={nextTab => navigation.setParams({ tab: nextTab })}
       />
       {tab === 'backing' && <BackingTab form={form} backing={results.Backing} binding={results.Binding} />}
@@ -134,7 +139,7 @@ function FinishPlanner({ project, tab, navigation }) {
 export function FinishPlannerScreen({ navigation, route }) {
   const project = useRecord('projects', route.params?.projectId);
   const tab = Object.keys(TAB_LABELS).includes(route.params?.tab) ? route.params.tab : 'backing';
-  return <FinishPlanner key={project?.id} project={project} tab={tab} navigation={navigation} />;
+  return <FinishPlanner key={project?.id} project={project} selectedTab={tab} navigation={navigation} />;
 }
 
 const styles = StyleSheet.create({

@@ -2,9 +2,17 @@ import { Chip, ChipRow } from '../../components/Chip.jsx';
 import { LabeledControl } from '../../components/fields/FieldFrame.jsx';
 import { useProjects } from '../../hooks/useRecords.js';
 
-/** A chip for each project that is unfinished or in `projectIds`. `onChange` receives `(projectId, isLinked)`. */
+const MAX_SUGGESTED_PROJECTS = 6;
+
+/** Chips for the latest unfinished projects and those in `projectIds`. `onChange` receives `(projectId, isLinked)`. */
 export function ProjectLinks({ projectIds, onChange }) {
-  const projects = useProjects().filter(({ id, status }) => status !== 'finished' || projectIds.includes(id));
+  const allProjects = useProjects();
+  const suggested = allProjects
+    .filter(({ status }) => status !== 'finished')
+    .slice(0, MAX_SUGGESTED_PROJECTS);
+  const projects = allProjects.filter(
+    project => suggested.includes(project) || projectIds.includes(project.id),
+  );
   if (projects.length === 0) return null;
   return (
     <LabeledControl label="Meant for">

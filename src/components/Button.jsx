@@ -3,6 +3,7 @@ import { RADII, SPACING, TOUCH_TARGET } from '../constants/theme.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { useColors } from '../hooks/useColors.js';
 import { Icon } from './Icon.jsx';
+import { memoizeControl } from './memoizeControl.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
@@ -15,7 +16,14 @@ const VARIANTS = {
 };
 
 /** While a promise returned by `onPress` is pending, further presses are ignored. */
-export function Button({ label, icon, variant = 'primary', onPress, style, ...props }) {
+export const Button = memoizeControl(function Button({
+  label,
+  icon,
+  variant = 'primary',
+  onPress,
+  style,
+  ...props
+}) {
   const colors = useColors();
   const [runAction, isRunning] = useAsyncAction(onPress);
   const tokens = VARIANTS[variant];
@@ -37,16 +45,23 @@ export function Button({ label, icon, variant = 'primary', onPress, style, ...pr
       </Text>
     </Touchable>
   );
-}
+});
 
-export function IconButton({ icon, label, color, onPress, style, ...props }) {
+export const IconButton = memoizeControl(function IconButton({
+  icon,
+  label,
+  color,
+  onPress,
+  style,
+  ...props
+}) {
   const [runAction] = useAsyncAction(onPress);
   return (
     <Touchable aria-label={label} onPress={() => runAction()} style={[styles.iconButton, style]} {...props}>
       <Icon name={icon} size={26} color={color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -2,11 +2,20 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING, TOUCH_TARGET } from '../constants/theme.js';
 import { useColors } from '../hooks/useColors.js';
 import { Icon } from './Icon.jsx';
+import { memoizeControl } from './memoizeControl.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
 /** With a `role` of 'radio', 'checkbox' or 'switch', `isSelected` is also its checked state. */
-export function Chip({ label, icon, trailingIcon, picture, isSelected = false, role = 'button', ...props }) {
+export const Chip = memoizeControl(function Chip({
+  label,
+  icon,
+  trailingIcon,
+  picture,
+  isSelected = false,
+  role = 'button',
+  ...props
+}) {
   const colors = useColors();
   const color = isSelected ? 'onPrimary' : 'text';
   const fill = isSelected
@@ -24,7 +33,7 @@ export function Chip({ label, icon, trailingIcon, picture, isSelected = false, r
       {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
     </Touchable>
   );
-}
+});
 
 export function ChipRow(props) {
   return <View style={styles.row} {...props} />;

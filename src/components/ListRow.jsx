@@ -3,11 +3,21 @@ import { SPACING } from '../constants/theme.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { useLayout } from '../hooks/useLayout.js';
 import { Icon } from './Icon.jsx';
+import { memoizeControl } from './memoizeControl.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
 /** A row with `onPress` ends in a chevron unless `trailing` is given. `icon` and `picture` give way to large text. */
-export function ListRow({ title, subtitle, icon, picture, trailing, color = 'text', onPress, ...props }) {
+export const ListRow = memoizeControl(function ListRow({
+  title,
+  subtitle,
+  icon,
+  picture,
+  trailing,
+  color = 'text',
+  onPress,
+  ...props
+}) {
   const { isLargeText } = useLayout();
   const [runAction] = useAsyncAction(onPress);
   const content = (
@@ -37,7 +47,7 @@ export function ListRow({ title, subtitle, icon, picture, trailing, color = 'tex
       {content}
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useColors } from '../hooks/useColors.js';
 
 /** iOS dashes a border only when all four sides have it, so this clips a dashed box to its top edge. */
-export function StitchLine({ color, thickness = 1, style }) {
+export const StitchLine = memo(function StitchLine({ color, thickness = 1, style }) {
   const colors = useColors();
   return (
     <View style={[{ height: thickness, overflow: 'hidden' }, style]}>
@@ -16,4 +17,4 @@ export function StitchLine({ color, thickness = 1, style }) {
       />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { memo, useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_TARGET } from '../../constants/theme.js';
 import { useLayout } from '../../hooks/useLayout.js';
@@ -9,6 +9,7 @@ import {
   validateFields,
 } from '../../utils/fields/validateFields.js';
 import { Button, IconButton } from '../Button.jsx';
+import { memoizeControl } from '../memoizeControl.jsx';
 import { StitchLine } from '../StitchLine.jsx';
 import { Text } from '../Text.jsx';
 import { DeclaredField, isTypedField } from './DeclaredField.jsx';
@@ -18,7 +19,7 @@ const MIN_CELL_WIDTH = 92;
 /** The remove button's width, less the part that lies in the page margin. */
 const REMOVE_BUTTON_WIDTH = TOUCH_TARGET - SPACING.md;
 
-const Row = memo(function Row({ field, row, index, measure, isRemovable, onChange, onRemove }) {
+const Row = memoizeControl(function Row({ field, row, index, measure, isRemovable, onChange, onRemove }) {
   const { contentWidth, fontScale } = useLayout();
   const rowName = `${field.itemLabel} ${index + 1}`;
   const errors = validateFields(field.itemFields, row, measure);
@@ -73,22 +74,14 @@ const Row = memo(function Row({ field, row, index, measure, isRemovable, onChang
 export function ListField({ field, rows, error, measure, onChange }) {
   // A removal remounts the rows, since each keeps the text typed at its index.
   const [removalCount, setRemovalCount] = useState(0);
-  // The row callbacks read the latest props from here, so that typing re-renders one row and not all.
-  const latestRef = useRef(null);
-  useLayoutEffect(() => {
-    latestRef.current = { rows, onChange };
-  });
 
-  const replaceRow = useCallback((rowIndex, nextRow) => {
-    const latest = latestRef.current;
-    latest.onChange(latest.rows.map((row, index) => (index === rowIndex ? nextRow : row)));
-  }, []);
+  const replaceRow = (rowIndex, nextRow) =>
+    onChange(rows.map((row, index) => (index === rowIndex ? nextRow : row)));
 
-  const removeRow = useCallback(rowIndex => {
-    const latest = latestRef.current;
+  function removeRow(rowIndex) {
     setRemovalCount(count => count + 1);
-    latest.onChange(latest.rows.filter((_, index) => index !== rowIndex));
-  }, []);
+    onChange(rows.filter((_, index) => index !== rowIndex));
+  }
 
   const isErrorShown = error && !rows.some(row => validateFields(field.itemFields, row, measure));
 

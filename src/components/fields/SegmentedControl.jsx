@@ -1,11 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING, TOUCH_TARGET } from '../../constants/theme.js';
 import { useColors } from '../../hooks/useColors.js';
+import { memoizeControl } from '../memoizeControl.jsx';
 import { Text } from '../Text.jsx';
 import { Touchable } from '../Touchable.jsx';
 
 /** Picks one of a few `options`, each `{ value, label }`. Segments wrap when their labels do not fit. */
-export function SegmentedControl({ label, options, value, onChange }) {
+export const SegmentedControl = memoizeControl(function SegmentedControl({
+  label,
+  options,
+  value,
+  onChange,
+}) {
   const colors = useColors();
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.track }]}>
@@ -31,7 +37,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.md },

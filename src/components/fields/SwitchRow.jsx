@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { SPACING, TOUCH_TARGET } from '../../constants/theme.js';
+import { memoizeControl } from '../memoizeControl.jsx';
 import { Text } from '../Text.jsx';
 import { Touchable } from '../Touchable.jsx';
 
-export function SwitchRow({ label, hint, value, onChange }) {
+export const SwitchRow = memoizeControl(function SwitchRow({ label, hint, value, onChange }) {
   return (
     <View style={styles.row}>
       <Touchable
@@ -24,7 +25,7 @@ export function SwitchRow({ label, hint, value, onChange }) {
       <Switch accessibilityLabel={label} value={value} onValueChange={onChange} style={styles.switch} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

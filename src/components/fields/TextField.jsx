@@ -3,12 +3,13 @@ import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import { FONTS, SPACING, TYPOGRAPHY } from '../../constants/theme.js';
 import { useColors } from '../../hooks/useColors.js';
 import { useControlledText } from '../../hooks/useControlledText.js';
+import { memoizeControl } from '../memoizeControl.jsx';
 import { Text } from '../Text.jsx';
 import { FieldFrame } from './FieldFrame.jsx';
 import { useKeyboardAccessory } from './KeyboardAccessory.jsx';
 
 /** Other props go to TextInput. With `onFractionKey`, fraction keys appear above the keyboard. */
-export function TextField({
+export const TextField = memoizeControl(function TextField({
   label,
   value,
   onChangeText,
@@ -68,7 +69,7 @@ export function TextField({
       </Pressable>
     </FieldFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.md, paddingTop: 5, paddingBottom: 3 },

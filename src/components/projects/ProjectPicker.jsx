@@ -4,6 +4,7 @@ import { useProjects } from '../../hooks/useRecords.js';
 import { useMeasure } from '../../hooks/useSettings.js';
 import { Dialog } from '../Dialog.jsx';
 import { SelectField } from '../fields/SelectField.jsx';
+import { memoizeControl } from '../memoizeControl.jsx';
 import { OptionDialog } from '../OptionDialog.jsx';
 import { ProjectFields } from './ProjectFields.jsx';
 import { ProjectThumbnail } from './ProjectThumbnail.jsx';
@@ -56,7 +57,7 @@ export function ProjectPickerDialog({ title, newProjectValues, onSelect, onDismi
 }
 
 /** `value` is a project id or null. Renders nothing until a project exists. */
-export function ProjectSelectField({ value, onChange }) {
+export const ProjectSelectField = memoizeControl(function ProjectSelectField({ value, onChange }) {
   const options = useProjectOptions();
   if (options.length === 0) return null;
   return (
@@ -67,4 +68,4 @@ export function ProjectSelectField({ value, onChange }) {
       onChange={onChange}
     />
   );
-}
+});

@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { useLayout } from '../../hooks/useLayout.js';
 import { HeroCard } from '../Card.jsx';
 import { Text } from '../Text.jsx';
 
 const MAX_SHORT_HEADLINE_LENGTH = 15;
 
-export function AnswerCard({ headline, detail, testID = 'answer' }) {
+export const AnswerCard = memo(function AnswerCard({ headline, detail, testID = 'answer' }) {
   const { isLargeText } = useLayout();
   const variant = headline.length > MAX_SHORT_HEADLINE_LENGTH ? 'display' : 'answer';
   return (
@@ -15,4 +16,4 @@ export function AnswerCard({ headline, detail, testID = 'answer' }) {
       {detail ? <Text color="onHero">{detail}</Text> : null}
     </HeroCard>
   );
-}
+});

@@ -1,10 +1,11 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListCard } from '../../components/Card.jsx';
 import { QuiltBlock } from '../../components/drawing/QuiltBlock.jsx';
 import { EmptyState } from '../../components/EmptyState.jsx';
 import { SearchField } from '../../components/fields/SearchField.jsx';
 import { ListRow } from '../../components/ListRow.jsx';
+import { memoizeControl } from '../../components/memoizeControl.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { ScreenList } from '../../components/ScreenList.jsx';
 import { Section } from '../../components/Section.jsx';
@@ -30,11 +31,7 @@ function findGroups(query) {
   })).filter(group => group.calculators.length > 0);
 }
 
-/** Route parameters: `projectId`, which is passed on to the chosen calculator. */
-export function CatalogScreen({ navigation, route }) {
-  const [query, setQuery] = useState('');
-  const groups = useMemo(() => findGroups(query), [query]);
-
+const CalculatorList = memoizeControl(function CalculatorList({ query, onSelect, onClearQuery }) {
   const renderGroup = ({ item: group }) => (
     <View style={styles.group}>
       <Section title={group.title}>
@@ -45,7 +42,7 @@ export function CatalogScreen({ navigation, route }) {
               title={title}
               subtitle={summary}
               picture={<QuiltBlock motif={motif} colors={group.colors} size={36} />}
-              onPress={() => navigation.navigate('Calculator', { ...route.params, calculatorKey: key })}
+              onPress={() => onSelect(key)}
             />
           ))}
         </ListCard>
@@ -54,22 +51,36 @@ export function CatalogScreen({ navigation, route }) {
   );
 
   return (
+    <ScreenList
+      data={findGroups(query)}
+      keyExtractor={group => group.title}
+      renderItem={renderGroup}
+      ListEmptyComponent={
+        <EmptyState
+          mood="thinking"
+          title="No calculator by that name"
+          message="Try a word like backing, binding or HST."
+          actions={[{ label: 'Show all', variant: 'outline', onPress: onClearQuery }]}
+        />
+      }
+    />
+  );
+});
+
+/** Route parameters: `projectId`, which is passed on to the chosen calculator. */
+export function CatalogScreen({ navigation, route }) {
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+
+  return (
     <Screen title="Calculators" isScrollable={false}>
       <View style={styles.search}>
         <SearchField label="Search calculators" value={query} onChange={setQuery} />
       </View>
-      <ScreenList
-        data={groups}
-        keyExtractor={group => group.title}
-        renderItem={renderGroup}
-        ListEmptyComponent={
-          <EmptyState
-            mood="thinking"
-            title="No calculator by that name"
-            message="Try a word like backing, binding or HST."
-            actions={[{ label: 'Show all', variant: 'outline', onPress: () => setQuery('') }]}
-          />
-        }
+      <CalculatorList
+        query={deferredQuery}
+        onSelect={calculatorKey => navigation.navigate('Calculator', { ...route.params, calculatorKey })}
+        onClearQuery={() => setQuery('')}
       />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback } from 'react';
 import { DeclaredFields } from '../../components/fields/DeclaredFields.jsx';
 import { FieldRow } from '../../components/fields/FieldFrame.jsx';
 import { SelectField } from '../../components/fields/SelectField.jsx';
@@ -17,8 +17,6 @@ import { ProjectLinks } from './ProjectLinks.jsx';
 export function FabricFields({ form }) {
   const { values, errors, measure, updateValues, chooseColor } = form;
   const chooseColorFamily = useCallback(colorFamily => chooseColor({ colorFamily }), [chooseColor]);
-  // The first paint has only the top of the form, so that the screen opens at once.
-  const hasPainted = useDeferredValue(true, false);
   const bindText = name => ({
     value: values[name],
     error: errors[name],
@@ -38,35 +36,27 @@ export function FabricFields({ form }) {
     <>
       <FabricPhotoField values={values} picker={form.photoPicker} onRemove={() => updateValues(NO_PHOTO)} />
       <TextField label="Name" autoCapitalize="words" {...bindText('name')} />
-      {hasPainted && (
-        <>
-          <DesignerLineField {...bindText('designerLine')} />
-          <ColorFamilyField
-            value={values.colorFamily}
-            error={errors.colorFamily}
-            onChange={chooseColorFamily}
-          />
-          <ValueField value={values.value} onChange={value => chooseColor({ value })} />
-          <FieldRow>
-            <SelectField
-              label="Cut"
-              options={createOptions(CUT_TYPES)}
-              value={values.cutType}
-              onChange={changeCutType}
-            />
-            <DeclaredFields fields={[QUANTITY_FIELD]} {...numberProps} />
-          </FieldRow>
-          <DeclaredFields fields={getSizeFields(values.cutType)} {...numberProps} />
-          <SuggestionField label="Fiber" suggestions={COMMON_FIBERS} {...bindText('fiber')} />
-          <ProjectLinks projectIds={values.projectIds} onChange={linkProject} />
-          <TextField
-            label="Notes"
-            placeholder="Where it is kept, where it came from"
-            multiline
-            {...bindText('notes')}
-          />
-        </>
-      )}
+      <DesignerLineField {...bindText('designerLine')} />
+      <ColorFamilyField value={values.colorFamily} error={errors.colorFamily} onChange={chooseColorFamily} />
+      <ValueField value={values.value} onChange={value => chooseColor({ value })} />
+      <FieldRow>
+        <SelectField
+          label="Cut"
+          options={createOptions(CUT_TYPES)}
+          value={values.cutType}
+          onChange={changeCutType}
+        />
+        <DeclaredFields fields={[QUANTITY_FIELD]} {...numberProps} />
+      </FieldRow>
+      <DeclaredFields fields={getSizeFields(values.cutType)} {...numberProps} />
+      <SuggestionField label="Fiber" suggestions={COMMON_FIBERS} {...bindText('fiber')} />
+      <ProjectLinks projectIds={values.projectIds} onChange={linkProject} />
+      <TextField
+        label="Notes"
+        placeholder="Where it is kept, where it came from"
+        multiline
+        {...bindText('notes')}
+      />
     </>
   );
 }

@@ -5,6 +5,7 @@ import { getJoinLossIn } from '../cutting/joinedStrips.js';
 import { isAtMost, sumValues } from '../measure/index.js';
 import { isPrecut } from '../stash/fabricAmount.js';
 import { createDemand, isBatting, listPieces } from './demand.js';
+import { trimSupply } from './supply.js';
 
 /** A shorter part of a binding saves less than one strip off the bolt. */
 const MIN_PARTIAL_STRIP_IN = 40;
@@ -108,6 +109,6 @@ export function allocateSupply({ demand, cutType, supply, settings }) {
   if (supply.lengthsIn.every(freeIn => freeIn === 0)) return null;
   if (isBatting(demand)) return allocateWholeLength(demand.need, supply);
   return listPieces(demand.need).length > 0
-    ? allocatePieces(demand.need, supply, settings)
+    ? allocatePieces(demand.need, trimSupply(supply), settings)
     : allocateArea(demand, cutType, supply, settings);
 }

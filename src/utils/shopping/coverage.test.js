@@ -9,6 +9,7 @@ import {
   CRIB_BATTING_NEED,
   IMPERIAL,
 } from '../../../test/support/stashFixtures.js';
+import { createPiecesNeed } from '../needs/fabricNeed.js';
 import { deleteFabric, saveFabric } from '../stash/fabricChanges.js';
 import { formatItemAmount } from './describeItems.js';
 import { releaseFabric, reserveFabric } from './itemChanges.js';
@@ -74,6 +75,34 @@ describe('an item with pieces', () => {
   test('needs one more binding strip when the stash yields seven of eight', async () => {
     const item = await coverItem({ need: BINDING_NEED }, createYardage('stripe', 18));
     expect(item.shortfall.need.lengthIn).toBe(2.5);
+  });
+});
+
+describe('a fat cut loses its selvage and a straightened edge', () => {
+  const createNeed = (sideIn, count) =>
+    createPiecesNeed({
+      role: 'Squares',
+      pieces: [{ widthIn: sideIn, lengthIn: sideIn, count }],
+      fabricWidthIn: 40,
+    });
+
+  test.each([
+    ['the length of a fat quarter', {}, 6, 6],
+    ['the width of a fat quarter', {}, 7.25, 4],
+    ['the length of a fat eighth', { cutType: 'fat_eighth', lengthIn: 9 }, 4.5, 4],
+  ])('from %s in the stash', async (_, size, sideIn, expectedCount) => {
+    const item = await coverItem({ need: createNeed(sideIn, 20) }, createFabric('dot', size));
+    expect(item.shortfall.need.pieces).toMatchObject([{ count: 20 - expectedCount }]);
+  });
+
+  test('when it is counted to buy', async () => {
+    const item = await coverItem({ need: createNeed(6, 18), cutType: 'fat_quarter' });
+    expect(formatItemAmount(item, IMPERIAL)).toBe('3 fat quarters');
+  });
+
+  test('and yields nothing when it is narrower than the selvage', async () => {
+    const item = await coverItem({ need: createNeed(2, 1) }, createFabric('dot', { widthIn: 0.5 }));
+    expect(item.reservations).toEqual([]);
   });
 });
 

@@ -5,6 +5,7 @@ import { ceilCount, roundPurchase } from '../measure/index.js';
 import { isPrecut } from '../stash/fabricAmount.js';
 import { getOpenDemand } from './coverage.js';
 import { listPieces } from './demand.js';
+import { getTrimmedSize } from './supply.js';
 
 // Each row and total of the list asks for the same count, and a layout takes milliseconds.
 const precutCountsByNeed = new WeakMap();
@@ -13,8 +14,7 @@ const precutCountsByNeed = new WeakMap();
 function countPrecuts(need, cutType) {
   const counts = precutCountsByNeed.get(need) ?? {};
   if (counts[cutType] === undefined) {
-    const { widthIn, lengthIn } = CUT_TYPES[cutType];
-    const cuts = [{ widthIn, lengthIn, count: MAX_FABRIC_QUANTITY }];
+    const cuts = [{ ...getTrimmedSize({ ...CUT_TYPES[cutType], cutType }), count: MAX_FABRIC_QUANTITY }];
     const fit = fitPieces({ pieces: listPieces(need), cuts, directional: need.directional });
     counts[cutType] = fit.fits ? fit.usage[0].length : null;
     precutCountsByNeed.set(need, counts);

@@ -1,10 +1,28 @@
-import { MIN_REMNANT_LENGTH_IN } from '../../constants/fabrics.js';
+import { FAT_CUT_TYPES, MIN_REMNANT_LENGTH_IN } from '../../constants/fabrics.js';
 import { isAtMost } from '../measure/index.js';
 
 // A supply is fabric that can be cut: `{ cutType, widthIn, lengthsIn }`, with one free length for each copy.
 
 /** Quilting cotton is sold up to this wide, selvages included. */
 const MAX_BOLT_WIDTH_IN = 45;
+
+/** A fat cut loses one selvage from its width, and a straightening cut from its length. */
+const FAT_CUT_TRIM = { widthIn: 1, lengthIn: 0.5 };
+
+/** The `{ widthIn, lengthIn }` that pieces can be cut from in one copy of a fabric or a purchase. */
+export function getTrimmedSize({ cutType, widthIn, lengthIn }) {
+  if (!FAT_CUT_TYPES.includes(cutType)) return { widthIn, lengthIn };
+  return {
+    widthIn: Math.max(0, widthIn - FAT_CUT_TRIM.widthIn),
+    lengthIn: Math.max(0, lengthIn - FAT_CUT_TRIM.lengthIn),
+  };
+}
+
+/** Applies getTrimmedSize to each copy. Reservations exclude the trim, so a shared copy loses it only once. */
+export function trimSupply({ cutType, widthIn, lengthsIn }) {
+  const sizes = lengthsIn.map(lengthIn => getTrimmedSize({ cutType, widthIn, lengthIn }));
+  return { cutType, widthIn: sizes[0].widthIn, lengthsIn: sizes.map(size => size.lengthIn) };
+}
 
 /** Yardage entered at its bolt width, such as 44 in, counts only for the usable width that `need` or `settings` assume. */
 export function getUsableWidthIn({ cutType, widthIn }, need, settings) {

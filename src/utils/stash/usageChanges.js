@@ -1,25 +1,26 @@
 import { buildCoverageChanges, createRequest, dependsOnFabric } from '../shopping/coverage.js';
-import { getFreeLengths } from '../shopping/supply.js';
+import { getFreeLengths, getTrimmedSize } from '../shopping/supply.js';
 import { createId, deleteRecord, putRecord } from '../storage/changes.js';
 import { sortAscending } from '../storage/sortRecords.js';
 
 /**
  * Returns the changes that cut `lengthsIn` from the copies of `fabric`. The longest copies keep the record, and
- * each other remaining length becomes a record of its own. What is left of a precut is a scrap.
+ * each other remaining length becomes a record of its own. What is left of a precut is a trimmed scrap.
  */
 function cutFabric(fabric, lengthsIn) {
   const remainingIn = getFreeLengths(fabric, [{ lengthsIn }]).filter(lengthIn => lengthIn > 0);
   if (remainingIn.length === 0) return [deleteRecord('fabrics', fabric.id)];
   const distinctLengthsIn = [...new Set(remainingIn)].sort((a, b) => b - a);
-  return distinctLengthsIn.map((lengthIn, index) =>
-    putRecord('fabrics', {
+  return distinctLengthsIn.map((lengthIn, index) => {
+    const isScrap = lengthIn !== fabric.lengthIn && fabric.cutType !== 'yardage';
+    return putRecord('fabrics', {
       ...fabric,
       id: index === 0 ? fabric.id : createId(),
-      cutType: lengthIn === fabric.lengthIn || fabric.cutType === 'yardage' ? fabric.cutType : 'scrap',
       lengthIn,
+      ...(isScrap && { cutType: 'scrap', ...getTrimmedSize({ ...fabric, lengthIn }) }),
       quantity: remainingIn.filter(otherIn => otherIn === lengthIn).length,
-    }),
-  );
+    });
+  });
 }
 
 /** Applies `usages`, each `{ fabricId, lengthsIn }`. Other items that a fabric covers may move to its remnants. */

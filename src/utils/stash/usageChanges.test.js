@@ -55,7 +55,7 @@ describe('using what an item reserves', () => {
   test('keeps the rest of a fat quarter as a scrap', () => {
     expect(stash.listRecords('fabrics')).toMatchObject([
       { id: 'dot', cutType: 'fat_quarter', quantity: 1 },
-      { name: 'dot', cutType: 'scrap', lengthIn: 13.125, quantity: 1 },
+      { name: 'dot', cutType: 'scrap', widthIn: 21, lengthIn: 12.625, quantity: 1 },
     ]);
   });
 

@@ -5,6 +5,7 @@ import { useMeasure } from '../../hooks/useSettings.js';
 import { useStableCallback } from '../../hooks/useStableCallback.js';
 import { applyEdit, createStarterDesign, isSameDesign } from '../../utils/plan/designEdits.js';
 import { validateTopSize } from '../../utils/plan/quiltSize.js';
+import { createStarterFabrics } from '../../utils/plan/starterFabrics.js';
 import { validateDesign } from '../../utils/plan/validateDesign.js';
 import { useDesignSaver } from './useDesignSaver.js';
 
@@ -27,8 +28,10 @@ export function usePlanDesign(projectId) {
   const { saveDesign, cancelSave } = useDesignSaver(projectId);
   const savedDesign = useRecord('quiltPlans', projectId)?.design;
   const [initialDesign] = useState(() => {
+    if (savedDesign) return savedDesign;
     const { finishedWidthIn: widthIn, finishedLengthIn: lengthIn } = store.getRecord('projects', projectId);
-    return savedDesign ?? createStarterDesign({ widthIn, lengthIn }, measure);
+    const fabrics = createStarterFabrics(store.listRecords('fabrics'), projectId);
+    return { ...createStarterDesign({ widthIn, lengthIn }, measure), fabrics };
   });
   // Redrawing is a transition, so that it never blocks a tap. The ref lets that tap build on the one before.
   const [draft, setDraft] = useState({ unsavedDesign: null, past: [], future: [] });

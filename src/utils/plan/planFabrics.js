@@ -1,4 +1,4 @@
-import { BORDER_PARTS, PART_LABELS } from '../../constants/quiltPlan.js';
+import { BORDER_PARTS, PART_LABELS, STARTER_FABRICS } from '../../constants/quiltPlan.js';
 import { getFabricColor } from '../stash/fabricColor.js';
 import { sortFabrics } from '../stash/queryFabrics.js';
 
@@ -21,8 +21,19 @@ export function createStashChoice(fabric) {
   };
 }
 
-/** Removes `choice` from `choices`, or adds it. */
-export function toggleChoice(choices, choice) {
+function hasDefaultColors(design, part) {
+  const serializeKeys = choices => choices.map(getFabricKey).join();
+  return serializeKeys(design.fabrics[part]) === serializeKeys(STARTER_FABRICS[part]);
+}
+
+/** Whether `part` has several fabrics other than its default colors. */
+export const hasCustomMix = (design, part) =>
+  design.fabrics[part].length > 1 && !hasDefaultColors(design, part);
+
+/** The choices of `part` with `choice` removed or added. A stash fabric replaces the default colors. */
+export function toggleMixChoice(design, part, choice) {
+  if (choice.stashId && hasDefaultColors(design, part)) return [choice];
+  const choices = design.fabrics[part];
   const otherChoices = choices.filter(other => getFabricKey(other) !== getFabricKey(choice));
   return otherChoices.length < choices.length ? otherChoices : [...choices, choice];
 }

@@ -1,3 +1,4 @@
+import { clampValue } from '../measure/index.js';
 import {
   getCornerTriangleCuts,
   getEdgeSashingIn,
@@ -13,8 +14,6 @@ import { getBlockSet, isOnPoint } from './quiltSize.js';
 
 /** The binding is drawn as a frame of this width around the top. */
 const BINDING_WIDTH_IN = 0.5;
-
-const clampValue = (value, max) => Math.min(Math.max(value, 0), max);
 
 export function transformPatches(patches, transformPoint) {
   return patches.map(patch => ({ fabricKey: patch.fabricKey, points: patch.points.map(transformPoint) }));
@@ -102,8 +101,9 @@ function createCellPlacer({ design, grid }) {
   const placeStraight = point => [center.x + point[0], center.y + point[1]];
   // Clamping moves the outer tip of a halved cornerstone onto the edge, which leaves its triangle.
   const placeOnPoint = point => [
-    center.x + clampValue(center.width / 2 + (point[0] - point[1]) / Math.SQRT2, center.width),
-    center.y + clampValue(center.height / 2 + (point[0] + point[1] - gridSize) / Math.SQRT2, center.height),
+    center.x + clampValue(center.width / 2 + (point[0] - point[1]) / Math.SQRT2, 0, center.width),
+    center.y +
+      clampValue(center.height / 2 + (point[0] + point[1] - gridSize) / Math.SQRT2, 0, center.height),
   ];
   return function listCellPatches(tile, gridRow, gridColumn) {
     const patches = listTilePatches(tile, getCellBox({ xOffsets, yOffsets }, gridRow, gridColumn));

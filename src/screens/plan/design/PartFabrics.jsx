@@ -6,7 +6,12 @@ import { MAX_MIXED_FABRICS, MIXABLE_PARTS, PART_LABELS, SOLIDS } from '../../../
 import { useFeedback } from '../../../hooks/useFeedback.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { createFabricEdit } from '../../../utils/plan/designEdits.js';
-import { createStashChoice, getFabricKey, toggleChoice } from '../../../utils/plan/planFabrics.js';
+import {
+  createStashChoice,
+  getFabricKey,
+  hasCustomMix,
+  toggleMixChoice,
+} from '../../../utils/plan/planFabrics.js';
 import { ChoiceStrip } from './ChoiceStrip.jsx';
 import { SolidChoice, StashChoice } from './FabricChoice.jsx';
 
@@ -20,17 +25,17 @@ export function PartFabrics({ design, part, stashFabrics, onEdit, onSearchResult
   const { showToast } = useFeedback();
   const choices = design.fabrics[part];
   const stashItems = useMemo(() => [null, ...stashFabrics], [stashFabrics]);
-  // A part with one fabric is mixing only while it is the part named here.
+  // A part without a custom mix is mixing only while it is the part named here.
   const [mixingPart, setMixingPart] = useState(null);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const isMixing = mixingPart === part || choices.length > 1;
+  const isMixing = mixingPart === part || hasCustomMix(design, part);
   const mixHint = isMixing ? ': tap to add to the mix or remove' : '';
   const isChosen = key => choices.some(choice => getFabricKey(choice) === key);
 
   function selectChoice(choice) {
     if (isMixing) setMixingPart(part);
     onEdit(latest => {
-      const nextChoices = isMixing ? toggleChoice(latest.fabrics[part], choice) : [choice];
+      const nextChoices = isMixing ? toggleMixChoice(latest, part, choice) : [choice];
       const isTooMany = nextChoices.length > MAX_MIXED_FABRICS;
       if (isTooMany) showToast(`A mix takes up to ${MAX_MIXED_FABRICS} fabrics.`);
       return isTooMany || nextChoices.length === 0 ? {} : createFabricEdit(latest, part, nextChoices);

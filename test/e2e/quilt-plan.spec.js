@@ -10,6 +10,7 @@ import {
   expect,
   getAnswer,
   getButton,
+  getRadio,
   getText,
   openWithSampleData,
   startTrial,
@@ -22,7 +23,6 @@ const FAT_QUARTERS = [
   createFabric('ivory', { name: 'Ivory Sprig', colorFamily: 'white', value: 'light', quantity: 4 }),
 ];
 
-const getRadio = (scope, name) => scope.getByRole('radio', { name, exact: true });
 const getTool = (page, name) => page.getByRole('tab', { name, exact: true });
 const getPicture = page => page.getByTestId('quilt-picture');
 const getSize = page => page.getByTestId('quilt-size');
@@ -35,10 +35,10 @@ const readImageSources = page =>
     .locator('img')
     .evaluateAll(images => images.map(image => image.src));
 
-/** Opens the screen of a 36 × 48 in project that has no plan, with two fabrics in the stash. */
-async function openProject(page) {
+/** Opens the screen of a 36 × 48 in project that has no plan, with `fabrics` in the stash. */
+async function openProject(page, fabrics = FAT_QUARTERS) {
   const storage = createMemoryStorage();
-  await createPlanStore({ storage, fabrics: FAT_QUARTERS });
+  await createPlanStore({ storage, fabrics });
   await startTrial(page);
   await copyStorageToPage(storage, page);
   await page.goto(`/project?projectId=${BABY_STARS.id}`);
@@ -73,9 +73,9 @@ test('plans 108 half-square triangles from fat quarters through to the list in a
   await getRadio(page, 'Background').click();
   await getRadio(page, 'Ivory Sprig').click();
   await getRadio(page, 'Shop').click();
-  await expect(getSupply(page, 'Navy Dot')).toHaveAccessibleName(/In stash: 5 fat quarters. To buy: none/);
+  await expect(getSupply(page, 'Navy Dot')).toHaveAccessibleName(/From stash: 5 fat quarters. To buy: none/);
   await expect(getSupply(page, 'Ivory Sprig')).toHaveAccessibleName(
-    /In stash: 4 fat quarters. To buy: ¼\syd/,
+    /From stash: 4 fat quarters. To buy: ¼\syd/,
   );
   await getButton(page, 'Add to list').click();
   await getButton(page, 'View list').click();
@@ -130,6 +130,27 @@ test('a change updates the list and leaves a bought item alone', async ({ page }
   await getButton(page, 'View list').click();
   await expect(getListItem(page, /Gold/)).toBeChecked();
   await expect(getListItem(page, /Madder/)).toHaveCount(0);
+});
+
+test('the first accent fabric replaces both default colors', async ({ page }) => {
+  await openNewPlan(page);
+  await getTool(page, 'Fabrics').click();
+  await getRadio(page, 'Accent').click();
+  await getRadio(page, 'Navy Dot').click();
+  await getRadio(page, 'Shop').click();
+  await expect(getSupply(page, 'Navy Dot')).toBeVisible();
+  await expect(getSupply(page, '(Madder|Gold)')).toHaveCount(0);
+});
+
+test('a new plan starts in the fabrics of its project', async ({ page }) => {
+  await openProject(
+    page,
+    FAT_QUARTERS.map(fabric => ({ ...fabric, projectIds: [BABY_STARS.id] })),
+  );
+  await getButton(page, /^Plan this quilt/).click();
+  await getRadio(page, 'Shop').click();
+  await expect(getSupply(page, 'Navy Dot')).toContainText('Main, Accent');
+  await expect(getSupply(page, 'Ivory Sprig')).toContainText('Background');
 });
 
 test('a tap turns one block, and Undo turns it back', async ({ page }) => {

@@ -1,7 +1,7 @@
 import { INCHES_PER_UNIT, SEWING_UNIT } from '../../constants/units.js';
 import { ceilCount, floorCount, formatCount, isAtMost, roundUpToStep } from '../measure/index.js';
 import { createBuyStep, createFabricNeed, getYardageValues } from '../needs/fabricNeed.js';
-import { getAllowanceIn } from '../piecing/index.js';
+import { describeBiasMethod, getAllowanceIn } from '../piecing/index.js';
 import { createBindingLengthStep, getBindingLengthIn } from './bindingLength.js';
 import { BINDING_STRIP_FIELD, PIECING_SETTING_NAMES, QUILT_SIZE_FIELDS } from './commonFields.js';
 import { createBiasBindingDiagrams } from './diagrams/bindingDiagrams.js';
@@ -58,6 +58,7 @@ export const bindingBias = {
       pieces: [{ ...piece, count: 1 }],
     });
     const yardage = getYardageValues(need, measure);
+    const method = describeBiasMethod(stripWidthIn, measure);
     const shape = isSquare
       ? `${formatLength(sideIn)} square`
       : `${formatSize(piece.widthIn, piece.lengthIn)} rectangle`;
@@ -77,11 +78,9 @@ export const bindingBias = {
           text: `Counting both seams and only whole rows${isSquare ? '' : ', within the fabric’s width'}`,
           result: `cut one ${shape}`,
         },
+        { text: method.marking },
         {
-          text: `Cut at 45° from one corner, and sew the triangle to the opposite edge with a ${formatLength(measure.seamAllowanceIn)} seam. Mark lines ${formatLength(stripWidthIn)} apart, parallel to the bias edges.`,
-        },
-        {
-          text: 'Sew the straight edges into a tube, offset by one row, and cut along the line',
+          text: method.cutting,
           result: `${formatLength(measure.roundFinishedSize(yieldIn))} from ${formatCount(rowCount, 'row')}`,
         },
         {

@@ -1,4 +1,4 @@
-import { getFlyingGeeseCuts, TRIM_IN } from '../piecing/index.js';
+import { getFlyingGeeseCuts, listNoWasteGeeseInstructions, TRIM_IN } from '../piecing/index.js';
 import {
   defineCountField,
   defineExample,
@@ -38,10 +38,7 @@ function describeMethod(method, { goose, sky }, measure) {
     gooseSize: formatLength(goose.widthIn),
     gooseShape: 'quarterSquare',
     skyShape: 'halfSquare',
-    instructions: [
-      `Lay two small squares on opposite corners of a large one. Sew ${seam} from the diagonal on both sides, cut on it and press.`,
-      'Lay another small square on the free corner of each half. Sew and cut the same way.',
-    ],
+    instructions: listNoWasteGeeseInstructions(measure),
   };
 }
 

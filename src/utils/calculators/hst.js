@@ -1,5 +1,11 @@
 import { getYardageValues } from '../needs/fabricNeed.js';
-import { getAllowanceIn, getHalfSquareCuts, HALF_SQUARE_TRIM_IN, TRIM_IN } from '../piecing/index.js';
+import {
+  describeHalfSquareMethod,
+  getAllowanceIn,
+  getHalfSquareCuts,
+  HALF_SQUARE_TRIM_IN,
+  TRIM_IN,
+} from '../piecing/index.js';
 import { defineCountField, FINISHED_SIZE_FIELD, PIECING_SETTING_NAMES, TRIM_FIELD } from './commonFields.js';
 import { createUnfinishedSizeStep, describeAllowance, describeUnitCount } from './commonSteps.js';
 import { createHalfSquareDiagrams, DARK_TONE, LIGHT_TONE } from './diagrams/unitDiagrams.js';
@@ -17,13 +23,7 @@ function describeFormula({ finishedIn, atATime, trim }, measure) {
 }
 
 function describeMethod(atATime, measure) {
-  const seam = measure.formatLength(measure.seamAllowanceIn);
-  const methods = {
-    2: `Mark one diagonal, sew ${seam} from it on both sides, and cut on the line.`,
-    4: `Sew ${seam} inside all four edges, and cut on both diagonals.`,
-    8: `Mark both diagonals and sew ${seam} from each on both sides. Cut through the middle both ways, then on the lines.`,
-  };
-  return `Pair a light and a dark square, right sides together. ${methods[atATime]}`;
+  return `Pair a light and a dark square, right sides together. ${describeHalfSquareMethod(atATime, measure)}`;
 }
 
 export const hst = {

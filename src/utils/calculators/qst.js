@@ -1,5 +1,5 @@
 import { getYardageValues } from '../needs/fabricNeed.js';
-import { getQuarterSquareCuts, TRIM_IN } from '../piecing/index.js';
+import { getQuarterSquareCuts, listQuarterSquareInstructions, TRIM_IN } from '../piecing/index.js';
 import { defineCountField, FINISHED_SIZE_FIELD, PIECING_SETTING_NAMES, TRIM_FIELD } from './commonFields.js';
 import { createUnfinishedSizeStep, describeAllowance, describeUnitCount } from './commonSteps.js';
 import { createQuarterSquareDiagrams, QUARTER_TONES } from './diagrams/unitDiagrams.js';
@@ -55,7 +55,6 @@ export const qst = {
     if (cutting.errors) return cutting;
     const [light, dark] = squares;
     const cutSize = measure.formatLength(light.widthIn);
-    const seam = measure.formatLength(measure.seamAllowanceIn);
     const squareCounts =
       light.count === dark.count
         ? `${light.count} of each fabric`
@@ -80,12 +79,7 @@ export const qst = {
           ),
           result: `cut ${cutSize}`,
         },
-        {
-          text: `${PAIRINGS[fabricCount].squares}. Sew ${seam} from one diagonal on both sides, cut on it and press.`,
-        },
-        {
-          text: `${PAIRINGS[fabricCount].halves}, with the seams nested. Sew and cut across the seam the same way.`,
-        },
+        ...listQuarterSquareInstructions(PAIRINGS[fabricCount], measure).map(text => ({ text })),
         createUnfinishedSizeStep({ widthIn: finishedIn, trim }, measure),
       ],
       tip:

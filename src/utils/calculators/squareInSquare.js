@@ -1,4 +1,4 @@
-import { getSquareInSquareCuts, TRIM_IN } from '../piecing/index.js';
+import { getSquareInSquareCuts, SQUARE_IN_SQUARE_METHOD, TRIM_IN } from '../piecing/index.js';
 import {
   defineCountField,
   defineExample,
@@ -24,8 +24,7 @@ function describeMethod({ finishedIn, method, trim }, measure) {
   return {
     center: `Center, on point. ${measure.formatLength(finishedIn)} ÷ √2 = ${center}`,
     corners: describeAllowance({ finishedIn: finishedIn / 2, shape: 'halfSquare', trimIn }, measure),
-    instructions:
-      'Cut the corner squares once on the diagonal. Center triangles on two opposite sides, sew and press, then add the other two.',
+    instructions: SQUARE_IN_SQUARE_METHOD,
   };
 }
 

@@ -1,8 +1,8 @@
 import { createRect } from '../diagram/shapes.js';
+import { getPieceLetter } from './pieceLetters.js';
 import { expandGrid, listRunGrids, listStripGrids } from './placements.js';
 
 const PIECE_TONES = ['sky', 'cream', 'mint', 'blush', 'indigo', 'gold', 'sage', 'madder'];
-const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 /** Past this many pieces, each grid is drawn as one block. */
 const MAX_DRAWN_PIECES = 160;
 /** Of a longer run, only the first and last strips are drawn. */
@@ -11,21 +11,19 @@ const ROW_GAP_SHARE = 0.02;
 const MIN_ROW_PITCH_SHARE = 0.08;
 
 export const getPieceTone = piece => PIECE_TONES[piece % PIECE_TONES.length];
-export const getPieceLetter = piece =>
-  ALPHABET[piece % ALPHABET.length].repeat(1 + Math.floor(piece / ALPHABET.length));
 
 function listRunRows(run, plan) {
   const strips = listRunGrids(run, plan);
   const createRow = (grids, count) => ({ grids, lengthIn: run.stripWidthIn, repeat: count * run.repeat });
   if (strips.length <= MAX_DRAWN_RUN_STRIPS) return strips.map(grids => createRow(grids, 1));
-  const label = `${run.lengths.map(({ piece }) => getPieceLetter(piece)).join(', ')}, joined`;
+  const label = `${run.lengths.map(({ piece }) => getPieceLetter(plan, piece)).join(', ')}, joined`;
   const fullStrip = { ...strips[0][0], widthIn: plan.usableWidthIn, label };
   return [createRow([fullStrip], strips.length - 1), createRow(strips[strips.length - 1], 1)];
 }
 
-function createGridShapes(grid, y, isDetailed) {
+function createGridShapes(plan, grid, y, isDetailed) {
   const tone = getPieceTone(grid.piece);
-  const label = grid.label ?? getPieceLetter(grid.piece);
+  const label = grid.label ?? getPieceLetter(plan, grid.piece);
   if (!isDetailed)
     return [
       createRect(grid.xIn, y + grid.yIn, grid.columns * grid.widthIn, grid.rows * grid.lengthIn, tone, label),
@@ -58,7 +56,7 @@ export function createCutPlanDiagram(plan, measure) {
     const y = height + (pitch - lengthIn) / 2;
     shapes.push(
       createRect(0, y, width, lengthIn, 'waste'),
-      ...grids.flatMap(grid => createGridShapes(grid, y, isDetailed)),
+      ...grids.flatMap(grid => createGridShapes(plan, grid, y, isDetailed)),
     );
     rowLabels.push({ y: height, height: pitch, text: `${repeat} × ${measure.formatLength(lengthIn)}` });
     height += pitch;

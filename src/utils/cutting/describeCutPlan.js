@@ -1,7 +1,8 @@
-import { EPSILON, formatCount } from '../measure/index.js';
+import { EPSILON, formatCount, isAtMost } from '../measure/index.js';
 import { joinPhrases } from '../text/joinPhrases.js';
-import { createCutPlanDiagram, getPieceLetter, getPieceTone } from './cutPlanDiagram.js';
+import { createCutPlanDiagram, getPieceTone } from './cutPlanDiagram.js';
 import { countRunStrips } from './joinedStrips.js';
+import { getPieceLetter } from './pieceLetters.js';
 
 function describePieces({ widthIn, lengthIn, joinable }, count, measure) {
   if (Math.abs(widthIn - lengthIn) < EPSILON)
@@ -9,23 +10,61 @@ function describePieces({ widthIn, lengthIn, joinable }, count, measure) {
   return `${formatCount(count, joinable ? 'length' : 'rectangle')} ${measure.formatSize(widthIn, lengthIn)}`;
 }
 
-function describeColumns(columns, { pieces }, measure) {
-  const describeStack = ({ orientation: { piece }, rowCount, piecesPerRow }, repeat = 1) =>
-    `${describePieces(pieces[piece], repeat * rowCount * piecesPerRow, measure)} (${getPieceLetter(piece)})`;
-  const isOnePiece = ({ stacks }) => stacks.length === 1 && stacks[0].rowCount === 1;
-  const describeSections = ({ widthIn, repeat, stacks }) =>
-    `${formatCount(repeat, 'section')} ${measure.formatLength(widthIn)} wide, and cut ${repeat === 1 ? 'it' : 'each'} into ${joinPhrases(stacks.map(stack => describeStack(stack)))}`;
+function describeStack({ orientation: { piece }, rowCount, piecesPerRow }, repeat, plan, measure) {
+  return `${describePieces(plan.pieces[piece], repeat * rowCount * piecesPerRow, measure)} (${getPieceLetter(plan, piece)})`;
+}
 
-  const directCuts = joinPhrases(
-    columns.filter(isOnePiece).map(({ stacks, repeat }) => describeStack(stacks[0], repeat)),
-  );
-  const sectionCuts = columns.filter(column => !isOnePiece(column)).map(describeSections);
-  return [directCuts, ...sectionCuts].filter(Boolean).join('. From the rest cut ');
+function describeSections({ widthIn, repeat, stacks }, plan, measure) {
+  const pieces = joinPhrases(stacks.map(stack => describeStack(stack, 1, plan, measure)));
+  const needsTrim = stacks.some(stack => !isAtMost(widthIn, stack.piecesPerRow * stack.orientation.widthIn));
+  return `${formatCount(repeat, 'section')} ${measure.formatLength(widthIn)} wide, and cut ${repeat === 1 ? 'it' : 'each'} into ${pieces}${needsTrim ? ', trimming them to size' : ''}`;
+}
+
+/**
+ * The cuts across a strip that is `stripWidthIn` wide, each `{ text, trimIn? }`. Those that need the strip trimmed to
+ * `trimIn` come last, widest first.
+ */
+function listCrosscuts(columns, stripWidthIn, plan, measure) {
+  const isSingleRow = ({ stacks }) => stacks.length === 1 && stacks[0].rowCount === 1;
+  const getRowLengthIn = ({ stacks }) => stacks[0].orientation.lengthIn;
+  const rowColumns = columns.filter(isSingleRow);
+  const rowCuts = Array.from(new Set(rowColumns.map(getRowLengthIn)))
+    .sort((first, second) => second - first)
+    .map(lengthIn => ({
+      text: joinPhrases(
+        rowColumns
+          .filter(column => getRowLengthIn(column) === lengthIn)
+          .map(({ stacks, repeat }) => describeStack(stacks[0], repeat, plan, measure)),
+      ),
+      trimIn: isAtMost(stripWidthIn, lengthIn) ? null : lengthIn,
+    }));
+  const sectionCuts = columns
+    .filter(column => !isSingleRow(column))
+    .map(column => ({ text: describeSections(column, plan, measure) }));
+  return [...rowCuts.filter(cut => !cut.trimIn), ...sectionCuts, ...rowCuts.filter(cut => cut.trimIn)];
+}
+
+/** One sentence for each of `crosscuts`. `source` names what the first is cut from. */
+function describeCrosscuts(crosscuts, source, measure) {
+  const sentences = crosscuts.map(({ text, trimIn }, index) => {
+    const fabric = index === 0 ? source : 'the rest';
+    return trimIn
+      ? `Trim ${fabric} to ${measure.formatLength(trimIn)} wide and cut ${text}.`
+      : `From ${fabric} cut ${text}.`;
+  });
+  return sentences.join(' ');
 }
 
 function describeStrip({ lengthIn, repeat, columns }, plan, measure) {
   const strips = `${formatCount(repeat, 'strip')} ${measure.formatLength(lengthIn)} wide`;
-  return `Cut ${strips}; from ${repeat === 1 ? 'it' : 'each'} cut ${describeColumns(columns, plan, measure)}.`;
+  const crosscuts = listCrosscuts(columns, lengthIn, plan, measure);
+  const text = describeCrosscuts(crosscuts, repeat === 1 ? 'it' : 'each', measure);
+  return `Cut ${strips}; ${text[0].toLowerCase()}${text.slice(1)}`;
+}
+
+function describeLeftover({ leftoverStrip, stripWidthIn, repeat }, plan, measure) {
+  const crosscuts = listCrosscuts(leftoverStrip.columns, stripWidthIn, plan, measure);
+  return describeCrosscuts(crosscuts, `${repeat === 1 ? 'the' : 'each'} leftover end`, measure);
 }
 
 function describeRun(run, plan, measure) {
@@ -37,20 +76,22 @@ function describeRun(run, plan, measure) {
       : '';
   const lengths = run.lengths.map(
     ({ piece, count }) =>
-      `${formatCount(count * run.repeat, 'length')} of ${measure.formatLength(plan.pieces[piece].lengthIn)} (${getPieceLetter(piece)})`,
+      `${formatCount(count * run.repeat, 'length')} of ${measure.formatLength(plan.pieces[piece].lengthIn)} (${getPieceLetter(plan, piece)})`,
   );
-  const leftover = run.leftoverStrip
-    ? ` From ${run.repeat === 1 ? 'the' : 'each'} leftover end cut ${describeColumns(run.leftoverStrip.columns, plan, measure)}.`
-    : '';
-  return `Cut ${strips}; ${joining}cut ${joinPhrases(lengths)}.${leftover}`;
+  const sources = run.sourceNote ? ` (${run.sourceNote})` : '';
+  const leftover = run.leftoverStrip ? ` ${describeLeftover(run, plan, measure)}` : '';
+  return `Cut ${strips}${sources}; ${joining}cut ${joinPhrases(lengths)}.${leftover}`;
 }
 
-/** The `{ diagram, legend, steps }` of a plan, in the units of `measure`. Letters tie the three together. */
+/**
+ * The `{ diagram, legend, steps }` of a plan, in the units of `measure`. Letters tie the three together. A piece may
+ * bring its own `letter`, and a run a `sourceNote` that says where its strips come from.
+ */
 export function describeCutPlan(plan, measure) {
   const legend = plan.pieces
     .map((piece, index) => ({
       tone: getPieceTone(index),
-      letter: getPieceLetter(index),
+      letter: getPieceLetter(plan, index),
       text: [describePieces(piece, piece.count, measure), piece.label].filter(Boolean).join(' · '),
     }))
     .filter((_, index) => plan.pieces[index].count > 0);

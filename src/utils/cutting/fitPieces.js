@@ -10,8 +10,9 @@ const MIN_JOINED_STRIP_IN = 17;
 
 const getFreeLengthIn = sheet => sheet.lengthIn - sheet.usedIn;
 
-/** The layout of joinable `piece` on strips of `stripLengthsIn`, which are drawn at their mean length. */
-function createJoinedLayout(piece, stripLengthsIn, copyCount) {
+/** The layout of joinable `piece` on strips of the lengths in `stripsBySheet`, which are drawn at their mean. */
+function createJoinedLayout(piece, stripsBySheet) {
+  const stripLengthsIn = stripsBySheet.flat();
   const stripCount = stripLengthsIn.length;
   const lengths = [{ piece: 0, count: piece.count }];
   const plan = {
@@ -21,7 +22,8 @@ function createJoinedLayout(piece, stripLengthsIn, copyCount) {
     runs: [{ stripWidthIn: piece.widthIn, joinLossIn: getJoinLossIn(piece), stripCount, lengths, repeat: 1 }],
     strips: [],
   };
-  return { plan, copyCount, sheet: null };
+  const stripCounts = stripsBySheet.map(strips => strips.length);
+  return { plan, copyCount: stripCounts.length, sheet: null, stripCounts };
 }
 
 /** Takes strips from `sheets` for as many whole copies of a joinable `piece` as they yield. Returns `{ count, layouts }`. */
@@ -53,7 +55,7 @@ function cutJoinedPiece(piece, sheets) {
   }
   return {
     count,
-    layouts: [createJoinedLayout({ ...piece, count }, stripsBySheet.flat(), stripsBySheet.length)],
+    layouts: [createJoinedLayout({ ...piece, count }, stripsBySheet)],
   };
 }
 
@@ -138,7 +140,7 @@ function fitOnOneCut(request, candidateCuts) {
  * Answers whether `pieces` can be cut from `cuts`, each `{ widthIn, lengthIn, count }`, which it uses in order.
  * Returns `{ fits, placedCounts, remainingPieces, usage, layouts }`. `usage` has an array for each cut, with the
  * length taken from each copy that is cut into. A layout is `{ plan, copyCount, sheet }`: `plan` is cut from each of
- * `copyCount` sheets of the size `sheet`, or, when `sheet` is null, its joined strips are spread over that many.
+ * `copyCount` sheets of the size `sheet`, or, when `sheet` is null, `stripCounts` has the joined strips that each gives.
  */
 export function fitPieces(request) {
   const { pieces, cuts } = request;

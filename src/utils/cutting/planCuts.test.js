@@ -105,6 +105,17 @@ test('keeps separate strips when sharing saves nothing', () => {
   ]);
 });
 
+test('trims the rest of a strip before it cuts narrower pieces', () => {
+  expect(listSteps(planOn40([createPiece(4.5, 4.5, 3), createPiece(5.25, 5.25, 5)]))).toEqual([
+    'Cut 1 strip 5¼ in wide; from it cut 5 squares 5¼ in (B). Trim the rest to 4½ in wide and cut 3 squares 4½ in (A).',
+  ]);
+});
+
+test('trims the leftover end of joined strips before it cuts narrower pieces', () => {
+  const [step] = listSteps(planOn40([createPiece(2.5, 60, 1, { joinable: true }), createPiece(2, 2, 4)]));
+  expect(step).toContain('Trim the leftover end to 2 in wide and cut 4 squares 2 in (B).');
+});
+
 test('cuts an over-wide piece lengthwise', () => {
   expect(planOn40([createPiece(60, 5, 4)]).lengthIn).toBe(60);
 });

@@ -3,6 +3,7 @@
 // for `planCuts`. Its `label` is a singular noun.
 export * from './allowances.js';
 export * from './borders.js';
+export * from './methods.js';
 export * from './onPointSet.js';
 export * from './pieces.js';
 export * from './straightSet.js';

@@ -1,8 +1,11 @@
 import { describeCutPlan, fitPieces, searchStripLayout } from '../cutting/index.js';
-import { isAtMost } from '../measure/index.js';
+import { formatCount, isAtMost } from '../measure/index.js';
 import { getOpenDemand } from '../shopping/coverage.js';
 import { planPurchase } from '../shopping/planPurchase.js';
 import { formatCutCount, isPrecut } from '../stash/fabricAmount.js';
+import { joinPhrases } from '../text/joinPhrases.js';
+import { assignPieceLetters } from './pieceLetters.js';
+import { BINDING_ROLE } from './planEntries.js';
 
 /*
  * A source is fabric that some of a supply's pieces are cut from: `{ origin, cutType, lengthIn, need, layouts? }`.
@@ -36,9 +39,12 @@ function listSources(supply, measure) {
   return item.status === 'to_buy' ? [...ownedSources, createPurchaseSource(item, measure)] : ownedSources;
 }
 
+const formatCopies = (count, cutType) =>
+  cutType === 'yardage' ? formatCount(count, 'length') : formatCutCount(count, cutType);
+
 function getSectionTitle({ origin, cutType, lengthIn }, { copyCount, sheet }, layoutIndex, measure) {
   if (cutType === 'yardage' && copyCount === 1) return `From the yardage ${origin}`;
-  const copies = cutType === 'yardage' ? `${copyCount} lengths` : formatCutCount(copyCount, cutType);
+  const copies = formatCopies(copyCount, cutType);
   if (!sheet) return `From ${copies} ${origin}`;
   const prefix = copyCount > 1 ? 'each of ' : '';
   if (!isAtMost(lengthIn, sheet.lengthIn))
@@ -53,12 +59,35 @@ function* planWholeLength(need, supply) {
   return plan.error ? [] : [{ plan, copyCount: 1, sheet: null }];
 }
 
-function* listSections(supply, measure) {
+/** Such as "7 from each of 2 fat quarters and 2 from 1 more". */
+function describeStripSources(stripCounts, cutType) {
+  const phrases = Array.from(new Set(stripCounts), (stripCount, index) => {
+    const copyCount = stripCounts.filter(count => count === stripCount).length;
+    const copies = index === 0 ? formatCopies(copyCount, cutType) : `${copyCount} more`;
+    return `${stripCount} from ${copyCount > 1 ? 'each of ' : ''}${copies}`;
+  });
+  return joinPhrases(phrases);
+}
+
+/** The plan of a layout, with the letters and the source note that describeCutPlan shows. */
+function annotatePlan({ plan, stripCounts = [] }, cutType, getLetter) {
+  const sourceNote = stripCounts.length > 1 ? describeStripSources(stripCounts, cutType) : null;
+  return {
+    ...plan,
+    pieces: plan.pieces.map(piece => ({ ...piece, letter: getLetter(piece) })),
+    runs: plan.runs.map(run => ({ ...run, sourceNote })),
+  };
+}
+
+function* listSections(supply, getLetter, measure) {
   const sections = [];
   for (const source of listSources(supply, measure)) {
     const layouts = source.layouts ?? (yield* planWholeLength(source.need, supply));
     for (const [layoutIndex, layout] of layouts.entries()) {
-      const { diagram, legend, steps } = describeCutPlan(layout.plan, measure);
+      const { diagram, legend, steps } = describeCutPlan(
+        annotatePlan(layout, source.cutType, getLetter),
+        measure,
+      );
       const keyPrefix = [supply.key, sections.length, layout.copyCount].join(':');
       sections.push({
         title: getSectionTitle(source, layout, layoutIndex, measure),
@@ -72,17 +101,30 @@ function* listSections(supply, measure) {
   return sections;
 }
 
+/** The binding comes first when it shares a stash fabric with the top, whose steps use what it leaves. */
+function listSuppliesToCut(supplies) {
+  const binding = supplies.find(supply => supply.key === BINDING_ROLE);
+  const topSupplies = supplies.filter(supply => supply.fabric && supply !== binding);
+  const listFabricIds = ({ item }) => item.reservations.map(({ fabricId }) => fabricId);
+  const isShared = topSupplies.flatMap(listFabricIds).some(id => listFabricIds(binding).includes(id));
+  return isShared ? [binding, ...topSupplies] : [...topSupplies, binding];
+}
+
 /**
  * A sliced task that returns those of `supplies` that are cut into pieces, each with `sections` of
  * `{ title, diagram, legend, steps }`: first for the fabric that is owned, then for what is still to buy.
  */
-export function* createCuttingGuide(supplies, measure) {
+export function* createCuttingGuide(quilt, supplies, measure) {
+  const { getLetter, bindingLetter } = assignPieceLetters(quilt, measure);
   const guide = [];
-  for (const supply of supplies.filter(({ fabric }) => fabric))
-    guide.push({ ...supply, sections: yield* listSections(supply, measure) });
+  for (const supply of listSuppliesToCut(supplies)) {
+    const getSupplyLetter = piece =>
+      supply.key === BINDING_ROLE ? bindingLetter : getLetter(supply.key, piece);
+    guide.push({ ...supply, sections: yield* listSections(supply, getSupplyLetter, measure) });
+  }
   return guide;
 }
 
 export function describeCuttingRules({ seamAllowanceIn, formatLength }) {
-  return `Sizes include ${formatLength(seamAllowanceIn)} seam allowances. Cut strips across the width of the fabric.`;
+  return `Sizes include ${formatLength(seamAllowanceIn)} seam allowances. Cut strips across the width of the fabric, or along the long side of a fat quarter. Label the pieces with their letters.`;
 }

@@ -3,7 +3,7 @@ import { formatReservedAmount } from '../stash/fabricAmount.js';
 import { joinPhrases } from '../text/joinPhrases.js';
 import { formatTopSize } from './quiltSize.js';
 
-export const AMOUNT_LABELS = { need: 'Need', inStash: 'In stash', toBuy: 'To buy' };
+export const AMOUNT_LABELS = { need: 'Need', inStash: 'From stash', toBuy: 'To buy' };
 
 /** The amounts of a supply's `item`, by key of AMOUNT_LABELS. An amount of nothing is null. */
 export function describeAmounts(records, item, measure) {

@@ -1,5 +1,11 @@
 import { BABY_STARS } from '../../../test/support/createTestStore.js';
-import { BABY_EDIT, createPlan, createPlanStore, ON_POINT_EDIT } from '../../../test/support/planFixtures.js';
+import {
+  BABY_EDIT,
+  createPlan,
+  createPlanStore,
+  createQuilt,
+  ON_POINT_EDIT,
+} from '../../../test/support/planFixtures.js';
 import { createFabric, createYardage, IMPERIAL } from '../../../test/support/stashFixtures.js';
 import { SOLIDS } from '../../constants/quiltPlan.js';
 import { runToCompletion } from '../async/slices.js';
@@ -31,10 +37,12 @@ function getAmounts(store, edit) {
   );
 }
 
-function listCuttingSections(store, edit) {
+function getCuttingGuide(store, edit) {
   const supplies = listSupplies(store, createPlan(edit), IMPERIAL);
-  return runToCompletion(createCuttingGuide(supplies, IMPERIAL))[0].sections;
+  return runToCompletion(createCuttingGuide(createQuilt(edit), supplies, IMPERIAL));
 }
+
+const listCuttingSections = (store, edit) => getCuttingGuide(store, edit)[0].sections;
 
 async function createListedPlan(edit) {
   const store = await createPlanStore({ fabrics: [FAT_QUARTERS] });
@@ -92,6 +100,15 @@ describe('supplies', () => {
     expect(getAmounts(store, STASH_EDIT).Dots).toEqual({ need: '1 yd', inStash: null, toBuy: '1⅛ yd' });
   });
 
+  test('a binding that was covered on the list names the stash fabric', async () => {
+    const store = await createPlanStore({ fabrics: [FAT_QUARTERS] });
+    const { finishing } = createListRequests(store, createPlan(), IMPERIAL);
+    const entry = finishing.entries.find(({ need }) => need.role === 'Binding');
+    await store.commit(syncSourceItems, { ...finishing, entries: [{ ...entry, chosenFabricIds: ['Dots'] }] });
+    const binding = listSupplies(store, createPlan(), IMPERIAL).find(supply => supply.key === 'Binding');
+    expect(binding.subtitle).toBe('Indigo · using your Dots');
+  });
+
   test('the list is current only for the design that was listed', async () => {
     const store = await createListedPlan(STASH_EDIT);
     const isCurrent = edit => isListCurrent(store, listSupplies(store, createPlan(edit), IMPERIAL), IMPERIAL);
@@ -121,6 +138,23 @@ describe('the cutting guide', () => {
     expect(listCuttingSections(store, BABY_EDIT)[0].title).toBe(
       'From each of 4 fat quarters of Dots in your stash',
     );
+  });
+
+  test('gives no two pieces the same letter', async () => {
+    const sections = getCuttingGuide(await createPlanStore()).flatMap(supply => supply.sections);
+    expect(sections.flatMap(({ legend }) => legend.map(entry => entry.letter)).join('')).toBe('ABCDEF');
+  });
+
+  test('says how many binding strips each fat quarter gives', async () => {
+    const store = await createPlanStore({ fabrics: [FAT_QUARTERS] });
+    const binding = getCuttingGuide(store, { fabrics: { binding: STASH_EDIT.fabrics.main } }).at(-1);
+    expect(binding.sections[0].steps[0].text).toContain('(7 from 1 fat quarter and 3 from 1 more)');
+  });
+
+  test('cuts the binding first when the top uses what it leaves', async () => {
+    const store = await createPlanStore({ fabrics: [FAT_QUARTERS] });
+    const { main } = STASH_EDIT.fabrics;
+    expect(getCuttingGuide(store, { fabrics: { main, binding: main } })[0].title).toBe('Binding');
   });
 
   test('keeps its step keys when the fabric is bought', async () => {

@@ -1,7 +1,9 @@
 import { PART_LABELS } from '../../constants/quiltPlan.js';
 import { applyPendingChanges } from '../shopping/applyPendingChanges.js';
+import { listChosenFabricIds } from '../shopping/coverage.js';
 import { previewCoverage } from '../shopping/syncSourceItems.js';
 import { putRecord } from '../storage/changes.js';
+import { joinPhrases } from '../text/joinPhrases.js';
 import { describeAmounts } from './describeSupplies.js';
 import { BINDING_ROLE, createListRequests } from './planEntries.js';
 
@@ -21,6 +23,16 @@ function createFinishingSupply(item, bindingFabric, measure) {
   return { ...supply, subtitle, fabric: null };
 }
 
+/** Adds to the subtitle the stash fabrics that were chosen for the supply on the list, and not in the plan. */
+function nameSubstitutes(records, supply) {
+  const names = listChosenFabricIds(supply.item)
+    .filter(fabricId => fabricId !== supply.fabric?.key)
+    .map(fabricId => records.getRecord('fabrics', fabricId).name);
+  return names.length > 0
+    ? { ...supply, subtitle: `${supply.subtitle} · using your ${joinPhrases(names)}` }
+    : supply;
+}
+
 /**
  * Everything that the quilt takes, top first, without writing. A supply is `{ key, title, subtitle, fabric, item,
  * cutPlan? }`, where `item` is the shopping item as it would be listed now. `fabric` is null for the back and the
@@ -34,7 +46,7 @@ export function listSupplies(records, plan, measure) {
   return [
     ...topItems.map((item, index) => createTopSupply(item, topFabrics[index], plan.cutPlans)),
     ...finishingItems.map(item => createFinishingSupply(item, bindingFabric, measure)),
-  ];
+  ].map(supply => nameSubstitutes(records, supply));
 }
 
 /** Whether the shopping list already holds exactly `supplies`. */

@@ -13,26 +13,30 @@ export function countBlocks(grid) {
   );
 }
 
-/** The distinct units of all blocks, each `{ type, widthIn, lengthIn, fabricKeys, count }` in finished inches. */
+/** One of listBlockUnits in all copies of `block`: `{ type, widthIn, lengthIn, fabricKeys, count }`, in finished inches. */
+export function resolveUnit({ type, width, height, parts }, block, design) {
+  const cellIn = design.blockIn / BLOCKS[block.blockKey].gridSize;
+  const fabricKeys = parts.map(part => block.fabricKeys[part]);
+  return {
+    type,
+    widthIn: Math.min(width, height) * cellIn,
+    lengthIn: Math.max(width, height) * cellIn,
+    fabricKeys: UNIT_TYPES[type].isReversible ? fabricKeys.sort() : fabricKeys,
+    count: block.count,
+  };
+}
+
+/** The distinct units of all blocks, each as in resolveUnit. */
 export function countUnits(design, grid) {
-  const units = countBlocks(grid).flatMap(block => {
-    const cellIn = design.blockIn / BLOCKS[block.blockKey].gridSize;
-    return listBlockUnits(block.blockKey).map(({ type, width, height, parts }) => {
-      const fabricKeys = parts.map(part => block.fabricKeys[part]);
-      return {
-        type,
-        widthIn: Math.min(width, height) * cellIn,
-        lengthIn: Math.max(width, height) * cellIn,
-        fabricKeys: UNIT_TYPES[type].isReversible ? fabricKeys.sort() : fabricKeys,
-        count: block.count,
-      };
-    });
-  });
-  return mergePieces(units);
+  return mergePieces(
+    countBlocks(grid).flatMap(block =>
+      listBlockUnits(block.blockKey).map(unit => resolveUnit(unit, block, design)),
+    ),
+  );
 }
 
 /** The pieces of everything outside the blocks, by part. */
-function getSettingPieces(design, measure) {
+export function getSettingPieces(design, measure) {
   const getCuts = isOnPoint(design) ? getOnPointSetCuts : getStraightSashingCuts;
   const { sashingPieces, cornerstonePieces, trianglePieces = [] } = getCuts(getBlockSet(design), measure);
   const borderEntries = measureTop(design, measure).borders.map(({ pieces }, index) => [

@@ -22,8 +22,8 @@ const TOLERANCE_IN = 0.01;
 const RULER_STEP_IN = 0.125;
 
 /** The triangles that a labeled square yields, by the rules that quilters use at a ¼ in seam. */
-const HALVED_LABELS = ['half-square triangle', 'sky of a goose', 'block corner', 'corner square'];
-const QUARTERED_LABELS = ['hourglass', 'goose', 'setting square', 'edge square'];
+const HALVED_LABELS = ['half-square triangle', 'small flying geese square', 'block corner', 'corner square'];
+const QUARTERED_LABELS = ['hourglass', 'large flying geese square', 'setting square', 'edge square'];
 
 const sortSides = sides => [...sides].sort((first, second) => first - second);
 

@@ -1,9 +1,13 @@
 import {
   createPatchPiece,
+  describeHalfSquareMethod,
   getFlyingGeeseCuts,
   getHalfSquareCuts,
   getQuarterSquareCuts,
   getSquareInSquareCuts,
+  listNoWasteGeeseInstructions,
+  listQuarterSquareInstructions,
+  SQUARE_IN_SQUARE_METHOD,
 } from '../piecing/index.js';
 
 const TOP_LEFT = [0, 0];
@@ -16,6 +20,11 @@ const BOTTOM_LEFT = [0, 1];
 const LEFT = [0, 0.5];
 const CENTER = [0.5, 0.5];
 
+const HOURGLASS_PAIRING = {
+  squares: 'Pair a square of each fabric',
+  halves: 'Pair the two halves, opposite fabrics facing',
+};
+
 const definePolygon = (partIndex, ...points) => ({ partIndex, points });
 
 /**
@@ -27,11 +36,18 @@ const definePolygon = (partIndex, ...points) => ({ partIndex, points });
 export const UNIT_TYPES = {
   patch: {
     polygons: [definePolygon(0, TOP_LEFT, TOP_RIGHT, BOTTOM_RIGHT, BOTTOM_LEFT)],
-    getPieces: (size, measure) => [createPatchPiece({ ...size, label: 'block patch' }, measure)],
+    getPieces(size, measure) {
+      const piece = createPatchPiece(size, measure);
+      return [{ ...piece, label: `plain ${piece.label}` }];
+    },
   },
   halfSquare: {
     name: 'half-square triangle',
-    method: 'Pair two squares, sew on both sides of a diagonal and cut between the seams. A pair makes 2.',
+    listInstructions: measure => [
+      'Pair a square of each fabric, right sides together.',
+      describeHalfSquareMethod(2, measure),
+      'Press toward the darker fabric. A pair makes 2.',
+    ],
     isReversible: true,
     describeFabrics: (first, second) => `${first} and ${second}`,
     polygons: [
@@ -45,8 +61,10 @@ export const UNIT_TYPES = {
   },
   quarterSquare: {
     name: 'hourglass unit',
-    method:
-      'Make 2 half-square triangles from a pair of squares. Pair those, opposite fabrics facing, and sew and cut across the seam the same way. A pair makes 2.',
+    listInstructions: measure => [
+      ...listQuarterSquareInstructions(HOURGLASS_PAIRING, measure),
+      'Press. A pair of squares makes 2.',
+    ],
     isReversible: true,
     describeFabrics: (first, second) => `${first} and ${second}`,
     polygons: [
@@ -62,8 +80,11 @@ export const UNIT_TYPES = {
   },
   goose: {
     name: 'flying geese unit',
-    method: 'Use the no-waste method: one large goose square and four small sky squares make 4.',
-    describeFabrics: (goose, sky) => `${goose} geese, ${sky} sky`,
+    listInstructions: measure => [
+      ...listNoWasteGeeseInstructions(measure),
+      'Snip off the tips that stick out. One large square and four small ones make 4.',
+    ],
+    describeFabrics: (goose, sky) => `large ${goose} and small ${sky} squares`,
     polygons: [
       definePolygon(0, TOP, BOTTOM_RIGHT, BOTTOM_LEFT),
       definePolygon(1, TOP_LEFT, TOP, BOTTOM_LEFT),
@@ -72,14 +93,14 @@ export const UNIT_TYPES = {
     getPieces({ lengthIn, count }, measure) {
       const { goose, sky } = getFlyingGeeseCuts({ finishedWidthIn: lengthIn, count }, measure);
       return [
-        { ...goose, label: 'goose' },
-        { ...sky, label: 'sky of a goose' },
+        { ...goose, label: 'large flying geese square' },
+        { ...sky, label: 'small flying geese square' },
       ];
     },
   },
   squareInSquare: {
     name: 'square-in-a-square unit',
-    method: 'Cut the corner squares once on the diagonal. Sew a triangle to each side of a center.',
+    listInstructions: () => [SQUARE_IN_SQUARE_METHOD],
     describeFabrics: (center, corners) => `${center} centers, ${corners} corners`,
     polygons: [
       definePolygon(0, TOP, RIGHT, BOTTOM, LEFT),

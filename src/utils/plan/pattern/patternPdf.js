@@ -1,4 +1,3 @@
-import { BLOCKS } from '../../../constants/blocks.js';
 import { LIGHT_COLORS } from '../../../constants/theme.js';
 import { runInSlices } from '../../async/slices.js';
 import {
@@ -13,24 +12,24 @@ import {
   renderPdf,
   TEXT_STYLES,
 } from '../../pdf/index.js';
-import { splitIntoBatches } from '../../storage/splitIntoBatches.js';
 import { createCuttingGuide, describeCuttingRules } from '../cuttingGuide.js';
 import { describeLayout, getDesignTitle } from '../describeDesign.js';
 import { AMOUNT_LABELS, describeAmounts, describeBuyingRules } from '../describeSupplies.js';
+import { createFinishingStage } from '../finishingGuide.js';
 import { planTopCuts } from '../planEntries.js';
 import { listSupplies } from '../planSupplies.js';
 import { formatTopSize } from '../quiltSize.js';
-import { createSewingGuide } from '../sewingGuide.js';
-import { countBlocks } from '../topPieces.js';
+import { createSewingGuide, describeSewingRules } from '../sewingGuide.js';
 import { createBlockDrawing, createQuiltDrawing, createSwatch, QUILT_JPEG_NAME } from './drawings.js';
 
 const COVER_HEIGHT = 330;
-const LAYOUT_HEIGHT = 380;
+const LAYOUT_HEIGHT = 260;
 const SWATCH_SIZE = 14;
 const AMOUNT_WIDTH = 84;
 const DIAGRAM_WIDTH = 280;
-const BLOCK_SIZE = 96;
-const BLOCKS_PER_ROW = 4;
+const BLOCK_SIZE = 84;
+const INSTRUCTION_INDENT = 17;
+const NUMBER_WIDTH = 16;
 
 const keepWithNext = block => ({ ...block, keepWithNext: true });
 const createNote = text => createBox(createText(text, TEXT_STYLES.caption), { top: 4, bottom: 4 });
@@ -75,9 +74,19 @@ function createRequirements(records, supplies, measure) {
   ];
 }
 
-function createStepItem({ text, detail }) {
-  const spans = detail ? [{ text: `${text}. `, font: 'semibold' }, { text: detail }] : text;
-  return createBox(createChecklistItem({ text: spans, done: false }), { top: 4 });
+const createStepItem = ({ text }) => createBox(createChecklistItem({ text, done: false }), { top: 4 });
+
+function createInstruction(text, index) {
+  const row = createRow([createText(`${index + 1}.`), createText(text)], { widths: [NUMBER_WIDTH], gap: 2 });
+  return createBox(row, { top: 2, sides: INSTRUCTION_INDENT });
+}
+
+function createSewingItem({ text, detail, instructions = [], tile }, fabrics) {
+  const spans = [{ text: `${text}. `, font: 'semibold' }, { text: detail }];
+  const body = createStack([createStepItem({ text: spans }), ...instructions.map(createInstruction)]);
+  if (!tile) return createBox(body, { bottom: 4 });
+  const drawing = createBox(createBlockDrawing(tile, fabrics, BLOCK_SIZE), { top: 6 });
+  return createBox(createRow([body, drawing], { widths: [null, BLOCK_SIZE] }), { bottom: 4 });
 }
 
 function createCuttingSection({ title, diagram, legend, steps }) {
@@ -109,28 +118,22 @@ function createCutting(cuttingGuide, measure) {
   ];
 }
 
-function createLayout(quilt, measure) {
-  const blockFigures = countBlocks(quilt.grid).map(block =>
-    createStack(
-      [
-        createBlockDrawing(block, quilt.fabrics, BLOCK_SIZE),
-        createText(`${block.count} × ${BLOCKS[block.blockKey].name}`, TEXT_STYLES.caption),
-      ],
-      3,
-    ),
-  );
-  const createBlockRow = figures =>
-    createBox(createRow(figures, { widths: figures.map(() => BLOCK_SIZE + 24) }), { top: 12 });
+function createSewing(quilt, measure) {
   return [
-    createHeading('Layout'),
-    createQuiltDrawing(quilt, { maxHeight: LAYOUT_HEIGHT, hasOutlines: true }),
-    ...splitIntoBatches(blockFigures, BLOCKS_PER_ROW).map(createBlockRow),
     createHeading('Sewing'),
+    keepWithNext(createNote(describeSewingRules(measure))),
     ...createSewingGuide(quilt, measure).flatMap(({ title, steps }) => [
       createSubheading(title),
-      ...steps.map(createStepItem),
+      ...steps.map(step => createSewingItem(step, quilt.fabrics)),
     ]),
+    createHeading('Layout'),
+    createQuiltDrawing(quilt, { maxHeight: LAYOUT_HEIGHT, hasOutlines: true }),
   ];
+}
+
+/** The steps are one block, so the last page never holds only a few lines. */
+function createFinishing({ title, steps }) {
+  return [createHeading(title), createStack(steps.map(step => createSewingItem(step)))];
 }
 
 /** Resolves to the result of `renderPdf`. `quilt` is that of resolveQuilt, and `quiltJpeg` the bytes of its picture. */
@@ -138,14 +141,15 @@ export async function createPatternPdf({ records, project, quilt, quiltJpeg, mea
   const { design } = quilt;
   const cutPlans = await runInSlices(planTopCuts(design, measure));
   const supplies = listSupplies(records, { projectId: project.id, design, cutPlans }, measure);
-  const cuttingGuide = await runInSlices(createCuttingGuide(supplies, measure));
+  const cuttingGuide = await runInSlices(createCuttingGuide(quilt, supplies, measure));
   return renderPdf({
     title: `${project.name}: quilt pattern`,
     blocks: [
       ...createCover(project, quilt, measure),
       ...createRequirements(records, supplies, measure),
       ...createCutting(cuttingGuide, measure),
-      ...createLayout(quilt, measure),
+      ...createSewing(quilt, measure),
+      ...createFinishing(createFinishingStage(records, { projectId: project.id, design }, measure)),
     ],
     jpegs: { [QUILT_JPEG_NAME]: quiltJpeg },
     footerText: 'Planned with Piecewise',

@@ -24,9 +24,14 @@ test('prints the requirements, cutting, layout and sewing', async () => {
     '3 squares 21⅛ in',
     '100 flying geese units',
     'Join 7 diagonal rows',
-    'Sides first, at 82½ in',
+    'first, at 82½ in',
   ];
   expect(expectedTexts.filter(expected => !text.includes(expected))).toEqual([]);
+});
+
+test('ends with the backing, quilting and binding on one page', async () => {
+  const pages = await renderPages({});
+  expect(pages.at(-1).text).toMatch(/Make the back.*Layer and quilt.*Bind the edges/s);
 });
 
 test('keeps the text of a 24-fabric quilt on its pages', async () => {

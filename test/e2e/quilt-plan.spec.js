@@ -153,6 +153,15 @@ test('a new plan starts in the fabrics of its project', async ({ page }) => {
   await expect(getSupply(page, 'Ivory Sprig')).toContainText('Background');
 });
 
+test('a small phone shows swatch names and reaches the plain colors without scrolling', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openNewPlan(page);
+  await getTool(page, 'Fabrics').click();
+  await expect(getButton(page, 'Colors')).toBeInViewport({ ratio: 1 });
+  await getButton(page, 'Colors').click();
+  await expect(getRadio(page, 'Indigo')).toBeInViewport({ ratio: 1 });
+});
+
 test('a tap turns one block, and Undo turns it back', async ({ page }) => {
   await openNewPlan(page);
   await getRadio(page, 'Rail Fence').click();

@@ -2,6 +2,7 @@ import { describeCutPlan, fitPieces, searchStripLayout } from '../cutting/index.
 import { formatCount, isAtMost } from '../measure/index.js';
 import { getOpenDemand } from '../shopping/coverage.js';
 import { planPurchase } from '../shopping/planPurchase.js';
+import { getTrimmedSize } from '../shopping/supply.js';
 import { formatCutCount, isPrecut } from '../stash/fabricAmount.js';
 import { joinPhrases } from '../text/joinPhrases.js';
 import { assignPieceLetters } from './pieceLetters.js';
@@ -14,7 +15,9 @@ import { BINDING_ROLE } from './planEntries.js';
 
 function createPurchaseSource(item, measure) {
   const { need } = getOpenDemand(item);
-  const { cutType, widthIn, lengthIn, quantity } = planPurchase(item, measure);
+  const purchase = planPurchase(item, measure);
+  const { cutType, quantity } = purchase;
+  const { widthIn, lengthIn } = getTrimmedSize(purchase);
   const source = { origin: 'that you buy', cutType, lengthIn, need };
   if (!isPrecut(cutType)) return source;
   const { layouts } = fitPieces({ pieces: need.pieces, cuts: [{ widthIn, lengthIn, count: quantity }] });
@@ -32,7 +35,7 @@ function listSources(supply, measure) {
   const ownedSources = item.allocations.map(({ fabric, purchase, need, layouts }) => ({
     origin: describeOrigin(fabric, supply),
     cutType: (fabric ?? purchase).cutType,
-    lengthIn: (fabric ?? purchase).lengthIn,
+    lengthIn: getTrimmedSize(fabric ?? purchase).lengthIn,
     need,
     layouts,
   }));

@@ -12,10 +12,14 @@ import {
   createTurnEdit,
 } from './designEdits.js';
 import { formatTopSize } from './quiltSize.js';
-import { listBlockSizes } from './sizeChoices.js';
+import { listBlockSizes, listOfferedSizes } from './sizeChoices.js';
 import { validateDesign } from './validateDesign.js';
 
 describe('block sizes', () => {
+  test.each(['imperial', 'metric'])('the current 12 in size is offered once in %s units', units => {
+    expect(listOfferedSizes(createDesign(), units).filter(blockIn => blockIn === 12)).toHaveLength(1);
+  });
+
   test('a seven-cell Bear’s Paw is offered only where a cell is a whole quarter inch', () => {
     expect(listBlockSizes({ blockKey: 'bears_paw' }, 'imperial')).toEqual([7, 10.5, 14]);
   });

@@ -1,7 +1,7 @@
 import { BLOCKS } from '../../constants/blocks.js';
 import { SIZE_CHOICES } from '../../constants/quiltPlan.js';
 import { INCHES_PER_UNIT, SEWING_UNIT } from '../../constants/units.js';
-import { isAtMost, roundCutSize, roundUpToStep } from '../measure/index.js';
+import { EPSILON, isAtMost, roundCutSize, roundUpToStep } from '../measure/index.js';
 import { listBlockUnits } from './blockGeometry.js';
 import { createCache } from './createCache.js';
 
@@ -40,6 +40,14 @@ function listCuttableSizes(blockKey, units) {
 export function listBlockSizes({ blockKey, alternateKey }, units) {
   const alternateSizes = listCuttableSizes(alternateKey ?? blockKey, units);
   return listCuttableSizes(blockKey, units).filter(blockIn => alternateSizes.includes(blockIn));
+}
+
+/** The sizes of listBlockSizes and the design's own, which may have been chosen in the other units. */
+export function listOfferedSizes(design, units) {
+  const otherSizes = listBlockSizes(design, units).filter(
+    blockIn => Math.abs(blockIn - design.blockIn) > EPSILON,
+  );
+  return [...otherSizes, design.blockIn].sort((first, second) => first - second);
 }
 
 /** The other blocks that share a size with `blockKey`. */

@@ -10,13 +10,14 @@ import { ChoiceList } from './ChoiceList.jsx';
 
 const BLOCK_KEYS = Object.keys(PIECED_BLOCKS);
 const MIN_COLUMN_WIDTH = 86;
+const MIN_COLUMN_COUNT = 2;
 const INITIAL_ROW_COUNT = 3;
 
 export function BlockPanel({ quilt: { design }, footer, onEdit }) {
   const { units } = useMeasure();
   const { contentWidth, fontScale } = useLayout();
   const { showToast } = useFeedback();
-  const columnCount = Math.max(1, Math.floor(contentWidth / (MIN_COLUMN_WIDTH * fontScale)));
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(contentWidth / (MIN_COLUMN_WIDTH * fontScale)));
 
   function selectBlock(blockKey) {
     // Choosing the current block again keeps its turns.

@@ -5,8 +5,11 @@ import { SPACING } from '../../../constants/theme.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { ChoiceList } from './ChoiceList.jsx';
 
-/** A labeled ChoiceList that scrolls sideways. It shows the selection when it opens and when `scrollKey` changes. */
-export function ChoiceStrip({ label, role = 'radiogroup', scrollKey, ...props }) {
+/**
+ * A labeled ChoiceList that scrolls sideways. It shows the selection when it opens and when `scrollKey` changes.
+ * With `isCompact` it fills the rest of a row, and only screen readers get its label.
+ */
+export function ChoiceStrip({ label, isCompact = false, role = 'radiogroup', scrollKey, ...props }) {
   const { items, itemWidth, isItemSelected } = props;
   const visibleCount = Math.max(1, Math.floor(useLayout().contentWidth / itemWidth));
   const selectedIndex = items.findIndex(isItemSelected);
@@ -30,10 +33,12 @@ export function ChoiceStrip({ label, role = 'radiogroup', scrollKey, ...props })
   );
 
   return (
-    <View role={role} aria-label={label}>
-      <Text aria-hidden variant="caption" color="textMuted">
-        {label}
-      </Text>
+    <View role={role} aria-label={label} style={isCompact && styles.compact}>
+      {!isCompact && (
+        <Text aria-hidden variant="caption" color="textMuted">
+          {label}
+        </Text>
+      )}
       <ChoiceList
         ref={listRef}
         horizontal
@@ -42,8 +47,8 @@ export function ChoiceStrip({ label, role = 'radiogroup', scrollKey, ...props })
         initialNumToRender={visibleCount + 1}
         maxToRenderPerBatch={visibleCount}
         showsHorizontalScrollIndicator={false}
-        style={styles.list}
-        contentContainerStyle={styles.content}
+        style={isCompact ? styles.compactList : styles.list}
+        contentContainerStyle={!isCompact && styles.content}
         {...props}
       />
     </View>
@@ -52,5 +57,7 @@ export function ChoiceStrip({ label, role = 'radiogroup', scrollKey, ...props })
 
 const styles = StyleSheet.create({
   list: { marginHorizontal: -SPACING.lg, marginTop: SPACING.xs },
+  compact: { flex: 1 },
+  compactList: { marginRight: -SPACING.lg },
   content: { paddingHorizontal: SPACING.md },
 });

@@ -30,6 +30,10 @@ const TOOLS = {
 const FIXED_HEIGHT = 300;
 const PICTURE_HEIGHT_RATIO = 0.58;
 const MIN_PICTURE_HEIGHT = 80;
+/** A row of chips over a row of named swatches. */
+const MIN_PANEL_HEIGHT = 124;
+/** In a lower panel, nothing shows of a second row of swatches. */
+const MIN_FULL_PANEL_HEIGHT = 190;
 
 export const DesignTab = memo(function DesignTab({ projectId, quilt, tool, onToolChange, onEdit }) {
   const colors = useColors();
@@ -42,9 +46,10 @@ export const DesignTab = memo(function DesignTab({ projectId, quilt, tool, onToo
   const blendingPairs = useMemo(() => listBlendingPairs(quilt), [quilt]);
   const { Panel } = TOOLS[useDeferredValue(tool)];
   const isDrawnGray = useDeferredValue(isGray);
+  const sharedHeight = height - insets.top - insets.bottom - FIXED_HEIGHT;
   const pictureHeight = Math.max(
     MIN_PICTURE_HEIGHT,
-    Math.round((height - insets.top - insets.bottom - FIXED_HEIGHT) * PICTURE_HEIGHT_RATIO),
+    Math.round(Math.min(sharedHeight * PICTURE_HEIGHT_RATIO, sharedHeight - MIN_PANEL_HEIGHT)),
   );
 
   const turnBlock = useStableCallback(({ row, column, tile }) => {
@@ -79,6 +84,7 @@ export const DesignTab = memo(function DesignTab({ projectId, quilt, tool, onToo
         <Panel
           projectId={projectId}
           quilt={quilt}
+          isCompact={sharedHeight - pictureHeight < MIN_FULL_PANEL_HEIGHT && !isLargeText}
           footer={isLargeText ? caption : null}
           markedPosition={markedPosition}
           onMark={setMarkedPosition}

@@ -24,6 +24,18 @@ export function StashChoice({ item, isMixing, ...props }) {
   );
 }
 
+/** Exchanges the stash and the plain colors where only one of them fits. */
+export function SourceSwitch({ isStashShown, onPress }) {
+  return (
+    <PictureChoice role="button" label={isStashShown ? 'Colors' : 'Stash'} onPress={onPress}>
+      <IconTile
+        icon={isStashShown ? 'palette-outline' : 'archive-outline'}
+        size={isStashShown ? STASH_SWATCH_SIZE : SOLID_SWATCH_SIZE}
+      />
+    </PictureChoice>
+  );
+}
+
 /** `item` is one of SOLIDS. */
 export function SolidChoice({ item, isMixing, ...props }) {
   return (

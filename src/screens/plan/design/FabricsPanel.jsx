@@ -5,7 +5,7 @@ import { Panel } from './Panel.jsx';
 import { PartChips } from './PartChips.jsx';
 import { PartFabrics } from './PartFabrics.jsx';
 
-export function FabricsPanel({ projectId, quilt, footer, onEdit }) {
+export function FabricsPanel({ projectId, quilt, isCompact, footer, onEdit }) {
   const allFabrics = useRecords('fabrics');
   // Only a search result joins these while the panel is open, so that the strip does not reorder under a finger.
   const [chosenIds, setChosenIds] = useState(() => Object.keys(quilt.fabrics));
@@ -23,6 +23,7 @@ export function FabricsPanel({ projectId, quilt, footer, onEdit }) {
         design={quilt.design}
         part={part}
         stashFabrics={stashFabrics}
+        isCompact={isCompact}
         onEdit={onEdit}
         onSearchResult={({ id }) => setChosenIds([...chosenIds, id])}
       />

@@ -1,8 +1,10 @@
 import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { SwitchRow } from '../../../components/fields/SwitchRow.jsx';
 import { FabricPickerDialog } from '../../../components/stash/FabricPickerDialog.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { MAX_MIXED_FABRICS, MIXABLE_PARTS, PART_LABELS, SOLIDS } from '../../../constants/quiltPlan.js';
+import { SPACING } from '../../../constants/theme.js';
 import { useFeedback } from '../../../hooks/useFeedback.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { createFabricEdit } from '../../../utils/plan/designEdits.js';
@@ -13,14 +15,14 @@ import {
   toggleMixChoice,
 } from '../../../utils/plan/planFabrics.js';
 import { ChoiceStrip } from './ChoiceStrip.jsx';
-import { SolidChoice, StashChoice } from './FabricChoice.jsx';
+import { SolidChoice, SourceSwitch, StashChoice } from './FabricChoice.jsx';
 
 const SOLID_CHOICES = Object.values(SOLIDS);
 const STASH_ITEM_WIDTH = 86;
 const SOLID_ITEM_WIDTH = 68;
 
 /** Chooses the fabric of one `part`, or a mix of several. */
-export function PartFabrics({ design, part, stashFabrics, onEdit, onSearchResult }) {
+export function PartFabrics({ design, part, stashFabrics, isCompact, onEdit, onSearchResult }) {
   const { fontScale } = useLayout();
   const { showToast } = useFeedback();
   const choices = design.fabrics[part];
@@ -28,6 +30,8 @@ export function PartFabrics({ design, part, stashFabrics, onEdit, onSearchResult
   // A part without a custom mix is mixing only while it is the part named here.
   const [mixingPart, setMixingPart] = useState(null);
   const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const [isStashShown, setIsStashShown] = useState(true);
+  const hasStash = stashFabrics.length > 0;
   const isMixing = mixingPart === part || hasCustomMix(design, part);
   const mixHint = isMixing ? ': tap to add to the mix or remove' : '';
   const isChosen = key => choices.some(choice => getFabricKey(choice) === key);
@@ -53,32 +57,52 @@ export function PartFabrics({ design, part, stashFabrics, onEdit, onSearchResult
     if (!isOn) onEdit(createFabricEdit(design, part, choices.slice(0, 1)));
   }
 
+  const stashStrip = (
+    <ChoiceStrip
+      key="stash"
+      label={`Your stash${mixHint}`}
+      role="group"
+      isCompact={isCompact}
+      items={stashItems}
+      itemWidth={STASH_ITEM_WIDTH * fontScale}
+      Choice={StashChoice}
+      choiceProps={{ isMixing }}
+      scrollKey={part}
+      isItemSelected={fabric => isChosen(fabric?.id)}
+      onSelect={fabric => (fabric ? selectChoice(createStashChoice(fabric)) : setIsSearchOpen(true))}
+    />
+  );
+  const solidStrip = (
+    <ChoiceStrip
+      key="solids"
+      label={`Plain colors${mixHint || ', for fabric not yet bought'}`}
+      role="group"
+      isCompact={isCompact}
+      items={SOLID_CHOICES}
+      itemWidth={SOLID_ITEM_WIDTH * fontScale}
+      Choice={SolidChoice}
+      choiceProps={{ isMixing }}
+      scrollKey={part}
+      isItemSelected={solid => isChosen(getFabricKey(solid))}
+      onSelect={selectChoice}
+    />
+  );
+
   return (
     <>
-      {stashFabrics.length > 0 && (
-        <ChoiceStrip
-          label={`Your stash${mixHint}`}
-          role="group"
-          items={stashItems}
-          itemWidth={STASH_ITEM_WIDTH * fontScale}
-          Choice={StashChoice}
-          choiceProps={{ isMixing }}
-          scrollKey={part}
-          isItemSelected={fabric => isChosen(fabric?.id)}
-          onSelect={fabric => (fabric ? selectChoice(createStashChoice(fabric)) : setIsSearchOpen(true))}
-        />
+      {isCompact ? (
+        <View style={styles.compactRow}>
+          {hasStash && (
+            <SourceSwitch isStashShown={isStashShown} onPress={() => setIsStashShown(!isStashShown)} />
+          )}
+          {hasStash && isStashShown ? stashStrip : solidStrip}
+        </View>
+      ) : (
+        <>
+          {hasStash && stashStrip}
+          {solidStrip}
+        </>
       )}
-      <ChoiceStrip
-        label={`Plain colors${mixHint || ', for fabric not yet bought'}`}
-        role="group"
-        items={SOLID_CHOICES}
-        itemWidth={SOLID_ITEM_WIDTH * fontScale}
-        Choice={SolidChoice}
-        choiceProps={{ isMixing }}
-        scrollKey={part}
-        isItemSelected={solid => isChosen(getFabricKey(solid))}
-        onSelect={selectChoice}
-      />
       {MIXABLE_PARTS.includes(part) && (
         <SwitchRow
           label="Mix several fabrics"
@@ -87,7 +111,7 @@ export function PartFabrics({ design, part, stashFabrics, onEdit, onSearchResult
           onChange={changeMixing}
         />
       )}
-      {stashFabrics.length === 0 && (
+      {!hasStash && (
         <Text variant="caption" color="textMuted">
           Add fabrics to your stash, with a photo, to see this quilt in your own prints.
         </Text>
@@ -103,3 +127,5 @@ export function PartFabrics({ design, part, stashFabrics, onEdit, onSearchResult
     </>
   );
 }
+
+const styles = StyleSheet.create({ compactRow: { flexDirection: 'row', gap: SPACING.xs } });

@@ -4,14 +4,14 @@ import { ListRow } from '../../../components/ListRow.jsx';
 import { MAX_BLOCKS_PER_SIDE } from '../../../constants/quiltPlan.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useMeasure } from '../../../hooks/useSettings.js';
-import { listBlockSizes } from '../../../utils/plan/sizeChoices.js';
+import { listOfferedSizes } from '../../../utils/plan/sizeChoices.js';
 import { StandardSizeDialog } from '../../projects/StandardSizeDialog.jsx';
 import { ChoiceStrip } from './ChoiceStrip.jsx';
 import { Panel, StepperRow } from './Panel.jsx';
 import { CountStepper } from './Stepper.jsx';
 
 const CHIP_PADDING = 36;
-const CHIP_TEXT_WIDTH = 48;
+const CHARACTER_WIDTH = 9;
 
 function SizeChoice({ item, ...props }) {
   return <Chip role="radio" label={useMeasure().formatLength(item)} {...props} />;
@@ -21,7 +21,9 @@ export function SizePanel({ quilt: { design }, footer, onEdit }) {
   const measure = useMeasure();
   const { fontScale } = useLayout();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const blockSizes = listBlockSizes(design, measure.units);
+  const blockSizes = listOfferedSizes(design, measure.units);
+  const chipTextWidth =
+    CHARACTER_WIDTH * Math.max(...blockSizes.map(blockIn => measure.formatLength(blockIn).length));
   const { targetSize } = design;
 
   function fitSize(size) {
@@ -34,7 +36,8 @@ export function SizePanel({ quilt: { design }, footer, onEdit }) {
       <ChoiceStrip
         label="Finished block size"
         items={blockSizes}
-        itemWidth={CHIP_PADDING + CHIP_TEXT_WIDTH * fontScale}
+        scrollKey={blockSizes.length}
+        itemWidth={CHIP_PADDING + chipTextWidth * fontScale}
         Choice={SizeChoice}
         isItemSelected={blockIn => blockIn === design.blockIn}
         onSelect={blockIn => onEdit({ blockIn })}

@@ -78,7 +78,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
   header: { paddingLeft: SWATCH_SIZE + SPACING.md, paddingVertical: SPACING.sm },
   columns: { flexDirection: 'row', gap: SPACING.xs },
-  need: { flex: 2 },
-  inStash: { flex: 3 },
-  toBuy: { flex: 3, textAlign: 'right' },
+  need: { width: '28%', flexShrink: 0 },
+  // Each takes the width that the other does not need.
+  inStash: { flexGrow: 1 },
+  toBuy: { flexGrow: 1, textAlign: 'right' },
 });

@@ -75,13 +75,41 @@ test.describe('with the sample list', () => {
     await expect(getFabricCard(page, 'Backing for Orchard Pinwheels')).toContainText(/Teal.*5 yd reserved/s);
   });
 
-  test('clearing the bought items can keep those that reserve fabric', async ({ page }) => {
+  test('clearing the bought items keeps their fabric reserved', async ({ page }) => {
     await getItem(page, 'Star points').click();
     await getButton(page, 'Add to stash: Star points').click();
     await expect(getText(page, 'Added to your stash')).toBeVisible();
     await getButton(page, 'Clear bought items').click();
-    await getButton(page, 'Keep it reserved').click();
-    await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/Star points/]);
+    await expect(page.getByRole('heading', { name: 'Bought' })).toBeHidden();
+    await page.goto('/stash');
+    await expect(getFabricCard(page, 'Star points')).toContainText('reserved');
+  });
+
+  test('a cleared back stays bought in its plan', async ({ page }) => {
+    await getItem(page, 'Backing').click();
+    await expect(getButton(page, 'Add to stash: Backing')).toBeVisible();
+    await getButton(page, 'Clear bought items').click();
+    await expect(getItem(page, 'Backing')).toBeHidden();
+    await page.goto('/quilt-plan?projectId=sample-orchard');
+    await page.getByText('Shop', { exact: true }).click();
+    await getButton(page, 'Add to list').click();
+    await getButton(page, 'View list').click();
+    await expect(getItem(page, 'Batting')).toBeVisible();
+    await expect(getItem(page, 'Backing')).toBeHidden();
+  });
+
+  test('thread is listed without a length', async ({ page }) => {
+    await getButton(page, 'Add item').click();
+    await getRadio(page, 'Thread or notion').click();
+    await getField(page, 'What to buy').fill('Gray thread 50wt');
+    await getButton(page, 'Add to list').click();
+    await expect(page.getByTestId('list-total')).toContainText('1 notion');
+  });
+
+  test('a filtered list does not repeat its project', async ({ page }) => {
+    await expect(getItem(page, 'Star points')).toContainText('Baby Stars');
+    await getRadio(page, 'Baby Stars').click();
+    await expect(getItem(page, 'Star points')).not.toContainText('Baby Stars');
   });
 
   test('a double tap buys one item, not the one that takes its position', async ({ page }) => {

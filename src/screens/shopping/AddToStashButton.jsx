@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button } from '../../components/Button.jsx';
 import { Dialog } from '../../components/Dialog.jsx';
 import { ColorFamilyField } from '../../components/stash/ColorFamilyField.jsx';
 import { ValueField } from '../../components/stash/ValueField.jsx';
@@ -10,6 +9,7 @@ import { useTransaction } from '../../hooks/useTransaction.js';
 import { createPurchasedFabric, movePurchaseToStash } from '../../utils/shopping/purchaseChanges.js';
 import { inferColorFamily } from '../../utils/shopping/stashMatches.js';
 import { useFabricDuplicateCheck } from '../stash/useDuplicatePrompt.jsx';
+import { ItemAction } from './ItemAction.jsx';
 
 function ColorDialog({ initialValue, onSelect, onDismiss }) {
   const [value, setValue] = useState(initialValue);
@@ -26,14 +26,13 @@ function ColorDialog({ initialValue, onSelect, onDismiss }) {
 }
 
 /** Turns a bought item into a stash fabric. It asks for a color only when the item names none. */
-export function AddToStashButton({ item, style }) {
+export function AddToStashButton({ item }) {
   const navigation = useNavigation();
   const store = useRecordStore();
   const runTransaction = useTransaction();
   const checkFabric = useFabricDuplicateCheck();
   const { showToast } = useFeedback();
   const [isPickingColor, setIsPickingColor] = useState(false);
-  const colorFamily = inferColorFamily(item);
 
   async function addToStash(values) {
     setIsPickingColor(false);
@@ -45,20 +44,23 @@ export function AddToStashButton({ item, style }) {
     const fabricChange = commit?.changes.find(change => change.collection === 'fabrics');
     if (!fabricChange) return;
     showToast(`${fabricChange.record.name} is in your stash.`, {
-      label: 'Add photo',
+      label: fabricChange.record.photoPath ? 'Edit' : 'Add photo',
       onPress: () => navigation.navigate('FabricEditor', { fabricId: fabricChange.id }),
     });
   }
 
+  function addOrPickColor() {
+    const colorFamily = createPurchasedFabric(store, item).colorFamily ?? inferColorFamily(item);
+    return colorFamily ? addToStash({ colorFamily }) : setIsPickingColor(true);
+  }
+
   return (
     <>
-      <Button
-        variant="text"
+      <ItemAction
         icon="tray-arrow-down"
         label="Add to stash"
         aria-label={`Add to stash: ${item.description}`}
-        onPress={() => (colorFamily ? addToStash({ colorFamily }) : setIsPickingColor(true))}
-        style={style}
+        onPress={addOrPickColor}
       />
       {isPickingColor && (
         <ColorDialog

@@ -4,12 +4,11 @@ import { useFeedback } from '../../hooks/useFeedback.js';
 import { useRecordStore } from '../../hooks/useRecords.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
 import { isPurchaseInStash, markItemBought, unmarkItemBought } from '../../utils/shopping/purchaseChanges.js';
-import { ItemSummary } from './ItemSummary.jsx';
 
 /** The row shows its new state for this long before it changes group, so a double tap cannot hit the next row. */
 const MOVE_DELAY_MS = 400;
 
-export function BoughtCheckRow({ item }) {
+export function BoughtCheckRow({ item, ...props }) {
   const store = useRecordStore();
   const runTransaction = useTransaction();
   const { showToast } = useFeedback();
@@ -31,9 +30,5 @@ export function BoughtCheckRow({ item }) {
       showToast(`Bought: ${item.description}`, { label: 'Undo', onPress: () => commitBought(false) });
   }
 
-  return (
-    <CheckRow isChecked={pendingIsBought ?? item.status === 'bought'} onChange={setBought}>
-      <ItemSummary item={item} />
-    </CheckRow>
-  );
+  return <CheckRow isChecked={pendingIsBought ?? item.status === 'bought'} onChange={setBought} {...props} />;
 }

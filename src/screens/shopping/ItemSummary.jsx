@@ -2,88 +2,113 @@ import { StyleSheet, View } from 'react-native';
 import { ColorDot } from '../../components/stash/ColorFamilyField.jsx';
 import { FabricSwatch } from '../../components/stash/FabricSwatch.jsx';
 import { Text } from '../../components/Text.jsx';
-import { RADII, SPACING } from '../../constants/theme.js';
-import { useColors } from '../../hooks/useColors.js';
+import { SPACING } from '../../constants/theme.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useMeasure } from '../../hooks/useSettings.js';
 import { listChosenFabricIds } from '../../utils/shopping/coverage.js';
-import { formatItemAmount, listItemDetails } from '../../utils/shopping/describeItems.js';
+import { isNotion } from '../../utils/shopping/demand.js';
+import {
+  describeEarlierPurchases,
+  formatItemAmount,
+  listItemDetails,
+} from '../../utils/shopping/describeItems.js';
 import { formatReservedAmount } from '../../utils/stash/fabricAmount.js';
 
-function ReservedFabric({ reservation }) {
+/** A longer description wraps anyway, so it stays beside the amount where MIN_DESCRIPTION_WIDTH is free. */
+const MAX_ONE_LINE_LENGTH = 24;
+const MIN_DESCRIPTION_WIDTH = 150;
+
+function ReservedFabric({ reservation, isPartial }) {
   const measure = useMeasure();
   const fabric = useRecord('fabrics', reservation.fabricId);
   if (!fabric) return null;
   return (
     <View style={[styles.line, styles.reservation]}>
-      <FabricSwatch fabric={fabric} size={32} />
-      <Text color="success">
+      <FabricSwatch fabric={fabric} size={28} />
+      <Text variant="caption" color="success">
+        {isPartial && 'On top of '}
         {formatReservedAmount(fabric, [reservation], measure)} of your {fabric.name}
       </Text>
     </View>
   );
 }
 
-/** What an item is, in type that reads at arm's length, and what the stash gives toward it. */
-export function ItemSummary({ item }) {
-  const colors = useColors();
+function ItemHeading({ item }) {
   const measure = useMeasure();
-  const { isLargeText } = useLayout();
+  const { isLargeText, fontScale } = useLayout();
+  const isOpen = item.status === 'to_buy';
+  const isProminent = isOpen && item.cutType === 'yardage' && !isLargeText;
+  const wrappingStyle = { flexGrow: 1, flexBasis: MIN_DESCRIPTION_WIDTH * fontScale };
+  return (
+    <View style={styles.heading}>
+      {!(isNotion(item) && item.notionCount === 1) && (
+        <Text variant={isProminent ? 'display' : 'title'} color={isOpen ? 'text' : 'textMuted'}>
+          {formatItemAmount(item, measure)}
+          {isOpen && item.shortfall && <Text variant="title"> more</Text>}
+        </Text>
+      )}
+      <Text
+        variant={isOpen && !isLargeText ? 'large' : 'strong'}
+        style={item.description.length > MAX_ONE_LINE_LENGTH && wrappingStyle}
+      >
+        {item.description}
+      </Text>
+    </View>
+  );
+}
+
+/** What an item is, in type that reads at arm's length, and what the stash gives toward it. */
+export function ItemSummary({ item, isProjectShown }) {
+  const measure = useMeasure();
   const project = useRecord('projects', item.projectId);
   const details = listItemDetails(item, measure).join(' · ');
-  const isOpen = item.status === 'to_buy';
   const chosenFabricIds = listChosenFabricIds(item);
+  const hasPurchases = item.purchases.length > 0;
 
   return (
     <>
-      <View style={styles.heading}>
-        <Text variant={isOpen && !isLargeText ? 'display' : 'title'} color={isOpen ? 'text' : 'textMuted'}>
-          {formatItemAmount(item, measure)}
-        </Text>
-        {project && (
-          <View style={[styles.projectLabel, { backgroundColor: colors.primarySoft }]}>
-            <Text variant="captionStrong" color="primary" numberOfLines={2}>
-              {project.name}
-            </Text>
+      <ItemHeading item={item} />
+      <View style={styles.details}>
+        {details ? (
+          <View style={styles.line}>
+            {item.colorFamily && <ColorDot colorFamily={item.colorFamily} size={16} />}
+            <Text color="textMuted">{details}</Text>
           </View>
+        ) : null}
+        {isProjectShown && project && (
+          <Text variant="caption" color="textMuted" numberOfLines={2}>
+            for {project.name}
+          </Text>
         )}
       </View>
-      <Text variant={isLargeText ? 'strong' : 'large'}>{item.description}</Text>
-      {details ? (
-        <View style={styles.line}>
-          {item.colorFamily && <ColorDot colorFamily={item.colorFamily} size={16} />}
-          <Text color="textMuted">{details}</Text>
-        </View>
-      ) : null}
-      {isOpen && item.purchases.length > 0 && (
-        <Text color="warning">
-          Besides the {formatItemAmount({ ...item, status: 'bought' }, measure)} you have bought
+      {item.status === 'to_buy' && hasPurchases && (
+        <Text variant="caption" color="warning">
+          {describeEarlierPurchases(item, measure)}
         </Text>
       )}
-      {item.reservations
-        .filter(({ fabricId }) => chosenFabricIds.includes(fabricId))
-        .map(reservation => (
-          <ReservedFabric key={reservation.fabricId} reservation={reservation} />
-        ))}
+      {item.status === 'bought' && hasPurchases && item.purchases.every(purchase => purchase.fabricId) && (
+        <Text variant="captionStrong" color="success">
+          Added to your stash
+        </Text>
+      )}
+      {item.status !== 'bought' &&
+        item.reservations
+          .filter(({ fabricId }) => chosenFabricIds.includes(fabricId))
+          .map(reservation => (
+            <ReservedFabric
+              key={reservation.fabricId}
+              reservation={reservation}
+              isPartial={item.status === 'to_buy'}
+            />
+          ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-  projectLabel: {
-    maxWidth: '100%',
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: 2,
-    borderRadius: RADII.sm,
-  },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  reservation: { marginVertical: SPACING.xs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  reservation: { marginTop: SPACING.xs },
 });

@@ -125,7 +125,7 @@ export function MatchList({ item, fabrics, header }) {
             message={
               totalCount > 0
                 ? 'Try fewer words.'
-                : 'Fabric that is too small, or reserved for something else, does not count.'
+                : 'Fabric that is too small to save you anything, or reserved for something else, does not count.'
             }
           />
         )

@@ -1,74 +1,76 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button.jsx';
+import { IconButton } from '../../components/Button.jsx';
 import { ListCard } from '../../components/Card.jsx';
 import { Icon } from '../../components/Icon.jsx';
-import { Text } from '../../components/Text.jsx';
 import { SPACING } from '../../constants/theme.js';
-import { isBatting } from '../../utils/shopping/demand.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { isFabricItem } from '../../utils/shopping/demand.js';
 import { findUnstashedPurchase } from '../../utils/shopping/purchaseChanges.js';
 import { AddToStashButton } from './AddToStashButton.jsx';
 import { BoughtCheckRow } from './BoughtCheckRow.jsx';
+import { ItemAction, useIsActionInline } from './ItemAction.jsx';
 import { ItemSummary } from './ItemSummary.jsx';
 
-function MainAction({ item }) {
+const hasStashAction = item =>
+  item.status === 'bought' ? Boolean(findUnstashedPurchase(item)) : isFabricItem(item);
+
+function StashAction({ item }) {
   const navigation = useNavigation();
-  if (isBatting(item)) return null;
-  if (item.status !== 'bought') {
-    const label = item.status === 'covered' ? 'Change fabric' : 'Check stash';
-    return (
-      <Button
-        variant="text"
-        icon="magnify"
-        label={label}
-        aria-label={`${label} for ${item.description}`}
-        onPress={() => navigation.navigate('CheckStash', { itemId: item.id })}
-        style={styles.action}
-      />
-    );
-  }
-  if (findUnstashedPurchase(item))
-    return <AddToStashButton key={item.id} item={item} style={styles.action} />;
+  if (item.status === 'bought') return <AddToStashButton key={item.id} item={item} />;
+  const label = item.status === 'covered' ? 'Change fabric' : 'Check stash';
   return (
-    <Text variant="strong" color="success">
-      Added to your stash
-    </Text>
+    <ItemAction
+      icon="magnify"
+      label={label}
+      aria-label={`${label} for ${item.description}`}
+      onPress={() => navigation.navigate('CheckStash', { itemId: item.id })}
+    />
   );
 }
 
-export const ShoppingItemCard = memo(function ShoppingItemCard({ item }) {
+export const ShoppingItemCard = memo(function ShoppingItemCard({ item, isProjectShown }) {
   const navigation = useNavigation();
+  const { isLargeText } = useLayout();
+  const isInline = useIsActionInline() || !(hasStashAction(item) || isLargeText);
+  const summary = <ItemSummary item={item} isProjectShown={isProjectShown} />;
+  const actions = (
+    <>
+      {hasStashAction(item) && <StashAction item={item} />}
+      <IconButton
+        icon="pencil-outline"
+        color="primary"
+        label={`Edit ${item.description}`}
+        onPress={() => navigation.navigate('ShoppingItemEditor', { itemId: item.id })}
+        style={styles.editButton}
+      />
+    </>
+  );
+
   return (
     <ListCard>
-      {item.status === 'covered' ? (
-        <View style={styles.coveredRow}>
-          <Icon name="check-circle" size={28} color="success" />
-          <View style={styles.fill}>
-            <ItemSummary item={item} />
+      <View style={styles.row}>
+        {item.status === 'covered' ? (
+          <View style={[styles.row, styles.fill, styles.covered]}>
+            <Icon name="check-circle" size={28} color="success" />
+            <View style={styles.fill}>{summary}</View>
           </View>
-        </View>
-      ) : (
-        <BoughtCheckRow key={item.id} item={item} />
-      )}
-      <View style={styles.actions}>
-        <MainAction item={item} />
-        <Button
-          variant="text"
-          label="Edit"
-          aria-label={`Edit ${item.description}`}
-          onPress={() => navigation.navigate('ShoppingItemEditor', { itemId: item.id })}
-          style={styles.editAction}
-        />
+        ) : (
+          <BoughtCheckRow key={`${item.status}:${item.id}`} item={item} style={styles.fill}>
+            {summary}
+          </BoughtCheckRow>
+        )}
+        {isInline && actions}
       </View>
+      {!isInline && <View style={styles.row}>{actions}</View>}
     </ListCard>
   );
 });
 
 const styles = StyleSheet.create({
-  coveredRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  covered: { gap: SPACING.md, paddingVertical: SPACING.sm },
   fill: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  action: { gap: 15, paddingHorizontal: 2 },
-  editAction: { marginLeft: 'auto', paddingHorizontal: 10 },
+  editButton: { marginLeft: 'auto', marginRight: -SPACING.md },
 });

@@ -1,6 +1,7 @@
 import { Button } from '../../components/Button.jsx';
 import { DeclaredFields } from '../../components/fields/DeclaredFields.jsx';
 import { FieldRow } from '../../components/fields/FieldFrame.jsx';
+import { SegmentedControl } from '../../components/fields/SegmentedControl.jsx';
 import { SelectField } from '../../components/fields/SelectField.jsx';
 import { TextField } from '../../components/fields/TextField.jsx';
 import { PerleNote } from '../../components/perle/PerleNote.jsx';
@@ -17,9 +18,10 @@ import { useTransaction } from '../../hooks/useTransaction.js';
 import { useUndoableChange } from '../../hooks/useUndoableChange.js';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
 import { createOptions } from '../../utils/fields/options.js';
+import { removeItem } from '../../utils/shopping/clearItems.js';
 import { isBatting } from '../../utils/shopping/demand.js';
 import { describePieces } from '../../utils/shopping/describeMatch.js';
-import { createItem, deleteItems, saveItem } from '../../utils/shopping/itemChanges.js';
+import { createItem, saveItem } from '../../utils/shopping/itemChanges.js';
 import {
   changeItemCutType,
   convertValuesToItem,
@@ -31,13 +33,26 @@ import { MissingItemScreen } from './MissingItemScreen.jsx';
 import { useItemDuplicateCheck } from './useItemDuplicateCheck.js';
 
 const CUT_OPTIONS = createOptions(CUT_TYPES).filter(option => option.value !== 'scrap');
+const KIND_OPTIONS = [
+  { value: 'fabric', label: 'Fabric' },
+  { value: 'notion', label: 'Thread or notion' },
+];
 
 function ItemFields({ item, form, measure }) {
   const { values, errors, updateValues } = form;
-  const amountField = getAmountField(item, values.cutType, measure);
+  const amountField = getAmountField(item, values, measure);
+  const isFabric = values.kind === 'fabric' && !(item && isBatting(item));
   const pieces = item?.need && !isBatting(item) ? describePieces(item.need, measure) : null;
   return (
     <>
+      {!item && (
+        <SegmentedControl
+          label="Kind of item"
+          options={KIND_OPTIONS}
+          value={values.kind}
+          onChange={kind => updateValues({ kind })}
+        />
+      )}
       <TextField
         label="What to buy"
         value={values.description}
@@ -53,7 +68,7 @@ function ItemFields({ item, form, measure }) {
             measure={measure}
             onChange={(name, value) => updateValues({ [name]: value })}
           />
-          {!item?.need && (
+          {isFabric && !item?.need && (
             <SelectField
               label="Cut"
               options={CUT_OPTIONS}
@@ -64,16 +79,20 @@ function ItemFields({ item, form, measure }) {
         </FieldRow>
       )}
       {pieces && <PerleNote>This is for {pieces}.</PerleNote>}
-      <DesignerLineField
-        value={values.designerLine}
-        error={errors.designerLine}
-        onChangeText={designerLine => updateValues({ designerLine })}
-      />
-      <ColorFamilyField
-        isOptional
-        value={values.colorFamily}
-        onChange={colorFamily => updateValues({ colorFamily })}
-      />
+      {isFabric && (
+        <>
+          <DesignerLineField
+            value={values.designerLine}
+            error={errors.designerLine}
+            onChangeText={designerLine => updateValues({ designerLine })}
+          />
+          <ColorFamilyField
+            isOptional
+            value={values.colorFamily}
+            onChange={colorFamily => updateValues({ colorFamily })}
+          />
+        </>
+      )}
       <ProjectSelectField value={values.projectId} onChange={projectId => updateValues({ projectId })} />
     </>
   );
@@ -109,7 +128,7 @@ function ShoppingItemEditor({ item, projectId }) {
   }
 
   async function deleteItem() {
-    if (await runUndoableChange('Item deleted.', transaction => deleteItems(transaction, [item.id])))
+    if (await runUndoableChange('Item deleted.', transaction => removeItem(transaction, item.id)))
       closeEditor();
   }
 

@@ -1,11 +1,9 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/Chip.jsx';
 import { EmptyState, LoadingState } from '../../components/EmptyState.jsx';
 import { AnswerCard } from '../../components/results/AnswerCard.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { ScreenList } from '../../components/ScreenList.jsx';
-import { ChipScroller } from '../../components/stash/FilterChip.jsx';
 import { SPACING } from '../../constants/theme.js';
 import { useDeferredFabrics } from '../../hooks/useFabrics.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
@@ -13,39 +11,31 @@ import { useProjects, useRecords, useRecordStore } from '../../hooks/useRecords.
 import { useServices } from '../../hooks/useServices.js';
 import { useMeasure } from '../../hooks/useSettings.js';
 import { formatCount } from '../../utils/measure/index.js';
-import { formatListText, groupItems, listTotals } from '../../utils/shopping/describeItems.js';
+import { isItemCleared } from '../../utils/shopping/clearItems.js';
+import { formatListText, listTotals } from '../../utils/shopping/describeItems.js';
+import { groupItems } from '../../utils/shopping/groupItems.js';
 import { GroupHeading } from './GroupHeading.jsx';
+import { ProjectFilter } from './ProjectFilter.jsx';
 import { ShoppingItemCard } from './ShoppingItemCard.jsx';
 
-function ListTotal({ items }) {
+function ListTotal({ items, project }) {
   const openItems = items.filter(item => item.status === 'to_buy');
   const [mainTotal, ...otherTotals] = listTotals(openItems, useMeasure());
   if (!mainTotal)
     return <AnswerCard testID="list-total" headline="All set" detail="There is nothing left to buy." />;
   const detail =
     otherTotals.length > 0 ? `plus ${otherTotals.join(', ')}` : formatCount(openItems.length, 'item');
-  return <AnswerCard testID="list-total" headline={`Buy ${mainTotal}`} detail={detail} />;
-}
-
-function ProjectFilter({ projects, value, onChange }) {
   return (
-    <ChipScroller role="radiogroup" aria-label="Project">
-      {[{ id: null, name: 'Everything' }, ...projects].map(({ id, name }) => (
-        <Chip
-          key={String(id)}
-          role="radio"
-          label={name}
-          isSelected={id === value}
-          onPress={() => onChange(id)}
-        />
-      ))}
-    </ChipScroller>
+    <AnswerCard
+      testID="list-total"
+      headline={`Buy ${mainTotal}`}
+      detail={project ? `${detail}, for ${project.name}` : detail}
+    />
   );
 }
 
-const renderRow = ({ item: row }) => (
-  <View style={styles.row}>{row.items ? <GroupHeading group={row} /> : <ShoppingItemCard item={row} />}</View>
-);
+/** An item can have a row in two groups, and a heading has no id. */
+const getRowKey = row => `${row.status}:${row.id ?? ''}`;
 
 /** Route parameters: optionally `projectId`, the project to show first. */
 export function ShoppingListScreen({ navigation, route }) {
@@ -54,7 +44,8 @@ export function ShoppingListScreen({ navigation, route }) {
   const store = useRecordStore();
   const measure = useMeasure();
   const isLoaded = useDeferredFabrics() !== null;
-  const allItems = useRecords('shoppingItems');
+  const records = useRecords('shoppingItems');
+  const allItems = useMemo(() => records.filter(item => !isItemCleared(item)), [records]);
   const [selectedProjectId, setSelectedProjectId] = useState(route.params?.projectId);
 
   const listedProjectIds = new Set(allItems.map(item => item.projectId));
@@ -64,9 +55,20 @@ export function ShoppingListScreen({ navigation, route }) {
     () => allItems.filter(item => !projectId || item.projectId === projectId),
     [allItems, projectId],
   );
-  const rows = useMemo(
-    () => groupItems(items).flatMap(group => [{ ...group, id: group.status }, ...group.items]),
-    [items],
+  const rows = useMemo(() => groupItems(items).flatMap(group => [group, ...group.items]), [items]);
+  const hasFilter = listedProjectIds.size > 1;
+  const isProjectShown = hasFilter && !projectId;
+  const renderRow = useCallback(
+    ({ item: row }) => (
+      <View style={row.items ? styles.heading : styles.row}>
+        {row.items ? (
+          <GroupHeading group={row} />
+        ) : (
+          <ShoppingItemCard item={row} isProjectShown={isProjectShown} />
+        )}
+      </View>
+    ),
+    [isProjectShown],
   );
   const isListVisible = isLoaded && items.length > 0;
 
@@ -106,15 +108,15 @@ export function ShoppingListScreen({ navigation, route }) {
       {isListVisible && (
         <ScreenList
           data={rows}
-          keyExtractor={row => row.id}
+          keyExtractor={getRowKey}
           getItemType={row => (row.items ? 'heading' : 'item')}
           renderItem={renderRow}
           ListHeaderComponent={
             <View style={styles.header}>
-              {listedProjectIds.size > 1 && (
+              {hasFilter && (
                 <ProjectFilter projects={projects} value={projectId} onChange={setSelectedProjectId} />
               )}
-              <ListTotal items={items} />
+              <ListTotal items={items} project={hasFilter ? null : projects[0]} />
             </View>
           }
         />
@@ -124,6 +126,7 @@ export function ShoppingListScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: SPACING.md, paddingBottom: SPACING.md },
-  row: { paddingBottom: SPACING.md },
+  header: { gap: SPACING.sm, paddingBottom: SPACING.xs },
+  heading: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  row: { paddingBottom: SPACING.sm },
 });

@@ -1,5 +1,5 @@
 import { useRecordStore } from '../../hooks/useRecords.js';
-import { isBatting } from '../../utils/shopping/demand.js';
+import { isFabricItem } from '../../utils/shopping/demand.js';
 import { createRequest, dependsOnFabric, resolveItems } from '../../utils/shopping/coverage.js';
 import { getStashName } from '../../utils/shopping/purchaseChanges.js';
 import { loadDuplicateIndex } from '../../utils/stash/loadDuplicateIndex.js';
@@ -22,6 +22,7 @@ export function useItemDuplicateCheck() {
   const promptDuplicate = useDuplicatePrompt();
 
   return async function checkItem(item, previous) {
+    if (!isFabricItem(item)) return [];
     const index = await loadDuplicateIndex(store);
     const findByName = getName =>
       index.findNewDuplicate(
@@ -30,7 +31,7 @@ export function useItemDuplicateCheck() {
       );
     const fabric =
       findByName(({ description }) => description) ?? findByName(record => getStashName(store, record));
-    if (!fabric || isBatting(item) || dependsOnFabric(item, fabric.id)) return [];
+    if (!fabric || dependsOnFabric(item, fabric.id)) return [];
 
     const [resolved] = resolveItems(store, { requests: [createRequest(item, [fabric.id])] });
     const reuseLabel = resolved.status === 'to_buy' ? 'Use mine and buy the rest' : 'Use mine instead';

@@ -11,6 +11,7 @@ import { useRecord, useRecordStore } from '../../hooks/useRecords.js';
 import { useMeasure } from '../../hooks/useSettings.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
 import { useUndoableChange } from '../../hooks/useUndoableChange.js';
+import { isItemCleared, removeItem } from '../../utils/shopping/clearItems.js';
 import { formatReservedAmount } from '../../utils/stash/fabricAmount.js';
 import { deleteFabric, setProjectLink } from '../../utils/stash/fabricChanges.js';
 import { recordFabricUse, recordItemUse } from '../../utils/stash/usageChanges.js';
@@ -19,27 +20,37 @@ import { FabricSummary } from './FabricSummary.jsx';
 import { ProjectLinks } from './ProjectLinks.jsx';
 import { RecordUseDialog } from './RecordUseDialog.jsx';
 
-function ReservationRow({ fabric, reservation, onUse }) {
+function ReservationRow({ fabric, reservation, onUse, onRelease }) {
   const measure = useMeasure();
   const { item } = reservation;
   const project = useRecord('projects', item.projectId);
   return (
-    <ListRow
-      title={item.description}
-      subtitle={[formatReservedAmount(fabric, [reservation], measure), project?.name]
-        .filter(Boolean)
-        .join(' · ')}
-      trailing={
-        item.status !== 'to_buy' && (
-          <Button
-            variant="outline"
-            label="Mark used"
-            aria-label={`Mark used for ${item.description}`}
-            onPress={onUse}
-          />
-        )
-      }
-    />
+    <>
+      <ListRow
+        title={item.description}
+        subtitle={[formatReservedAmount(fabric, [reservation], measure), project?.name]
+          .filter(Boolean)
+          .join(' · ')}
+        trailing={
+          item.status !== 'to_buy' && (
+            <Button
+              variant="outline"
+              label="Mark used"
+              aria-label={`Mark used for ${item.description}`}
+              onPress={onUse}
+            />
+          )
+        }
+      />
+      {isItemCleared(item) && (
+        <Button
+          variant="text"
+          label="Free for other quilts"
+          aria-label={`Free for other quilts: ${item.description}`}
+          onPress={onRelease}
+        />
+      )}
+    </>
   );
 }
 
@@ -75,6 +86,11 @@ function FabricDetails({ fabric }) {
                 key={reservation.item.id}
                 fabric={fabric}
                 reservation={reservation}
+                onRelease={() =>
+                  runUndoableChange('No longer reserved.', transaction =>
+                    removeItem(transaction, reservation.item.id),
+                  )
+                }
                 onUse={() =>
                   removeFromStash('Taken out of your stash.', transaction =>
                     recordItemUse(transaction, reservation.item.id),

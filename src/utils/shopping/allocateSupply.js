@@ -56,12 +56,24 @@ function fitNeed(need, cuts) {
   return !fit.fits && isOneStrip ? (fitPartOfStrip(firstPiece, request) ?? fit) : fit;
 }
 
+const countUsedCopies = fit => fit.usage.flat().length;
+
+/** Returns `{ cuts, fit }`. Remnants are used first, unless the need fits in fewer copies without them. */
+function fitFewestCopies(need, supply) {
+  const cuts = groupIntoCuts(supply);
+  const fit = fitNeed(need, cuts);
+  if (!fit.fits || cuts.length === 1 || countUsedCopies(fit) === 1) return { cuts, fit };
+  const reversedCuts = [...cuts].reverse();
+  const reversedFit = fitNeed(need, reversedCuts);
+  const usesFewerCopies = reversedFit.fits && countUsedCopies(reversedFit) < countUsedCopies(fit);
+  return usesFewerCopies ? { cuts: reversedCuts, fit: reversedFit } : { cuts, fit };
+}
+
 function allocatePieces(need, supply, settings) {
   const wholeLength = allocateWholeLength(need, supply);
   if (wholeLength && isAtMost(supply.widthIn, need.fabricWidthIn)) return wholeLength;
 
-  const cuts = groupIntoCuts(supply);
-  const fit = fitNeed(need, cuts);
+  const { cuts, fit } = fitFewestCopies(need, supply);
   const lengthsIn = supply.lengthsIn.map(() => 0);
   fit.usage.forEach((usedLengthsIn, cutIndex) => {
     usedLengthsIn.forEach((usedIn, index) => {

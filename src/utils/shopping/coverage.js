@@ -2,7 +2,7 @@ import { getSettings } from '../settings/settingsRecord.js';
 import { deleteRecord, putRecord } from '../storage/changes.js';
 import { sortAscending } from '../storage/sortRecords.js';
 import { allocateSupply } from './allocateSupply.js';
-import { isBatting, planShortfall } from './demand.js';
+import { isBatting, isNotion, planShortfall } from './demand.js';
 import { createFabricSupply, getFreeLengths, groupReservationsByFabric } from './supply.js';
 
 const SIZE_PROPERTIES = ['cutType', 'widthIn', 'lengthIn', 'quantity'];
@@ -55,8 +55,15 @@ function getItemSettings({ need, purchases: [purchase] }, settings) {
     : settings;
 }
 
+/** A used item has no providers left, so its cutting instructions assume one length. */
+function createUsedAllocation({ need }) {
+  return { purchase: { cutType: 'yardage', widthIn: need.fabricWidthIn, lengthIn: need.lengthIn }, need };
+}
+
 /** Returns `item` with its reservations, shortfall and status computed from `fabricIds` and its purchases. */
 function resolveItem({ item, fabricIds }, { getFabric, listReservations, currentSettings }) {
+  if (isNotion(item)) return item;
+  if (item.isUsed) return { ...item, allocations: [createUsedAllocation(item)] };
   const settings = getItemSettings(item, currentSettings);
   const { amountYards, need, cutType } = item;
   const wholeDemand = { amountYards, need };

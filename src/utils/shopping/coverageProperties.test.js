@@ -12,7 +12,8 @@ import { createPiecesNeed } from '../needs/fabricNeed.js';
 import { deleteFabric, saveFabric } from '../stash/fabricChanges.js';
 import { revertCommit } from '../stash/revertCommit.js';
 import { recordFabricUse, recordItemUse } from '../stash/usageChanges.js';
-import { deleteItems, releaseFabric, reserveFabric, saveItem } from './itemChanges.js';
+import { clearBoughtItems, removeItem } from './clearItems.js';
+import { releaseFabric, reserveFabric, saveItem } from './itemChanges.js';
 import { markItemBought, movePurchaseToStash, unmarkItemBought } from './purchaseChanges.js';
 
 const TOLERANCE = 1e-6;
@@ -72,7 +73,8 @@ const OPERATIONS = {
   cutFabric: ({ fabricId, size }) => [recordFabricUse, fabricId, [size.lengthIn]],
   cutItem: ({ itemId }) => [recordItemUse, itemId],
   changeNeed: ({ itemId, item }) => [saveItem, { ...createItemValues(itemId, item), cutType: 'yardage' }],
-  deleteItem: ({ itemId }) => [deleteItems, [itemId]],
+  deleteItem: ({ itemId }) => [removeItem, itemId],
+  clearItem: ({ itemId }) => [clearBoughtItems, [itemId]],
   buy: ({ itemId }) => [markItemBought, itemId],
   unbuy: ({ itemId }) => [unmarkItemBought, itemId],
   stashPurchase: ({ itemId }) => [movePurchaseToStash, itemId, { values: { colorFamily: 'red' } }],

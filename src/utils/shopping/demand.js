@@ -10,6 +10,11 @@ export const getPiecesArea = pieces =>
 
 export const isBatting = ({ need }) => need?.kind === 'batting';
 
+export const isNotion = item => item.notionCount > 0;
+
+/** Whether the stash can cover `item`, and its purchase can become a stash fabric. */
+export const isFabricItem = item => !isBatting(item) && !isNotion(item);
+
 export function createDemand(need, settings) {
   return { need, amountYards: getBuyLengthIn(need, settings) / INCHES_PER_YARD };
 }

@@ -2,33 +2,50 @@ import { COLOR_FAMILIES, CUT_TYPES, FABRIC_VALUE_LABELS, FAT_CUT_TYPES } from '.
 import { INCHES_PER_YARD } from '../../constants/units.js';
 import { formatCount, isAtMost, sumValues } from '../measure/index.js';
 import { formatCutCount, isPrecut } from '../stash/fabricAmount.js';
-import { sortAscending } from '../storage/sortRecords.js';
-import { isBatting } from './demand.js';
+import { isBatting, isFabricItem, isNotion } from './demand.js';
+import { groupItems } from './groupItems.js';
 import { planPurchase } from './planPurchase.js';
 
-const GROUP_TITLES = { to_buy: 'To buy', covered: 'Covered by your stash', bought: 'Bought' };
+/** A bought item's purchases, a covered item's need without the squaring allowance, or else what there is to buy. */
+function listShownPurchases(item, settings) {
+  const { status, need, purchases } = item;
+  if (status === 'bought' && purchases.length > 0) return purchases;
+  if (status === 'covered' && need)
+    return [
+      planPurchase({ ...item, cutType: 'yardage', amountYards: need.lengthIn / INCHES_PER_YARD }, settings),
+    ];
+  return [planPurchase(item, settings)];
+}
 
-/** What a bought item's purchases were, or else what there is to buy. */
-const listShownPurchases = (item, settings) =>
-  item.status === 'bought' && item.purchases.length > 0 ? item.purchases : [planPurchase(item, settings)];
-
-/** The amount to ask for in a shop: "2⅝ yd", "3 fat quarters" or the name of a batting pack. */
+/** The amount to ask for in a shop: "2⅝ yd", "3 fat quarters", "2 ×" or the name of a batting pack. */
 export function formatItemAmount(item, measure) {
+  if (isNotion(item)) return `${item.notionCount} ×`;
   const formatAmount = ({ cutType, pack, lengthIn, quantity }) =>
     isPrecut(cutType) ? formatCutCount(quantity, cutType) : (pack ?? measure.formatYardage(lengthIn));
   return listShownPurchases(item, measure).map(formatAmount).join(' + ');
 }
 
-/** What else matters at the counter: an unusual width, the yardage of fat cuts, the color and the designer line. */
+/** Says why an item that has purchases is still to buy. */
+export function describeEarlierPurchases(item, measure) {
+  const amount = formatItemAmount({ ...item, status: 'bought' }, measure);
+  if (item.shortfall) return `On top of the ${amount} you bought`;
+  return `The ${isBatting(item) ? `batting you bought (${amount})` : `${amount} you bought`} won’t fit now`;
+}
+
+/** What else matters at the counter: a pack size or unusual width, the yardage of fat cuts, the color and the designer line. */
 export function listItemDetails(item, measure) {
+  if (isNotion(item)) return [];
   const { need, colorFamily, value, designerLine } = item;
-  const hasSpecialWidth =
-    need && !need.pack && (isBatting(item) || !isAtMost(need.fabricWidthIn, measure.usableWidthIn));
-  const [{ cutType, quantity }, ...otherPurchases] = listShownPurchases(item, measure);
+  const [{ cutType, quantity, pack, widthIn, lengthIn }, ...otherPurchases] = listShownPurchases(
+    item,
+    measure,
+  );
+  const hasSpecialWidth = need && !pack && (isBatting(item) || !isAtMost(widthIn, measure.usableWidthIn));
   const hasYardEquivalent =
     FAT_CUT_TYPES.includes(cutType) && otherPurchases.length === 0 && measure.buyingUnits === 'imperial';
   return [
-    hasSpecialWidth && `${measure.formatLength(need.fabricWidthIn)} wide`,
+    pack && otherPurchases.length === 0 && `${measure.formatSize(widthIn, lengthIn)} pack`,
+    hasSpecialWidth && `${measure.formatLength(widthIn)} wide`,
     hasYardEquivalent && measure.formatYardage(quantity * CUT_TYPES[cutType].yardsEach * INCHES_PER_YARD),
     COLOR_FAMILIES[colorFamily]?.label,
     FABRIC_VALUE_LABELS[value],
@@ -38,8 +55,7 @@ export function listItemDetails(item, measure) {
 
 /** The totals of `items`, such as ["5⅛ yd", "2 fat quarters", "1 batting"]. Each item is rounded before it is added. */
 export function listTotals(items, measure) {
-  const fabricItems = items.filter(item => !isBatting(item));
-  const purchases = fabricItems.flatMap(item => listShownPurchases(item, measure));
+  const purchases = items.filter(isFabricItem).flatMap(item => listShownPurchases(item, measure));
   const sumPurchases = (cutType, property) =>
     sumValues(purchases.filter(purchase => purchase.cutType === cutType).map(purchase => purchase[property]));
   const lengthIn = sumPurchases('yardage', 'lengthIn');
@@ -49,21 +65,14 @@ export function listTotals(items, measure) {
       const count = sumPurchases(cutType, 'quantity');
       return count > 0 && formatCutCount(count, cutType);
     });
-  const battingCount = items.length - fabricItems.length;
+  const battingCount = items.filter(isBatting).length;
+  const notionCount = items.filter(isNotion).length;
   return [
     lengthIn > 0 && measure.formatYardage(lengthIn),
     ...precutTotals,
     battingCount > 0 && formatCount(battingCount, 'batting'),
+    notionCount > 0 && formatCount(notionCount, 'notion'),
   ].filter(Boolean);
-}
-
-/** The non-empty groups of the list, each `{ status, title, items }`, with the oldest item first. */
-export function groupItems(items) {
-  const entries = items.map(item => ({ item, id: item.id, key: item.createdAt + item.description }));
-  const sortedItems = sortAscending(entries, 'key').map(entry => entry.item);
-  return Object.entries(GROUP_TITLES)
-    .map(([status, title]) => ({ status, title, items: sortedItems.filter(item => item.status === status) }))
-    .filter(group => group.items.length > 0);
 }
 
 /** The list as plain text. `records` supplies the names of projects. */

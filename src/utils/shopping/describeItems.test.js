@@ -11,7 +11,13 @@ import {
 } from '../../../test/support/stashFixtures.js';
 import { calculate } from '../calculators/index.js';
 import { createProject } from '../projects/projectChanges.js';
-import { formatItemAmount, formatListText, listItemDetails, listTotals } from './describeItems.js';
+import {
+  describeEarlierPurchases,
+  formatItemAmount,
+  formatListText,
+  listItemDetails,
+  listTotals,
+} from './describeItems.js';
 import { createItem } from './itemChanges.js';
 import { markItemBought } from './purchaseChanges.js';
 
@@ -33,6 +39,7 @@ test.each([
     IMPERIAL,
     '2⅝ yd',
   ],
+  ['the bare need when it is covered', { need: BABY_BACK_NEED, status: 'covered' }, METRIC, '2.3 m'],
   ['the name of a batting pack', { need: CRIB_BATTING_NEED }, IMPERIAL, 'Crib pack'],
 ])('an amount reads as %s', (_, values, measure, expected) => {
   expect(formatItemAmount(createOpenItem(values), measure)).toBe(expected);
@@ -41,6 +48,23 @@ test.each([
 test('a wide-back states its width', () => {
   const [need] = calculate('backing', { widthIn: 60, lengthIn: 80, type: 'wide' }).needs;
   expect(listItemDetails(createOpenItem({ need }), IMPERIAL)).toEqual(['108 in wide']);
+});
+
+test('a batting pack states its size', () => {
+  expect(listItemDetails(createOpenItem({ need: CRIB_BATTING_NEED }), IMPERIAL)).toEqual(['45 × 60 in pack']);
+});
+
+test('an outgrown batting pack is said not to fit', () => {
+  const item = createOpenItem({
+    need: CRIB_BATTING_NEED,
+    purchases: [{ cutType: 'yardage', pack: 'Craft' }],
+  });
+  expect(describeEarlierPurchases(item, IMPERIAL)).toBe('The batting you bought (Craft) won’t fit now');
+});
+
+test('a notion is not part of the fabric total', () => {
+  const items = [{ need: BABY_BACK_NEED }, { amountYards: null, notionCount: 1 }].map(createOpenItem);
+  expect(listTotals(items, IMPERIAL)).toEqual(['2⅝ yd', '1 notion']);
 });
 
 test('the total adds rounded lengths, and counts precuts and batting apart', () => {

@@ -1,6 +1,6 @@
 import { formatCount, isAtMost } from '../measure/index.js';
 import { countPieces } from '../piecing/pieces.js';
-import { formatReservedAmount } from '../stash/fabricAmount.js';
+import { formatCutCount, formatReservedAmount } from '../stash/fabricAmount.js';
 import { getPiecesArea, listPieces, planShortfall } from './demand.js';
 import { getOpenDemand } from './coverage.js';
 import { formatItemAmount } from './describeItems.js';
@@ -34,16 +34,24 @@ function describeYield(need, { shortfall, freeSqIn }) {
     : `Yields ${yieldCount} of the ${neededCount}.`;
 }
 
+/** A copy that another item reserves part of is named apart, so that it does not read as counted twice. */
+function describeUsedAmount(match, measure) {
+  const { fabric, lengthsIn, sharedCopyCount } = match;
+  if (fabric.cutType === 'yardage' || sharedCopyCount === 0)
+    return formatReservedAmount(fabric, [match], measure);
+  const freeCopyCount = lengthsIn.filter(usedIn => usedIn > 0).length - sharedCopyCount;
+  const spareAmount = `what is spare on ${formatCount(sharedCopyCount, 'reserved one')}`;
+  return freeCopyCount > 0
+    ? `${formatCutCount(freeCopyCount, fabric.cutType)} and ${spareAmount}`
+    : spareAmount;
+}
+
 /** Says what a match of findStashMatches does for `item`. */
 export function describeMatch(item, match, measure) {
-  if (!match.shortfall) return `Covers it with ${formatReservedAmount(match.fabric, [match], measure)}.`;
+  if (!match.shortfall) return `Covers it with ${describeUsedAmount(match, measure)}.`;
   const remainingAmount = formatItemAmount(
     { ...item, shortfall: planShortfall(match.shortfall, measure) },
     measure,
   );
-  const advice =
-    remainingAmount === formatItemAmount(item, measure)
-      ? `You would still buy ${remainingAmount}.`
-      : `Buy ${remainingAmount} for the rest.`;
-  return `${describeYield(getOpenDemand(item).need, match)} ${advice}`;
+  return `${describeYield(getOpenDemand(item).need, match)} Buy ${remainingAmount} for the rest.`;
 }

@@ -8,6 +8,7 @@ export function createItem(values) {
     cutType: 'yardage',
     status: 'to_buy',
     need: null,
+    typedYards: null,
     sourceFabricIds: [],
     reservations: [],
     purchases: [],
@@ -38,8 +39,4 @@ export function releaseFabric(transaction, itemId, fabricId) {
     item,
     fabricIds: listChosenFabricIds(item).filter(id => id !== fabricId),
   }));
-}
-
-export function deleteItems(transaction, itemIds) {
-  return buildCoverageChanges(transaction, { deletedItemIds: itemIds });
 }

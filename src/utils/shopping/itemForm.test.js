@@ -30,3 +30,8 @@ test('a calculated amount cannot be cut below its need', () => {
   const values = { ...createItemFormValues(item, IMPERIAL), lengthIn: 72 };
   expect(validateItemValues(item, values, IMPERIAL)).toEqual({ lengthIn: 'Must be at least 2½ yd' });
 });
+
+test('a notion needs no length', () => {
+  const values = { ...EMPTY_VALUES, kind: 'notion', description: 'Gray thread 50wt' };
+  expect(validateItemValues(null, values, IMPERIAL)).toEqual({});
+});

@@ -4,7 +4,7 @@ import { fitPieces } from '../cutting/index.js';
 import { ceilCount, roundPurchase } from '../measure/index.js';
 import { isPrecut } from '../stash/fabricAmount.js';
 import { getOpenDemand } from './coverage.js';
-import { listPieces } from './demand.js';
+import { createDemand, listPieces } from './demand.js';
 import { getTrimmedSize } from './supply.js';
 
 // Each row and total of the list asks for the same count, and a layout takes milliseconds.
@@ -43,11 +43,24 @@ function planYardage({ amountYards, need }, settings) {
   };
 }
 
+/** The length that a calculator would list for `need`, rounded up to the shop's step. */
+export function getCalculatedLengthIn(need, settings) {
+  return planYardage(createDemand(need, settings), settings).lengthIn;
+}
+
+/** The open demand of `item`. What the user typed beyond the calculated amount is added to the first purchase. */
+function getPurchaseDemand(item, settings) {
+  const { amountYards, need, purchases, shortfall, typedYards } = item;
+  if (!shortfall || !typedYards || purchases.length > 0) return getOpenDemand(item);
+  const extraYards = Math.max(0, amountYards - getCalculatedLengthIn(need, settings) / INCHES_PER_YARD);
+  return { ...shortfall, amountYards: shortfall.amountYards + extraYards };
+}
+
 /**
  * The purchase that meets the open demand of `item`: whole precuts, a pack, or a length rounded up to the shop's
  * step. Pieces that do not fit the item's precut are bought as yardage.
  */
 export function planPurchase(item, settings) {
-  const demand = getOpenDemand(item);
+  const demand = getPurchaseDemand(item, settings);
   return (isPrecut(item.cutType) && planPrecuts(demand, item.cutType)) || planYardage(demand, settings);
 }

@@ -1,16 +1,31 @@
 import { MAX_NAME_LENGTH, MAX_YARDAGE_IN } from '../../constants/limits.js';
 import { ceilCount } from '../measure/index.js';
 import { getSettings } from '../settings/settingsRecord.js';
+import { createTextKey } from '../stash/fabricKeys.js';
 import { mergeFabric } from '../stash/mergeFabric.js';
 import { createId, putRecord } from '../storage/changes.js';
-import { isBatting } from './demand.js';
+import { listUnclearedPurchases } from './clearItems.js';
+import { isBatting, isNotion } from './demand.js';
 import { buildCoverageChanges, createRequest, listChosenFabricIds } from './coverage.js';
 import { updateItem } from './itemChanges.js';
 import { planPurchase } from './planPurchase.js';
 
+const PRINT_PROPERTIES = [
+  'name',
+  'photoPath',
+  'thumbnailPath',
+  'averageColor',
+  'colorFamily',
+  'value',
+  'fiber',
+  'designerLine',
+];
+
 export function markItemBought(transaction, itemId) {
-  if (transaction.getRecord('shoppingItems', itemId)?.status !== 'to_buy') return [];
-  return updateItem(transaction, itemId, item =>
+  const item = transaction.getRecord('shoppingItems', itemId);
+  if (item?.status !== 'to_buy') return [];
+  if (isNotion(item)) return [putRecord('shoppingItems', { ...item, status: 'bought' })];
+  return updateItem(transaction, itemId, () =>
     createRequest({ ...item, purchases: [...item.purchases, planPurchase(item, getSettings(transaction))] }),
   );
 }
@@ -20,10 +35,12 @@ export function isPurchaseInStash(records, { purchases }) {
   return records.getRecord('fabrics', purchases[purchases.length - 1]?.fabricId) !== null;
 }
 
-/** Takes back the item's last purchase. */
+/** Takes back the item's last purchase, unless it was cleared or is in the stash. */
 export function unmarkItemBought(transaction, itemId) {
   const item = transaction.getRecord('shoppingItems', itemId);
-  if (item?.status !== 'bought' || isPurchaseInStash(transaction, item)) return [];
+  if (!item || item.purchases[item.purchases.length - 1]?.isCleared || isPurchaseInStash(transaction, item))
+    return [];
+  if (isNotion(item)) return [putRecord('shoppingItems', { ...item, status: 'to_buy' })];
   return updateItem(transaction, itemId, () =>
     createRequest({ ...item, purchases: item.purchases.slice(0, -1) }),
   );
@@ -31,7 +48,9 @@ export function unmarkItemBought(transaction, itemId) {
 
 /** The first purchase of `item` that can still become a stash fabric, or undefined. */
 export function findUnstashedPurchase(item) {
-  return isBatting(item) ? undefined : item.purchases.find(purchase => purchase.fabricId === null);
+  return isBatting(item)
+    ? undefined
+    : listUnclearedPurchases(item).find(purchase => purchase.fabricId === null);
 }
 
 /** The name that `item` has in the stash. A bare role, such as "Backing", is qualified with its project. */
@@ -41,15 +60,32 @@ export function getStashName(records, { description, need, projectId }) {
   return name.slice(0, MAX_NAME_LENGTH).replace(/[\ud800-\udbff]$/, '');
 }
 
+/** The stash fabric that `item` is more of: its source's choice, an earlier purchase, or a reserved namesake. */
+function findOwnedPrint(records, item) {
+  const getFabrics = ids => ids.map(id => records.getRecord('fabrics', id)).filter(Boolean);
+  const [knownFabric] = getFabrics([
+    ...item.sourceFabricIds,
+    ...item.purchases.map(({ fabricId }) => fabricId),
+  ]);
+  const nameKey = createTextKey(item.description);
+  return (
+    knownFabric ?? getFabrics(listChosenFabricIds(item)).find(({ name }) => createTextKey(name) === nameKey)
+  );
+}
+
+function getPrintValues(records, item) {
+  const owned = findOwnedPrint(records, item);
+  if (owned) return Object.fromEntries(PRINT_PROPERTIES.map(name => [name, owned[name]]));
+  const { colorFamily, value, designerLine } = item;
+  return { name: getStashName(records, item), colorFamily, value: value ?? 'medium', designerLine };
+}
+
 /** The fabric values of the item's first unstashed purchase. `colorFamily` is null when the item has none. */
 export function createPurchasedFabric(records, item) {
   const { cutType, widthIn, lengthIn, quantity } = findUnstashedPurchase(item);
   const boltCount = ceilCount(lengthIn / MAX_YARDAGE_IN);
   return {
-    name: getStashName(records, item),
-    colorFamily: item.colorFamily,
-    value: item.value ?? 'medium',
-    designerLine: item.designerLine,
+    ...getPrintValues(records, item),
     cutType,
     widthIn,
     lengthIn: Math.min(lengthIn, MAX_YARDAGE_IN),

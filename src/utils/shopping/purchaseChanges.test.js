@@ -104,3 +104,34 @@ test('a bought amount stays bought after the usable width is raised', async () =
   await stash.commit(saveItem, { id: 'item', description: 'Renamed' });
   expect(stash.getItem('item').status).toBe('bought');
 });
+
+describe('a purchase beside a stash fabric', () => {
+  const PRINT = { name: 'Navy Spot', photoPath: 'spot.jpg', thumbnailPath: 'spot-small.jpg', value: 'dark' };
+
+  async function getPurchasedFabric(itemValues) {
+    const values = { need: createSquaresNeed(20), colorFamily: 'blue', fabricIds: ['spot'], ...itemValues };
+    const stash = await buyItem(values, [createFabric('spot', PRINT)]);
+    await stash.commit(movePurchaseToStash, 'item', { values: { id: 'purchase' } });
+    return stash.getFabric('purchase');
+  }
+
+  test.each([
+    ['the plan chose it', { description: 'Navy Spot binding', sourceFabricIds: ['spot'] }],
+    ['the item names it', { description: 'navy spot' }],
+  ])('gets its name and photo when %s', async (_, itemValues) => {
+    expect(await getPurchasedFabric(itemValues)).toMatchObject(PRINT);
+  });
+
+  test('stays its own fabric otherwise', async () => {
+    expect(await getPurchasedFabric({ description: 'Blades' })).toMatchObject({
+      name: 'Blades',
+      photoPath: null,
+    });
+  });
+});
+
+test('a bought notion can be unmarked', async () => {
+  const stash = await buyItem({ amountYards: null, notionCount: 2 });
+  await stash.commit(unmarkItemBought, 'item');
+  expect(stash.getItem('item').status).toBe('to_buy');
+});

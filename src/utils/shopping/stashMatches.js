@@ -1,9 +1,11 @@
 import { COLOR_FAMILIES, NEIGHBORING_COLORS } from '../../constants/fabrics.js';
-import { sumValues } from '../measure/index.js';
+import { isAtMost, sumValues } from '../measure/index.js';
+import { getEquivalentLengthIn } from '../stash/fabricAmount.js';
 import { createTextKey, getFabricKeys, normalizeSearchText } from '../stash/fabricKeys.js';
 import { allocateSupply } from './allocateSupply.js';
 import { dependsOnFabric, getOpenDemand } from './coverage.js';
-import { getPiecesArea, isBatting, listPieces } from './demand.js';
+import { getPiecesArea, isFabricItem, listPieces, planShortfall } from './demand.js';
+import { planPurchase } from './planPurchase.js';
 import { createFabricSupply } from './supply.js';
 
 /** The item's color family, or else the first one that its description names, or null. */
@@ -38,22 +40,45 @@ function createScorer(item) {
   };
 }
 
+/** Returns a function that tells whether a shortfall of allocateSupply is a smaller purchase than `item` is now. */
+function createSavingCheck(item, settings) {
+  const getPurchaseLengthIn = shortfall =>
+    getEquivalentLengthIn(planPurchase({ ...item, shortfall }, settings));
+  const currentIn = getPurchaseLengthIn(item.shortfall);
+  // planShortfall is slow, and many fabrics leave the same pieces.
+  const resultsByKey = new Map();
+  return shortfall => {
+    const key = [
+      shortfall.amountYards,
+      ...listPieces(shortfall.need).map(piece => [piece.widthIn, piece.lengthIn, piece.count]),
+    ].join(':');
+    if (!resultsByKey.has(key))
+      resultsByKey.set(key, !isAtMost(currentIn, getPurchaseLengthIn(planShortfall(shortfall, settings))));
+    return resultsByKey.get(key);
+  };
+}
+
 /**
- * A sliced task that finds the fabrics that yield some of the open demand of `item`. It returns
- * `{ complete, partial }`, best color first. A match is `{ fabric, lengthsIn, shortfall, freeSqIn, uncutSqIn }`.
+ * A sliced task that finds the fabrics that reduce what there is to buy for `item`. It returns
+ * `{ complete, partial }`, best color first. A match is `{ fabric, lengthsIn, shortfall, freeSqIn, uncutSqIn,
+ * sharedCopyCount }`, where `sharedCopyCount` is how many of its copies another item reserves part of.
  * `reservationsByFabric` comes from groupReservationsByFabric.
  */
 export function* findStashMatches({ item, fabrics, reservationsByFabric, settings }) {
-  if (item.status !== 'to_buy' || isBatting(item)) return { complete: [], partial: [] };
+  if (item.status !== 'to_buy' || !isFabricItem(item)) return { complete: [], partial: [] };
   const demand = getOpenDemand(item);
   const scoreFabric = createScorer(item);
+  const reducesPurchase = createSavingCheck(item, settings);
 
   function allocateFabric(fabric) {
     const supply = createFabricSupply(fabric, reservationsByFabric.get(fabric.id) ?? [], item.need, settings);
     const allocation = allocateSupply({ demand, cutType: item.cutType, supply, settings });
-    if (!allocation) return null;
+    if (!allocation || (allocation.shortfall && !reducesPurchase(allocation.shortfall))) return null;
     return {
       ...allocation,
+      sharedCopyCount: allocation.lengthsIn.filter(
+        (usedIn, copyIndex) => usedIn > 0 && supply.lengthsIn[copyIndex] < fabric.lengthIn,
+      ).length,
       freeSqIn: supply.widthIn * sumValues(supply.lengthsIn),
       uncutSqIn: getPiecesArea(listPieces(allocation.shortfall?.need)),
     };

@@ -1,6 +1,6 @@
 import { getSettings } from '../settings/settingsRecord.js';
 import { putRecord } from '../storage/changes.js';
-import { createDemand } from './demand.js';
+import { createDemand, getPiecesArea } from './demand.js';
 import { buildCoverageChanges, listChosenFabricIds, resolveItems } from './coverage.js';
 import { createItem } from './itemChanges.js';
 
@@ -17,6 +17,31 @@ export function listSourceItems(records, source) {
 
 const isObsolete = (item, entries) => !entries.some(({ need }) => need.role === item.source.role);
 
+const isSameNeed = (previous, need) =>
+  previous?.lengthIn === need.lengthIn &&
+  previous.fabricWidthIn === need.fabricWidthIn &&
+  getPiecesArea(previous.pieces) === getPiecesArea(need.pieces);
+
+/** The demand of `need`, with the amount that the user typed on `existing` unless the need has outgrown it. */
+function mergeDemand(existing, need, settings) {
+  const demand = createDemand(need, settings);
+  const { typedYards } = existing;
+  if (typedYards === null) return demand;
+  if (need.pack || need.fabricWidthIn !== existing.need.fabricWidthIn) return { ...demand, typedYards: null };
+  const isUnchanged = existing.amountYards === typedYards && isSameNeed(existing.need, need);
+  return { need, amountYards: isUnchanged ? typedYards : Math.max(typedYards, demand.amountYards) };
+}
+
+/** The description and designer line of an entry, with the user's edits while the source names the same fabric. */
+function mergeLabels(existing, { need, description, designerLine }) {
+  const isSameFabric = description === undefined || description === existing.source?.description;
+  if (!isSameFabric) return { description };
+  return {
+    description: existing.description ?? need.role,
+    designerLine: designerLine ?? existing.designerLine,
+  };
+}
+
 /** The update for resolveItems, with one request for each entry. */
 export function createSourceUpdate(records, { source, projectId = null, entries }) {
   const items = listSourceItems(records, source);
@@ -31,10 +56,11 @@ export function createSourceUpdate(records, { source, projectId = null, entries 
         ...existing,
         cutType: 'yardage',
         ...details,
-        ...createDemand(need, getSettings(records)),
+        ...mergeDemand(existing, need, getSettings(records)),
+        ...mergeLabels(existing, { need, description, ...details }),
+        isUsed: existing.isUsed && isSameNeed(existing.need, need),
         projectId,
-        description: description ?? existing.description ?? need.role,
-        source: { ...source, role: need.role },
+        source: { ...source, role: need.role, description: description ?? existing.source?.description },
         sourceFabricIds: stashFabricIds,
       };
       return { item, fabricIds: [...stashFabricIds, ...userFabricIds, ...chosenFabricIds] };

@@ -1,6 +1,13 @@
-import { createFabric, createSquaresNeed, createStash } from '../../../test/support/stashFixtures.js';
+import {
+  createFabric,
+  createSquaresNeed,
+  createStash,
+  IMPERIAL,
+} from '../../../test/support/stashFixtures.js';
 import { applyPendingChanges } from './applyPendingChanges.js';
+import { formatItemAmount } from './describeItems.js';
 import { reserveFabric, saveItem } from './itemChanges.js';
+import { convertValuesToItem, createItemFormValues } from './itemForm.js';
 import { markItemBought } from './purchaseChanges.js';
 import { previewCoverage, syncSourceItems } from './syncSourceItems.js';
 
@@ -44,6 +51,47 @@ test('an update keeps the description that the user typed', async () => {
   await stash.commit(saveItem, { id: stash.itemId, description: 'Navy solid' });
   await stash.syncEntries([createEntry(16)]);
   expect(stash.listItems()).toMatchObject([{ description: 'Navy solid' }]);
+});
+
+test.each([
+  ['keeps', 'Navy', 'Kona Navy'],
+  ['replaces', 'Teal', 'Teal'],
+])('an update %s a typed description when the source names %s', async (_, description, expected) => {
+  const stash = await createSyncedStash(createEntry(8, { description: 'Navy' }));
+  await stash.commit(saveItem, { id: stash.itemId, description: 'Kona Navy' });
+  await stash.syncEntries([createEntry(8, { description })]);
+  expect(stash.listItems()).toMatchObject([{ description: expected }]);
+});
+
+describe('an item of ⅝ yd that was saved in the editor', () => {
+  async function getAmountAfterSyncs(editedValues, ...entries) {
+    const stash = await createSyncedStash(createEntry(32));
+    const item = stash.getItem(stash.itemId);
+    const values = { ...createItemFormValues(item, IMPERIAL), ...editedValues };
+    await stash.commit(saveItem, { id: item.id, ...convertValuesToItem(item, values, IMPERIAL) });
+    for (const entry of entries) await stash.syncEntries([entry]);
+    return formatItemAmount(stash.getItem(item.id), IMPERIAL);
+  }
+
+  test.each([
+    ['is unchanged', [32], '1 yd'],
+    ['shrinks', [8], '1 yd'],
+    ['grows within it', [40], '1 yd'],
+    ['outgrows it', [64], '1¼ yd'],
+    ['outgrows it and shrinks again', [64, 32], '1 yd'],
+  ])('lists at least a typed 1 yd when the need %s', async (_, counts, expected) => {
+    const entries = counts.map(count => createEntry(count));
+    expect(await getAmountAfterSyncs({ lengthIn: 36 }, ...entries)).toBe(expected);
+  });
+
+  test('adds the typed extra to its shortfall', async () => {
+    const entry = createEntry(32, { stashFabricIds: ['dot', 'spot'] });
+    expect(await getAmountAfterSyncs({ lengthIn: 36 }, entry)).toBe('⅝ yd');
+  });
+
+  test('follows its need when the amount was not edited', async () => {
+    expect(await getAmountAfterSyncs({ description: 'Navy' }, createEntry(8))).toBe('¼ yd');
+  });
 });
 
 test('a bought item is not listed again', async () => {

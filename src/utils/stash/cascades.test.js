@@ -6,7 +6,8 @@ import {
   createSquaresNeed,
   createStash,
 } from '../../../test/support/stashFixtures.js';
-import { deleteItems, reserveFabric, saveItem } from '../shopping/itemChanges.js';
+import { clearBoughtItems, removeItem } from '../shopping/clearItems.js';
+import { reserveFabric, saveItem } from '../shopping/itemChanges.js';
 import { markItemBought, movePurchaseToStash } from '../shopping/purchaseChanges.js';
 import { syncSourceItems } from '../shopping/syncSourceItems.js';
 import { sortAscending } from '../storage/sortRecords.js';
@@ -18,7 +19,8 @@ const UNDOABLE_CASCADES = [
   ['deleting a fabric', [deleteFabric, 'dot']],
   ['recording the use of a fabric', [recordFabricUse, 'dot', [18, 18]]],
   ['recording the use of an item', [recordItemUse, 'squares']],
-  ['deleting items', [deleteItems, ['quarter', 'squares', 'bought']]],
+  ['deleting an item', [removeItem, 'squares']],
+  ['clearing bought items', [clearBoughtItems, ['bought']]],
 ];
 const ENTRIES = ['Light', 'Dark'].map(role => ({
   need: createSquaresNeed(12, role),
@@ -84,7 +86,7 @@ test.each(UNDOABLE_CASCADES)('%s can be undone', async (_, commitArguments) => {
 });
 
 test('an undo does not take back fabric that another item has reserved since', async () => {
-  const deletion = await stash.commit(deleteItems, ['quarter']);
+  const deletion = await stash.commit(removeItem, 'quarter');
   await stash.commit(saveItem, createItemValues('later', { amountYards: 2 }));
   await stash.commit(reserveFabric, 'later', 'dot');
   await stash.commit(revertCommit, deletion);

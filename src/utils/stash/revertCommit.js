@@ -13,11 +13,24 @@ function restoreItem(transaction, item) {
   };
 }
 
+/** Reverts on `current` the flags that a commit set between `previous` and `committed`. Later edits are kept. */
+function restoreRows(current, previous, committed) {
+  const wasClearedByCommit = index =>
+    committed?.purchases[index]?.isCleared && !previous.purchases[index].isCleared;
+  return {
+    ...current,
+    isUsed: current.isUsed && (previous.isUsed || !committed?.isUsed),
+    purchases: current.purchases.map((purchase, index) =>
+      wasClearedByCommit(index) ? previous.purchases[index] : purchase,
+    ),
+  };
+}
+
 /**
- * Undoes a commit that deleted or used up fabrics or shopping items. Reservations are resolved again instead of
+ * Undoes a commit that deleted, cleared or used up fabrics or shopping items. Reservations are resolved again instead of
  * being written back, because another item may have reserved the fabric since.
  */
-export function revertCommit(transaction, { undoChanges }) {
+export function revertCommit(transaction, { changes, undoChanges }) {
   const hasProject = projectId => transaction.getRecord('projects', projectId) !== null;
   const fabricChanges = undoChanges
     .filter(change => change.collection === 'fabrics')
@@ -29,7 +42,11 @@ export function revertCommit(transaction, { undoChanges }) {
   const requests = undoChanges
     .filter(change => change.collection === 'shoppingItems' && change.record)
     .map(({ id, record: previous }) => {
-      const item = transaction.getRecord('shoppingItems', id) ?? restoreItem(transaction, previous);
+      const current = transaction.getRecord('shoppingItems', id);
+      const committed = changes.find(
+        change => change.collection === 'shoppingItems' && change.id === id,
+      ).record;
+      const item = current ? restoreRows(current, previous, committed) : restoreItem(transaction, previous);
       return { item, fabricIds: [...listChosenFabricIds(previous), ...listChosenFabricIds(item)] };
     });
   return buildCoverageChanges(transaction, { fabricChanges, requests });

@@ -1,3 +1,4 @@
+import { isTrackedByProject } from '../shopping/clearItems.js';
 import { buildCoverageChanges, createRequest, dependsOnFabric } from '../shopping/coverage.js';
 import { getFreeLengths, getTrimmedSize } from '../shopping/supply.js';
 import { createId, deleteRecord, putRecord } from '../storage/changes.js';
@@ -55,8 +56,21 @@ export function recordFabricUse(transaction, fabricId, lengthsIn) {
   return applyUsages(transaction, [{ fabricId, lengthsIn }], []);
 }
 
+/** The purchases are unlinked from their fabrics, which have been cut, so that they count whole if the need grows. */
+function createUsedItem(item) {
+  const purchases = item.purchases.map(purchase => ({ ...purchase, fabricId: null, isCleared: true }));
+  return { ...item, isUsed: true, purchases, reservations: [], coveredByStashId: null };
+}
+
 /** Subtracts everything that an item reserves from the stash, and takes the item off the list. */
 export function recordItemUse(transaction, itemId) {
   const item = transaction.getRecord('shoppingItems', itemId);
-  return item && item.status !== 'to_buy' ? applyUsages(transaction, item.reservations, [itemId]) : [];
+  if (!item || item.status === 'to_buy') return [];
+  const changes = applyUsages(transaction, item.reservations, [itemId]);
+  if (!isTrackedByProject(item)) return changes;
+  return changes.map(change =>
+    change.collection === 'shoppingItems' && change.id === itemId
+      ? putRecord('shoppingItems', createUsedItem(item))
+      : change,
+  );
 }

@@ -13,6 +13,8 @@ const sourceSchema = z.object({
   type: z.enum(['calculation', 'finishPlan', 'quiltPlan']),
   id: idSchema,
   role: z.string(),
+  // The description of the last sync. The user's edits are kept until it changes.
+  description: createNullableSchema(z.string()),
 });
 
 const reservationSchema = z.object({
@@ -35,12 +37,19 @@ const purchaseSchema = z.object({
   pack: createNullableSchema(z.string()),
   // The stash fabric that the purchase became.
   fabricId: createNullableSchema(idSchema),
+  // A cleared purchase has no row on the list, but still supplies its item.
+  isCleared: z.boolean().default(false),
 });
 
 export const shoppingItemSchema = createRecordSchema({
   projectId: createNullableSchema(idSchema),
   description: createTextSchema(MAX_DESCRIPTION_LENGTH).min(1, 'Say what to buy'),
   ...demandShape,
+  // Exactly one of these is set. A notion, such as thread, is counted and has no purchases.
+  amountYards: createNullableSchema(demandShape.amountYards),
+  notionCount: createNullableSchema(fabricSchema.shape.quantity),
+  // The amount that the user typed over a calculated one.
+  typedYards: createNullableSchema(demandShape.amountYards),
   cutType: createEnumSchema(CUT_TYPES),
   status: z.enum(['to_buy', 'covered', 'bought']),
   colorFamily: createNullableSchema(createEnumSchema(COLOR_FAMILIES)),
@@ -54,4 +63,9 @@ export const shoppingItemSchema = createRecordSchema({
   purchases: z.array(purchaseSchema).default([]),
   // What is left to buy when reservations and purchases supply only part of the item.
   shortfall: createNullableSchema(z.object(demandShape)),
+  // The need has been cut. The item has no row, and takes no fabric until its need changes.
+  isUsed: z.boolean().default(false),
+}).refine(item => (item.amountYards === null) !== (item.notionCount === null), {
+  message: 'Expected exactly one of amountYards and notionCount',
+  path: ['amountYards'],
 });

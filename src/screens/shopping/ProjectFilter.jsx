@@ -1,0 +1,44 @@
+import { useRef } from 'react';
+import { View } from 'react-native';
+import { Chip } from '../../components/Chip.jsx';
+import { ChipScroller } from '../../components/stash/FilterChip.jsx';
+import { SPACING } from '../../constants/theme.js';
+import { useLayout } from '../../hooks/useLayout.js';
+
+/** Selects one of `projects`, or null for all. The selected chip is scrolled to the center. */
+export function ProjectFilter({ projects, value, onChange }) {
+  const { contentWidth } = useLayout();
+  const scrollerRef = useRef(null);
+  const layoutsByIdRef = useRef(new Map());
+
+  function scrollToChip(id, animated) {
+    const layout = layoutsByIdRef.current.get(id);
+    if (!layout) return;
+    const x = Math.max(0, layout.x - SPACING.lg - (contentWidth - layout.width) / 2);
+    scrollerRef.current?.scrollTo({ x, animated });
+  }
+
+  function recordLayout(id, layout) {
+    layoutsByIdRef.current.set(id, layout);
+    if (id === value) scrollToChip(id, false);
+  }
+
+  function selectProject(id) {
+    scrollToChip(id, true);
+    onChange(id);
+  }
+
+  return (
+    <ChipScroller ref={scrollerRef} role="radiogroup" aria-label="Project">
+      {[{ id: null, name: 'Everything' }, ...projects].map(({ id, name }) => (
+        <View
+          key={String(id)}
+          style={{ maxWidth: contentWidth }}
+          onLayout={event => recordLayout(id, event.nativeEvent.layout)}
+        >
+          <Chip role="radio" label={name} isSelected={id === value} onPress={() => selectProject(id)} />
+        </View>
+      ))}
+    </ChipScroller>
+  );
+}

@@ -8,7 +8,7 @@ import {
 } from '../../../test/support/stashFixtures.js';
 import { createProject } from '../projects/projectChanges.js';
 import { revertCommit } from '../stash/revertCommit.js';
-import { recordItemUse } from '../stash/usageChanges.js';
+import { recordFabricUse, recordItemUse } from '../stash/usageChanges.js';
 import { clearBoughtItems, removeItem } from './clearItems.js';
 import { formatItemAmount } from './describeItems.js';
 import { groupItems } from './groupItems.js';
@@ -80,6 +80,13 @@ test('a cleared item keeps its fabric reserved', async () => {
   await stash.commit(movePurchaseToStash, itemId, AS_RED);
   await stash.commit(clearBoughtItems, [itemId]);
   expect(stash.getItem(itemId).reservations).toMatchObject([{ fabricId: 'purchase' }]);
+});
+
+test('a deleted item does not return when its fabric is used', async () => {
+  await stash.commit(movePurchaseToStash, itemId, AS_RED);
+  await stash.commit(removeItem, itemId);
+  await stash.commit(recordFabricUse, 'purchase', [6]);
+  expect(listRows()).toEqual([]);
 });
 
 test('a cleared item with no source or reservation is deleted', async () => {

@@ -17,8 +17,10 @@ export function listChosenFabricIds({ reservations, purchases }) {
     .filter(fabricId => !purchases.some(purchase => purchase.fabricId === fabricId));
 }
 
-export function dependsOnFabric(item, fabricId) {
-  return [...item.reservations, ...item.purchases].some(entry => entry.fabricId === fabricId);
+/** A cleared purchase of a bought item counts only while its fabric is reserved. */
+export function dependsOnFabric({ reservations, purchases, status }, fabricId) {
+  const activePurchases = purchases.filter(purchase => !(purchase.isCleared && status === 'bought'));
+  return [...reservations, ...activePurchases].some(entry => entry.fabricId === fabricId);
 }
 
 function trimTrailingZeros(values) {

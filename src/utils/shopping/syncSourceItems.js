@@ -1,6 +1,6 @@
 import { getSettings } from '../settings/settingsRecord.js';
 import { putRecord } from '../storage/changes.js';
-import { createDemand, getPiecesArea } from './demand.js';
+import { applyNeed } from './applyNeed.js';
 import { buildCoverageChanges, listChosenFabricIds, resolveItems } from './coverage.js';
 import { createItem } from './itemChanges.js';
 
@@ -16,21 +16,6 @@ export function listSourceItems(records, source) {
 }
 
 const isObsolete = (item, entries) => !entries.some(({ need }) => need.role === item.source.role);
-
-const isSameNeed = (previous, need) =>
-  previous?.lengthIn === need.lengthIn &&
-  previous.fabricWidthIn === need.fabricWidthIn &&
-  getPiecesArea(previous.pieces) === getPiecesArea(need.pieces);
-
-/** The demand of `need`, with the amount that the user typed on `existing` unless the need has outgrown it. */
-function mergeDemand(existing, need, settings) {
-  const demand = createDemand(need, settings);
-  const { typedYards } = existing;
-  if (typedYards === null) return demand;
-  if (need.pack || need.fabricWidthIn !== existing.need.fabricWidthIn) return { ...demand, typedYards: null };
-  const isUnchanged = existing.amountYards === typedYards && isSameNeed(existing.need, need);
-  return { need, amountYards: isUnchanged ? typedYards : Math.max(typedYards, demand.amountYards) };
-}
 
 /** The description and designer line of an entry, with the user's edits while the source names the same fabric. */
 function mergeLabels(existing, { need, description, designerLine }) {
@@ -53,12 +38,10 @@ export function createSourceUpdate(records, { source, projectId = null, entries 
         id => !existing.sourceFabricIds.includes(id),
       );
       const item = {
-        ...existing,
+        ...applyNeed(existing, need, getSettings(records)),
         cutType: 'yardage',
         ...details,
-        ...mergeDemand(existing, need, getSettings(records)),
         ...mergeLabels(existing, { need, description, ...details }),
-        isUsed: existing.isUsed && isSameNeed(existing.need, need),
         projectId,
         source: { ...source, role: need.role, description: description ?? existing.source?.description },
         sourceFabricIds: stashFabricIds,

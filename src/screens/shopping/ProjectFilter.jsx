@@ -5,7 +5,7 @@ import { ChipScroller } from '../../components/stash/FilterChip.jsx';
 import { SPACING } from '../../constants/theme.js';
 import { useLayout } from '../../hooks/useLayout.js';
 
-/** Selects one of `projects`, or null for all. The selected chip is scrolled to the center. */
+/** Selects one of `projects`, or null for all. The selected chip is scrolled inside the page margins. */
 export function ProjectFilter({ projects, value, onChange }) {
   const { contentWidth } = useLayout();
   const scrollerRef = useRef(null);
@@ -14,7 +14,7 @@ export function ProjectFilter({ projects, value, onChange }) {
   function scrollToChip(id, animated) {
     const layout = layoutsByIdRef.current.get(id);
     if (!layout) return;
-    const x = Math.max(0, layout.x - SPACING.lg - (contentWidth - layout.width) / 2);
+    const x = Math.max(0, layout.x + layout.width - SPACING.lg - contentWidth);
     scrollerRef.current?.scrollTo({ x, animated });
   }
 

@@ -10,11 +10,13 @@ export const PROJECT_SIZE_FIELDS = [
   { name: 'finishedLengthIn', type: 'length', label: 'Finished length' },
 ];
 
+export const OVERHANG_ITEM_TEXT = 'Backing and batting 4 in larger on each side';
+
 export const LONGARM_CHECKLIST = [
   'Press top and backing',
   'Square up',
   'Trim threads',
-  'Backing and batting 4 in larger on each side',
+  OVERHANG_ITEM_TEXT,
   'Mark the top edge',
   'Stay-stitch edges if bias',
   'Note quilting preference',

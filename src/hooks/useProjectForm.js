@@ -3,6 +3,7 @@ import { PROJECT_SIZE_FIELDS } from '../constants/projects.js';
 import { validateFields } from '../utils/fields/validateFields.js';
 import { createMeasureContext } from '../utils/measure/index.js';
 import { createProject, updateProject } from '../utils/projects/projectChanges.js';
+import { includeFinishingUpdates } from '../utils/shopping/refreshListedItems.js';
 import { createId } from '../utils/storage/changes.js';
 import { projectNameSchema } from '../utils/storage/schemas/project.js';
 import { useFormValues } from './useFormValues.js';
@@ -33,7 +34,9 @@ export function useProjectForm({ project, initialValues }) {
     const { values } = form;
     const commit = await runTransaction(transaction =>
       transaction.getRecord('projects', values.id)
-        ? updateProject(transaction, values.id, values)
+        ? includeFinishingUpdates(transaction, updateProject(transaction, values.id, values), {
+            projectId: values.id,
+          })
         : createProject(transaction, values),
     );
     return commit && values.id;

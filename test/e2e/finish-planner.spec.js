@@ -24,6 +24,12 @@ async function fillFields(page, textByLabel) {
   for (const [label, text] of Object.entries(textByLabel)) await getField(page, label).fill(text);
 }
 
+async function resizeProject(page, width, length) {
+  await getButton(page, 'Change size').click();
+  await fillQuiltSize(page, width, length);
+  await getButton(page, 'Save').click();
+}
+
 async function downloadPdf(page, buttonName = 'Print or share') {
   const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, buttonName).click()]);
   return readPdfPages(readFileSync(await download.path()));
@@ -128,6 +134,15 @@ test.describe('a typed size', () => {
     await expect(getButton(page, 'Add to list')).toBeDisabled();
   });
 
+  test('keeps its listed back current', async ({ page }) => {
+    await fillQuiltSize(page, '36', '48');
+    await getButton(page, 'Add to list').click();
+    await expect(getButton(page, 'View list')).toBeVisible();
+    await getRadio(page, /^Vertical seam/).click();
+    await getButton(page, 'View list').click();
+    await expect(page.getByRole('checkbox', { name: /Backing/ })).toContainText('3¼ yd');
+  });
+
   test('becomes a project with its choices', async ({ page }) => {
     await fillQuiltSize(page, '72', '90');
     await getRadio(page, /^Tight fit/).click();
@@ -151,18 +166,93 @@ test('a project forgets a half-typed value that ended up invalid', async ({ page
   await expect(getButton(page, /^Backing and binding/)).toContainText('Backing 2⅝ yd');
 });
 
-test('the project offers to update a back that changed after it was listed', async ({ page }) => {
-  await openWithSampleData(page, '/project?projectId=sample-baby-stars');
-  await getButton(page, /^Backing and binding/).click();
-  await getButton(page, 'Add to list').click();
-  await expect(getButton(page, 'Update list')).toBeVisible();
-  await getRadio(page, /^Vertical seam/).click();
-  await getButton(page, 'Back').click();
-  await expect(getText(page, 'has changed since it went on your shopping list')).toBeVisible();
-  await getButton(page, 'Update list').click();
-  await expect(getButton(page, 'Update list')).toHaveCount(0);
-  await page.goto('/shopping-list');
-  await expect(getText(page, /^3¼ yd$/)).toBeVisible();
+test.describe('a listed back', () => {
+  test.beforeEach(async ({ page }) => {
+    await startTrial(page);
+    await createFirstProject(page, { name: 'Baby Rails', width: '36', length: '48' });
+    await getButton(page, /^Backing and binding/).click();
+    await getButton(page, 'Add to list').click();
+    await expect(getButton(page, 'View list')).toBeVisible();
+  });
+
+  test('follows the chosen layout', async ({ page }) => {
+    await getRadio(page, /^Vertical seam/).click();
+    await getButton(page, 'View list').click();
+    await expect(page.getByRole('checkbox', { name: /Backing/ })).toContainText('3¼ yd');
+  });
+
+  test('follows the size in the project editor', async ({ page }) => {
+    await resizeProject(page, '96', '96');
+    await getButton(page, 'View list').click();
+    await expect(page.getByRole('checkbox', { name: /Backing/ })).toContainText('8⅞ yd');
+  });
+
+  test('follows the fabric width in Settings', async ({ page }) => {
+    await page.goto('/settings');
+    await getField(page, 'Usable fabric width').clear();
+    await getField(page, 'Usable fabric width').pressSequentially('44');
+    await getButton(page, 'Back').click();
+    await getButton(page, /^Shopping List/).click();
+    await expect(page.getByRole('checkbox', { name: /Backing/ })).toContainText('1⅝ yd');
+  });
+});
+
+test.describe('a measured top', () => {
+  test.beforeEach(async ({ page }) => {
+    await startTrial(page);
+    await createFirstProject(page, { name: 'Baby Rails', width: '36', length: '48' });
+    await getButton(page, /^Longarm checklist/).click();
+    await fillFields(page, {
+      'Top edge': '37',
+      'Across middle': '37',
+      'Bottom edge': '38',
+      'Left edge': '47',
+      'Down middle': '47',
+      'Right edge': '47',
+    });
+  });
+
+  test('gets a back that covers it', async ({ page }) => {
+    await getTab(page, 'Backing and Binding').click();
+    await expect(getAnswer(page)).toContainText('back 46 × 56 in');
+  });
+
+  test('keeps its measurements when the project takes its size', async ({ page }) => {
+    await getButton(page, 'Plan for 38 × 47 in').click();
+    await expect(getText(page, 'Quilt top: 38 × 47 in')).toBeVisible();
+    await expect(getField(page, 'Top edge')).toHaveValue('37');
+  });
+
+  test('loses its measurements when the project is resized', async ({ page }) => {
+    await resizeProject(page, '60', '80');
+    await expect(getField(page, 'Top edge')).toHaveValue('');
+    await expect(getButton(page, /^Plan for/)).toHaveCount(0);
+  });
+});
+
+test('the handover sheet shows the picture of the quilt plan', async ({ page }) => {
+  await openWithSampleData(page, '/handover-sheet?projectId=sample-orchard');
+  const [{ imageCount }] = await downloadPdf(page);
+  expect(imageCount).toBe(1);
+});
+
+test('the planner opens on the latest unfinished project, and No project can be chosen', async ({ page }) => {
+  await openWithSampleData(page, '/finish-planner');
+  await expect(getText(page, 'Quilt top:')).toBeVisible();
+  await getButton(page, /^Project/).click();
+  await getRadio(page, 'No project').click();
+  await expect(getField(page, 'Finished width')).toBeVisible();
+});
+
+test('the overhang item follows the overhang on screen and in the PDF', async ({ page }) => {
+  const expectedText = 'Backing and batting 6 in larger on each side';
+  await openWithSampleData(page, `${BABY_STARS_URL}&tab=batting`);
+  await getField(page, 'Overhang each side').fill('6');
+  await getTab(page, 'Longarm Checklist').click();
+  await expect(getText(page, expectedText)).toBeVisible();
+  await getButton(page, 'Handover sheet').click();
+  const [{ text }] = await downloadPdf(page);
+  expect(text).toContain(expectedText);
 });
 
 test.describe('the checklist', () => {

@@ -26,7 +26,7 @@ function decodeText(hex, font) {
     .join('');
 }
 
-/** Reads a PDF of utils/pdf back. Each page is `{ width, height, text, runs: [{ text, x, y, size }] }`. */
+/** Reads a PDF of utils/pdf back. Each page is `{ width, height, imageCount, text, runs: [{ text, x, y, size }] }`. */
 export async function readPdfPages(bytes) {
   const document = await PDFDocument.load(new Uint8Array(bytes));
   return document.getPages().map(page => {
@@ -44,6 +44,7 @@ export async function readPdfPages(bytes) {
         size: Number(size),
       }),
     );
-    return { ...page.getSize(), runs, text: runs.map(run => run.text.trim()).join(' ') };
+    const imageCount = content.match(/ Do$/gm)?.length ?? 0;
+    return { ...page.getSize(), imageCount, runs, text: runs.map(run => run.text.trim()).join(' ') };
   });
 }

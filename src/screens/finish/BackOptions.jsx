@@ -1,6 +1,8 @@
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Diagram } from '../../components/drawing/Diagram.jsx';
 import { DeclaredFields } from '../../components/fields/DeclaredFields.jsx';
+import { memoizeControl } from '../../components/memoizeControl.jsx';
 import { Section } from '../../components/Section.jsx';
 import { Text } from '../../components/Text.jsx';
 import { SPACING } from '../../constants/theme.js';
@@ -25,32 +27,48 @@ function describeOption(layout, measure) {
   return parts.filter(Boolean).join(' · ');
 }
 
-function Thumbnail({ layout }) {
+const Thumbnail = memo(function Thumbnail({ layout }) {
   return (
     <View aria-hidden style={styles.thumbnail}>
       <Diagram diagram={createSeamDiagram(layout)} maxHeight={THUMBNAIL_SIZE} maxWidth={THUMBNAIL_SIZE} />
     </View>
   );
-}
+});
+
+const BackOption = memoizeControl(function BackOption({ layout, purchaseIn, measure, ...cardProps }) {
+  return (
+    <OptionCard
+      picture={<Thumbnail layout={layout} />}
+      title={getLayoutTitle(layout)}
+      subtitle={describeOption(layout, measure)}
+      figure={measure.formatPurchase(purchaseIn)}
+      {...cardProps}
+    />
+  );
+});
 
 /** Every back that works, with its yardage and cost. Tapping one chooses it. */
-export function BackOptions({ form, chosenLayout }) {
+export function BackOptions({ form, deferredInputs, calculatedLayout }) {
   const { inputs, measure } = form;
   const priceUnits = getPriceUnits(inputs, measure);
   const priceFields = PRICE_FIELDS.map(field => ({ ...field, suffix: `per ${BUYING_UNIT[priceUnits]}` }));
   const hasValidPrices = !form.getErrors(PRICE_FIELDS);
+  const options = useMemo(() => compareBacks(deferredInputs, measure), [deferredInputs, measure]);
+  // A tapped option is selected before `calculatedLayout` catches up.
+  const chosenLayout =
+    options.find(({ layout }) => layout.type === inputs.type && layout.method === inputs.layout)?.layout ??
+    calculatedLayout;
 
   return (
     <Section title="Ways to make the back">
       <View role="radiogroup" aria-label="Ways to make the back" style={styles.options}>
-        {compareBacks(inputs, measure).map(({ layout, purchaseIn, costCents, isCheapest }) => (
-          <OptionCard
+        {options.map(({ layout, purchaseIn, costCents, isCheapest }) => (
+          <BackOption
             key={`${layout.type} ${layout.method}`}
-            picture={<Thumbnail layout={layout} />}
-            title={getLayoutTitle(layout)}
-            subtitle={describeOption(layout, measure)}
+            layout={layout}
+            purchaseIn={purchaseIn}
+            measure={measure}
             badge={hasValidPrices && isCheapest ? 'Lowest cost' : null}
-            figure={measure.formatPurchase(purchaseIn)}
             figureCaption={
               hasValidPrices && costCents !== null
                 ? formatMoney(costCents, CURRENCIES[inputs.currency].symbol)

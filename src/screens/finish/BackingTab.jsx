@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo, useMemo } from 'react';
 import { DeclaredFields } from '../../components/fields/DeclaredFields.jsx';
 import { CalculationDetails } from '../../components/results/CalculationDetails.jsx';
 import { CollapsibleSection, Section } from '../../components/Section.jsx';
@@ -40,9 +40,14 @@ function createAnswer(backing, binding, measure) {
   return { ...backing, detail, tip: null, steps: createYardageSteps(backing.layout, measure) };
 }
 
-export function BackingTab({ form, backing, binding }) {
+/** The fields follow `form`. `backing` and `binding` are the results of `deferredForm`, which renders behind it. */
+export const BackingTab = memo(function BackingTab({ form, deferredForm, backing, binding }) {
   const { layout } = backing;
-  const deferredLayout = useDeferredValue(layout) ?? layout;
+  const { measure } = form;
+  const answer = useMemo(
+    () => (backing.errors ? backing : createAnswer(backing, binding, measure)),
+    [backing, binding, measure],
+  );
 
   return (
     <>
@@ -57,13 +62,13 @@ export function BackingTab({ form, backing, binding }) {
       >
         <DeclaredFields {...form.getFieldProps(BACKING_FABRIC_FIELDS, backing.errors)} />
       </CollapsibleSection>
-      <ResultOrPrompt result={layout ? createAnswer(backing, binding, form.measure) : backing} />
-      {layout && <BackOptions form={form} chosenLayout={layout} />}
-      {layout && <SewingInstructions layout={deferredLayout} measure={form.measure} />}
+      <ResultOrPrompt result={answer} />
+      {layout && <BackOptions form={form} deferredInputs={deferredForm.inputs} calculatedLayout={layout} />}
+      {layout && <SewingInstructions layout={layout} measure={measure} />}
       <Section title="Binding">
         <DeclaredFields {...form.getFieldProps(BINDING_FIELDS, binding.errors)} />
         <ResultOrPrompt result={binding} testID="binding-answer" />
       </Section>
     </>
   );
-}
+});

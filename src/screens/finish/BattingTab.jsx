@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListCard } from '../../components/Card.jsx';
 import { DeclaredFields } from '../../components/fields/DeclaredFields.jsx';
@@ -22,7 +23,7 @@ import { ResultOrPrompt } from './ResultOrPrompt.jsx';
 
 const RANK_LABELS = ['Best match', 'Runner-up'];
 
-export function BattingTab({ form, batting }) {
+export const BattingTab = memo(function BattingTab({ form, batting }) {
   const { inputs, measure } = form;
   const chosenBatting = getChosenBatting(inputs);
   const spacing = formatSpacing(QUILTING_DENSITIES[inputs.density].spacingIn, measure);
@@ -68,6 +69,6 @@ export function BattingTab({ form, batting }) {
       </Section>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ options: { gap: SPACING.sm } });

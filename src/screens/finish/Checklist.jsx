@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner.jsx';
 import { IconButton } from '../../components/Button.jsx';
@@ -16,6 +16,7 @@ import { useRecordStore } from '../../hooks/useRecords.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
 import {
   canMarkReady,
+  formatItemText,
   getChecklistProgress,
   moveChecklistItem,
   selectChecklist,
@@ -29,29 +30,29 @@ import { useChecklist } from './useChecklist.js';
 
 const MIN_ITEM_TEXT_WIDTH = 140;
 
-function EditableRow({ item, isFirst, isLast, onEdit, onMove }) {
+function EditableRow({ text, isFirst, isLast, onEdit, onMove }) {
   const { fontScale } = useLayout();
   return (
     <View style={styles.editableRow}>
       <Touchable
-        aria-label={`Edit ${item.text}`}
+        aria-label={`Edit ${text}`}
         onPress={onEdit}
         style={[styles.editButton, { flexBasis: MIN_ITEM_TEXT_WIDTH * fontScale }]}
       >
         <Icon name="pencil-outline" color="primary" />
-        <Text>{item.text}</Text>
+        <Text>{text}</Text>
       </Touchable>
       <IconButton
         icon="arrow-up"
         color="primary"
-        label={`Move up: ${item.text}`}
+        label={`Move up: ${text}`}
         disabled={isFirst}
         onPress={() => onMove(-1)}
       />
       <IconButton
         icon="arrow-down"
         color="primary"
-        label={`Move down: ${item.text}`}
+        label={`Move down: ${text}`}
         disabled={isLast}
         onPress={() => onMove(1)}
       />
@@ -59,7 +60,7 @@ function EditableRow({ item, isFirst, isLast, onEdit, onMove }) {
   );
 }
 
-export function Checklist({ project }) {
+export const Checklist = memo(function Checklist({ project, overhangIn, measure }) {
   const store = useRecordStore();
   const items = useChecklist(project.id);
   const runTransaction = useTransaction();
@@ -67,6 +68,7 @@ export function Checklist({ project }) {
   const [isEditing, setIsEditing] = useState(false);
   const [dialogItem, setDialogItem] = useState(null);
   const progress = getChecklistProgress(items);
+  const getText = item => formatItemText(item, { overhangIn }, measure);
 
   async function markReady() {
     const commit = await runTransaction(transaction =>
@@ -93,7 +95,7 @@ export function Checklist({ project }) {
       return (
         <EditableRow
           key={item.id}
-          item={item}
+          text={getText(item)}
           isFirst={index === 0}
           isLast={index === items.length - 1}
           onEdit={() => setDialogItem(item)}
@@ -103,7 +105,7 @@ export function Checklist({ project }) {
     }
     return (
       <CheckRow key={item.id} isChecked={item.done} onChange={done => setItemDone(item, done)}>
-        <Text color={item.done ? 'textMuted' : 'text'}>{item.text}</Text>
+        <Text color={item.done ? 'textMuted' : 'text'}>{getText(item)}</Text>
       </CheckRow>
     );
   }
@@ -136,10 +138,16 @@ export function Checklist({ project }) {
           action={{ label: 'Mark ready for longarm', onPress: markReady }}
         />
       )}
-      {dialogItem && <ChecklistItemDialog item={dialogItem} onClose={() => setDialogItem(null)} />}
+      {dialogItem && (
+        <ChecklistItemDialog
+          item={dialogItem}
+          initialText={getText(dialogItem)}
+          onClose={() => setDialogItem(null)}
+        />
+      )}
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   editableRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },

@@ -11,22 +11,26 @@ import {
   updateChecklistItem,
 } from '../../utils/finishing/checklist.js';
 
-/** Edits or removes `item`. An item with no text yet is new. */
-export function ChecklistItemDialog({ item, onClose }) {
+/** Edits or removes `item`. `initialText` is its text as shown, which is empty for a new item. */
+export function ChecklistItemDialog({ item, initialText, onClose }) {
   const runTransaction = useTransaction();
   const { showToast } = useFeedback();
-  const [text, setText] = useState(item.text);
+  const [text, setText] = useState(initialText);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const isNew = item.text === '';
+  const isNew = initialText === '';
   const cleanText = text.replace(/\s+/g, ' ').trim();
 
   async function saveItem() {
     setHasSubmitted(true);
     if (!cleanText) return;
+    if (text === initialText) {
+      onClose();
+      return;
+    }
     const commit = await runTransaction(transaction =>
       isNew
         ? addChecklistItem(transaction, { ...item, text: cleanText })
-        : updateChecklistItem(transaction, item.id, { text: cleanText }),
+        : updateChecklistItem(transaction, item.id, { text: cleanText, builtIn: false }),
     );
     if (commit) onClose();
   }
@@ -42,7 +46,7 @@ export function ChecklistItemDialog({ item, onClose }) {
 
   /** A stray tap outside the dialog must not drop typed text; Cancel still does. */
   function dismissIfUnchanged() {
-    if (text === item.text) onClose();
+    if (text === initialText) onClose();
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.jsx';
 import { EmptyState } from '../../components/EmptyState.jsx';
@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen.jsx';
 import { Text } from '../../components/Text.jsx';
 import { SPACING } from '../../constants/theme.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useRecord } from '../../hooks/useRecords.js';
+import { useRecord, useRecordStore } from '../../hooks/useRecords.js';
 import { createOptions } from '../../utils/fields/options.js';
 import {
   BACKING_FABRIC_FIELDS,
@@ -17,6 +17,8 @@ import {
   SIZE_FIELDS,
 } from '../../utils/finishing/fields.js';
 import { calculateBacking, calculateBatting, calculateBinding } from '../../utils/finishing/finishPlan.js';
+import { describeOversize } from '../../utils/finishing/squareness.js';
+import { sortDescending } from '../../utils/storage/sortRecords.js';
 import { BackingTab } from './BackingTab.jsx';
 import { BattingTab } from './BattingTab.jsx';
 import { Checklist } from './Checklist.jsx';
@@ -31,6 +33,7 @@ const TAB_LABELS = {
   batting: 'Batting Helper',
   checklist: 'Longarm Checklist',
 };
+const TAB_OPTIONS = createOptions(TAB_LABELS);
 
 /** The results that `tab` shows, by the role of their need. */
 function getTabResults(tab, { getResult }) {
@@ -42,27 +45,29 @@ function getTabResults(tab, { getResult }) {
   };
 }
 
-function ProjectSize({ form, onEdit }) {
+function ProjectSize({ form: { plannedSize, measure }, onEdit }) {
   const { isLargeText } = useLayout();
   return (
     <View style={[styles.sizeRow, !isLargeText && styles.compactRow]}>
       <Text>
         Quilt top:{' '}
-        <Text variant="strong">{form.measure.formatSize(form.inputs.widthIn, form.inputs.lengthIn)}</Text>
+        <Text variant="strong">{measure.formatSize(plannedSize.widthIn, plannedSize.lengthIn)}</Text>
       </Text>
       <Button variant="text" label="Change size" onPress={onEdit} style={styles.sizeButton} />
     </View>
   );
 }
 
-function FinishPlanner({ project, selectedTab, navigation }) {
-  // The tapped tab paints before its content renders.
-  const tab = useDeferredValue(selectedTab);
+function FinishPlanner({ project, selectedTab, navigation, onSelectProject, onSelectTab }) {
   const form = useFinishForm(project);
+  // A tapped tab or control paints before the results are calculated and rendered.
+  const tab = useDeferredValue(selectedTab);
+  const deferredForm = useDeferredValue(form);
   const { listedRoles, addRolesToList, saveToProject } = useFinishActions(project, form);
   const [isPickingProject, setIsPickingProject] = useState(false);
   const hasQuiltPlan = useRecord('quiltPlans', project?.id) !== null;
-  const results = getTabResults(tab, form);
+  const results = useMemo(() => getTabResults(tab, deferredForm), [tab, deferredForm]);
+  const oversizeNote = describeOversize(form.inputs, form.plannedSize, form.measure);
   const openProjectPicker = () => setIsPickingProject(true);
 
   function getFooterActions() {
@@ -72,14 +77,13 @@ function FinishPlanner({ project, selectedTab, navigation }) {
     }
     const roles = Object.keys(results);
     const disabled = Object.values(results).some(result => result.errors);
-    const addAction = {
-      label: roles.every(role => listedRoles.includes(role)) ? 'Update list' : 'Add to list',
-      disabled,
-      onPress: () => addRolesToList(roles),
-    };
+    // Listed amounts follow the choices, so there is nothing to update.
+    const listAction = roles.every(role => listedRoles.includes(role))
+      ? { label: 'View list', onPress: () => navigation.navigate('ShoppingList') }
+      : { label: 'Add to list', disabled, onPress: () => addRolesToList(roles) };
     return project
-      ? [addAction]
-      : [{ label: 'Save to project', variant: 'outline', disabled, onPress: openProjectPicker }, addAction];
+      ? [listAction]
+      : [{ label: 'Save to project', variant: 'outline', disabled, onPress: openProjectPicker }, listAction];
   }
 
   function saveToPickedProject(projectId) {
@@ -93,10 +97,7 @@ function FinishPlanner({ project, selectedTab, navigation }) {
       keyboardSummary={summarizeResults(results)}
       footerActions={getFooterActions()}
     >
-      <ProjectSelectField
-        value={project?.id ?? null}
-        onChange={projectId => navigation.setParams({ projectId: projectId ?? undefined })}
-      />
+      <ProjectSelectField value={project?.id ?? null} onChange={onSelectProject} />
       {project ? (
         <ProjectSize
           form={form}
@@ -107,14 +108,24 @@ function FinishPlanner({ project, selectedTab, navigation }) {
       ) : (
         <DeclaredFields {...form.getFieldProps(SIZE_FIELDS)} />
       )}
-      <Tabs
-        options={createOptions(TAB_LABELS)}
-        value={selectedTab}
-        onChange={nextTab => navigation.setParams({ tab: nextTab })}
-      />
-      {tab === 'backing' && <BackingTab form={form} backing={results.Backing} binding={results.Binding} />}
+      <Tabs options={TAB_OPTIONS} value={selectedTab} onChange={onSelectTab} />
+      {tab !== 'checklist' && oversizeNote && (
+        <Text variant="caption" color="textMuted">
+          {oversizeNote}
+        </Text>
+      )}
+      {tab === 'backing' && (
+        <BackingTab
+          form={form}
+          deferredForm={deferredForm}
+          backing={results.Backing}
+          binding={results.Binding}
+        />
+      )}
       {tab === 'batting' && <BattingTab form={form} batting={results.Batting} />}
-      {tab === 'checklist' && project && <Checklist project={project} />}
+      {tab === 'checklist' && project && (
+        <Checklist project={project} overhangIn={form.inputs.overhangIn} measure={form.measure} />
+      )}
       {tab === 'checklist' && !project && (
         <EmptyState
           title="Each quilt has its own checklist"
@@ -135,11 +146,39 @@ function FinishPlanner({ project, selectedTab, navigation }) {
   );
 }
 
-/** Route parameters, both optional: `projectId`, and `tab` (a key of TAB_LABELS). */
+function findLatestUnfinishedProject(store) {
+  return sortDescending(store.listRecords('projects'), 'updatedAt').find(
+    ({ status }) => status !== 'finished',
+  );
+}
+
+/**
+ * Route parameters, both optional: `projectId`, which defaults to the latest unfinished project, and `tab`, the
+ * key in TAB_LABELS of the initial tab.
+ */
 export function FinishPlannerScreen({ navigation, route }) {
-  const project = useRecord('projects', route.params?.projectId);
-  const tab = Object.keys(TAB_LABELS).includes(route.params?.tab) ? route.params.tab : 'backing';
-  return <FinishPlanner key={project?.id} project={project} selectedTab={tab} navigation={navigation} />;
+  const store = useRecordStore();
+  const [defaultProjectId, setDefaultProjectId] = useState(() => findLatestUnfinishedProject(store)?.id);
+  const [tab, setTab] = useState(
+    Object.keys(TAB_LABELS).includes(route.params?.tab) ? route.params.tab : 'backing',
+  );
+  const project = useRecord('projects', route.params?.projectId ?? defaultProjectId);
+
+  function selectProject(projectId) {
+    setDefaultProjectId(projectId);
+    navigation.setParams({ projectId: projectId ?? undefined });
+  }
+
+  return (
+    <FinishPlanner
+      key={project?.id}
+      project={project}
+      selectedTab={tab}
+      navigation={navigation}
+      onSelectProject={selectProject}
+      onSelectTab={setTab}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

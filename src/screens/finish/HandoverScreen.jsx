@@ -12,6 +12,7 @@ import { useSharePdf } from '../../hooks/useSharePdf.js';
 import { getChecklistProgress } from '../../utils/finishing/checklist.js';
 import { ESTIMATE_FIELDS, WISH_FIELDS } from '../../utils/finishing/fields.js';
 import { calculateEstimate, getChosenBacking, getChosenBatting } from '../../utils/finishing/finishPlan.js';
+import { getPhotoPath } from '../../utils/photos/photoFiles.js';
 import { ResultOrPrompt } from './ResultOrPrompt.jsx';
 import { summarizeResults } from './summarizeResults.js';
 import { useChecklist } from './useChecklist.js';
@@ -39,16 +40,35 @@ function SheetSummary({ project, form: { inputs, measure }, checklist }) {
 }
 
 function Handover({ project }) {
-  const { clock } = useServices();
+  const { clock, files } = useServices();
   const form = useFinishForm(project);
   const checklist = useChecklist(project.id);
+  const thumbnailPath = useRecord('quiltPlans', project.id)?.thumbnailPath;
   const sharePdf = useSharePdf();
   const estimate = form.getResult(calculateEstimate, ESTIMATE_FIELDS);
+
+  /** Resolves to null without a readable thumbnail: the sheet is complete without it. */
+  async function readThumbnail() {
+    if (!thumbnailPath) return null;
+    return files.readFile(getPhotoPath(thumbnailPath)).catch(error => {
+      console.warn(`Failed to read thumbnail ${thumbnailPath}`, error);
+      return null;
+    });
+  }
 
   async function createPdf(readFont) {
     const { createHandoverPdf } = await import('../../utils/finishing/handoverPdf.js');
     const { inputs, measure } = form;
-    return createHandoverPdf({ project, inputs, checklist, measure, time: clock.getTime(), readFont });
+    const thumbnailJpeg = await readThumbnail();
+    return createHandoverPdf({
+      project,
+      inputs,
+      checklist,
+      thumbnailJpeg,
+      measure,
+      time: clock.getTime(),
+      readFont,
+    });
   }
 
   const shareAction = {

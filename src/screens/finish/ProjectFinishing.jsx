@@ -1,34 +1,49 @@
 import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListCard } from '../../components/Card.jsx';
 import { ListRow } from '../../components/ListRow.jsx';
 import { Section } from '../../components/Section.jsx';
+import { Text } from '../../components/Text.jsx';
 import { SPACING } from '../../constants/theme.js';
 import { useRecord } from '../../hooks/useRecords.js';
 import { useMeasure } from '../../hooks/useSettings.js';
 import { getChecklistProgress } from '../../utils/finishing/checklist.js';
-import { completeChoices, selectValidChoices } from '../../utils/finishing/choices.js';
-import {
-  calculateBinding,
-  createFinishingEntries,
-  getChosenBacking,
-  getChosenBatting,
-} from '../../utils/finishing/finishPlan.js';
+import { selectValidChoices } from '../../utils/finishing/choices.js';
+import { calculateBinding, getChosenBacking, getChosenBatting } from '../../utils/finishing/finishPlan.js';
+import { createFinishInputs } from '../../utils/finishing/inputs.js';
+import { describeOversize } from '../../utils/finishing/squareness.js';
+import { getProjectSize } from '../../utils/projects/getProjectSize.js';
 import { ChecklistProgress } from './ChecklistProgress.jsx';
-import { OutdatedListBanner } from './OutdatedListBanner.jsx';
 import { summarizeResults } from './summarizeResults.js';
 import { useChecklist } from './useChecklist.js';
+
+function summarizeFinishing(project, finishPlan, measure) {
+  const plannedSize = getProjectSize(project);
+  const inputs = createFinishInputs(selectValidChoices(finishPlan?.choices ?? {}), plannedSize, measure);
+  return {
+    fabrics: summarizeResults({
+      Backing: getChosenBacking(inputs, measure),
+      Binding: calculateBinding(inputs, measure),
+    }),
+    batting: getChosenBatting(inputs).name,
+    oversizeNote: describeOversize(inputs, plannedSize, measure),
+  };
+}
 
 export function ProjectFinishing({ projectId }) {
   const navigation = useNavigation();
   const measure = useMeasure();
   const project = useRecord('projects', projectId);
-  const finishPlan = useRecord('finishPlans', projectId);
+  // The planner saves on each tap while it covers this screen, and must not wait for this recalculation.
+  const finishPlan = useDeferredValue(useRecord('finishPlans', projectId));
+  const summary = useMemo(
+    () => project && summarizeFinishing(project, finishPlan, measure),
+    [project, finishPlan, measure],
+  );
   const progress = getChecklistProgress(useChecklist(projectId));
   if (!project) return null;
 
-  const choices = completeChoices(selectValidChoices(finishPlan?.choices ?? {}), measure);
-  const inputs = { ...choices, widthIn: project.finishedWidthIn, lengthIn: project.finishedLengthIn };
   const openTab = tab => navigation.navigate('FinishPlanner', { projectId, tab });
 
   return (
@@ -37,16 +52,13 @@ export function ProjectFinishing({ projectId }) {
         <ListRow
           icon="checkbox-multiple-blank-outline"
           title="Backing and binding"
-          subtitle={summarizeResults({
-            Backing: getChosenBacking(inputs, measure),
-            Binding: calculateBinding(inputs, measure),
-          })}
+          subtitle={summary.fabrics}
           onPress={() => openTab('backing')}
         />
         <ListRow
           icon="layers-triple-outline"
           title="Batting"
-          subtitle={getChosenBatting(inputs).name}
+          subtitle={summary.batting}
           onPress={() => openTab('batting')}
         />
         <View style={styles.checklist}>
@@ -65,7 +77,11 @@ export function ProjectFinishing({ projectId }) {
           onPress={() => navigation.navigate('HandoverSheet', { projectId })}
         />
       </ListCard>
-      <OutdatedListBanner projectId={projectId} entries={createFinishingEntries(inputs, measure)} />
+      {summary.oversizeNote && (
+        <Text variant="caption" color="textMuted">
+          {summary.oversizeNote}
+        </Text>
+      )}
     </Section>
   );
 }

@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useRecords, useRecordStore } from '../../hooks/useRecords.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
 import { saveChoices } from '../../utils/finishing/choices.js';
 import { createFinishingEntries } from '../../utils/finishing/finishPlan.js';
 import {
-  createFinishSource,
   getListedRoles,
   moveItemsToProject,
   selectEntriesToList,
 } from '../../utils/finishing/listEntries.js';
-import { createId } from '../../utils/storage/changes.js';
+import { includeFinishingUpdates } from '../../utils/shopping/refreshListedItems.js';
 import { useAddToList } from '../shopping/useAddToList.jsx';
 
 /** The planner's footer actions. `project` is null for a typed size. */
@@ -23,11 +21,7 @@ export function useFinishActions(project, form) {
   const runTransaction = useTransaction();
   const addToList = useAddToList();
   const { showToast } = useFeedback();
-  const [visitId] = useState(createId);
-  const { inputs, measure } = form;
-  // Each typed size is another quilt, whose items must not replace those of the last one.
-  const typedSizeId = `${visitId}-${Math.round(inputs.widthIn)}x${Math.round(inputs.lengthIn)}`;
-  const source = createFinishSource(project?.id ?? typedSizeId);
+  const { inputs, measure, source } = form;
 
   function addRolesToList(roles) {
     const entries = selectEntriesToList(store, {
@@ -39,10 +33,13 @@ export function useFinishActions(project, form) {
   }
 
   async function saveToProject(projectId) {
-    const commit = await runTransaction(transaction => [
-      ...saveChoices(transaction, projectId, form.changes),
-      ...moveItemsToProject(transaction, source, projectId),
-    ]);
+    const commit = await runTransaction(transaction => {
+      const changes = [
+        ...saveChoices(transaction, projectId, form.changes),
+        ...moveItemsToProject(transaction, source, projectId),
+      ];
+      return includeFinishingUpdates(transaction, changes, { projectId });
+    });
     if (!commit) return;
     showToast(`Your choices are saved with ${store.getRecord('projects', projectId).name}.`);
     navigation.setParams({ projectId });

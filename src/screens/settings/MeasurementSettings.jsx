@@ -6,23 +6,19 @@ import { Section } from '../../components/Section.jsx';
 import { SETTING_FIELDS } from '../../constants/settings.js';
 import { BUYING_UNIT_OPTIONS, SEWING_UNIT_OPTIONS } from '../../constants/units.js';
 import { useMeasure } from '../../hooks/useSettings.js';
-import { useTransaction } from '../../hooks/useTransaction.js';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
 import { validateFields } from '../../utils/fields/validateFields.js';
-import { updateSettings } from '../../utils/settings/settingsRecord.js';
+import { useSaveSettings } from './useSaveSettings.js';
 
 /** Each valid edit is saved as it is typed. */
 export function MeasurementSettings() {
   const measure = useMeasure();
-  const runTransaction = useTransaction();
+  const saveSettings = useSaveSettings();
   const [initialValues] = useState(measure);
   const [typedValues, setTypedValues] = useState({});
   const values = { ...measure, ...typedValues };
   const errors = validateFields(SETTING_FIELDS, values, measure);
   useUnsavedChangesGuard(errors !== null);
-
-  const saveSettings = changedValues =>
-    runTransaction(transaction => updateSettings(transaction, changedValues));
 
   function changeField(name, value) {
     setTypedValues({ ...typedValues, [name]: value });

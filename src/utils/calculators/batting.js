@@ -111,8 +111,11 @@ export const batting = {
 
   compute(inputs, measure) {
     const { overhangIn, rollWidthIn } = inputs;
-    const { formatLength } = measure;
-    const cut = { widthIn: inputs.widthIn + 2 * overhangIn, lengthIn: inputs.lengthIn + 2 * overhangIn };
+    const { formatLength, roundCutSize } = measure;
+    const cut = {
+      widthIn: roundCutSize(inputs.widthIn + 2 * overhangIn),
+      lengthIn: roundCutSize(inputs.lengthIn + 2 * overhangIn),
+    };
     const cutSize = measure.formatSize(cut.widthIn, cut.lengthIn);
     const pack = findBattingPack(cut.widthIn, cut.lengthIn);
     const roll = layOutRoll(cut, rollWidthIn);

@@ -1,5 +1,17 @@
 import { BATTING_PREFERENCES, BATTING_TYPES, QUILTING_DENSITIES } from '../../constants/battingTypes.js';
 
+const MIN_BABY_LENGTH_IN = 36;
+/** The size of a crib batting. */
+const MAX_BABY_SIZE = { widthIn: 45, lengthIn: 60 };
+
+/** The key of QUILT_USES that a top of this size most likely has. */
+export function getDefaultUse({ widthIn, lengthIn }) {
+  const shortSideIn = Math.min(widthIn, lengthIn);
+  const longSideIn = Math.max(widthIn, lengthIn);
+  if (longSideIn < MIN_BABY_LENGTH_IN) return 'wall';
+  return shortSideIn <= MAX_BABY_SIZE.widthIn && longSideIn <= MAX_BABY_SIZE.lengthIn ? 'baby' : 'bed';
+}
+
 const USE_REASONS = {
   wall: 'A wall quilt needs a stable batting to hang flat.',
   baby: 'A baby quilt is washed often and should stay thin and supple, so it gets a low loft at any warmth.',

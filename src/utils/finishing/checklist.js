@@ -1,3 +1,4 @@
+import { OVERHANG_ITEM_TEXT } from '../../constants/projects.js';
 import { updateProject } from '../projects/projectChanges.js';
 import { deleteRecord, putRecord } from '../storage/changes.js';
 import { checklistItemSchema } from '../storage/schemas/project.js';
@@ -9,6 +10,12 @@ export function selectChecklist(allItems, projectId) {
   return allItems
     .filter(item => item.projectId === projectId)
     .sort((first, second) => first.order - second.order || (first.id < second.id ? -1 : 1));
+}
+
+/** The text to show for `item`. The built-in overhang item follows `overhangIn` and the units until it is edited. */
+export function formatItemText(item, { overhangIn }, { formatLength }) {
+  const isOverhangItem = item.builtIn && item.text === OVERHANG_ITEM_TEXT;
+  return isOverhangItem ? `Backing and batting ${formatLength(overhangIn)} larger on each side` : item.text;
 }
 
 export function getChecklistProgress(items) {

@@ -1,9 +1,11 @@
 import { BABY_STARS, createTestStore } from '../../../test/support/createTestStore.js';
-import { LONGARM_CHECKLIST } from '../../constants/projects.js';
+import { IMPERIAL, METRIC } from '../../../test/support/stashFixtures.js';
+import { LONGARM_CHECKLIST, OVERHANG_ITEM_TEXT } from '../../constants/projects.js';
 import { createProject } from '../projects/projectChanges.js';
 import {
   addChecklistItem,
   canMarkReady,
+  formatItemText,
   moveChecklistItem,
   removeChecklistItem,
   selectChecklist,
@@ -56,4 +58,18 @@ test.each([
       ticks.map(done => ({ done })),
     ),
   ).toBe(expected);
+});
+
+describe('the overhang item', () => {
+  const item = { text: OVERHANG_ITEM_TEXT, builtIn: true };
+
+  test('follows the overhang and the units', () => {
+    expect(formatItemText(item, { overhangIn: 15 / 2.54 }, METRIC)).toBe(
+      'Backing and batting 15 cm larger on each side',
+    );
+  });
+
+  test('keeps its text once it is edited', () => {
+    expect(formatItemText({ ...item, builtIn: false }, { overhangIn: 6 }, IMPERIAL)).toBe(OVERHANG_ITEM_TEXT);
+  });
 });

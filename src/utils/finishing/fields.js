@@ -8,7 +8,7 @@ import { SETTING_FIELDS } from '../../constants/settings.js';
 import { BUYING_UNIT_OPTIONS } from '../../constants/units.js';
 import { findCalculator } from '../calculators/index.js';
 import { createOptions } from '../fields/options.js';
-import { LENGTH_FIELDS, WIDTH_FIELDS } from './squareness.js';
+import { MEASUREMENT_FIELDS, REFERENCE_SIZE_FIELDS } from './squareness.js';
 
 const MAX_PRICE_CENTS = 1_000_000;
 
@@ -96,7 +96,7 @@ export const CHOICE_FIELDS = [
     options: Object.keys(BATTING_TYPES).map(value => ({ value })),
   },
   ...BATTING_SIZE_FIELDS,
-  ...WIDTH_FIELDS,
-  ...LENGTH_FIELDS,
+  ...MEASUREMENT_FIELDS,
+  ...REFERENCE_SIZE_FIELDS,
   ...ESTIMATE_FIELDS,
 ];

@@ -1,10 +1,11 @@
 import { calculate } from '../calculators/index.js';
 import { getSettings } from '../settings/settingsRecord.js';
 import { suggestBattings } from './battingAdvice.js';
-import { completeChoices, getSavedChoices } from './choices.js';
+import { getSavedChoices } from './choices.js';
+import { createFinishInputs } from './inputs.js';
 
 /*
- * `inputs` are complete choices (see choices.js) plus the top's `widthIn` and `lengthIn`.
+ * `inputs` are those of createFinishInputs.
  * Each `calculate…` function returns a result of the matching calculator.
  */
 
@@ -51,6 +52,6 @@ export function createFinishingEntries(inputs, settings) {
  */
 export function getFinishingNeeds(records, projectId, { widthIn, lengthIn }) {
   const settings = getSettings(records);
-  const choices = completeChoices(getSavedChoices(records, projectId), settings);
-  return createFinishingEntries({ ...choices, widthIn, lengthIn }, settings);
+  const inputs = createFinishInputs(getSavedChoices(records, projectId), { widthIn, lengthIn }, settings);
+  return createFinishingEntries(inputs, settings);
 }

@@ -17,11 +17,12 @@ import {
 import { formatDate } from '../text/formatDate.js';
 import { describeLayout, describeOverhang } from './backing/wording.js';
 import { summarizeBatting } from './battingAdvice.js';
-import { getChecklistProgress } from './checklist.js';
+import { formatItemText, getChecklistProgress } from './checklist.js';
 import { calculateBatting, calculateEstimate, getChosenBacking, getChosenBatting } from './finishPlan.js';
 import { checkSquareness, LENGTH_FIELDS, WIDTH_FIELDS } from './squareness.js';
 
-const LOGO_SIZE = 54;
+const PICTURE_SIZE = 54;
+const THUMBNAIL_NAME = 'thumbnail';
 const MAX_SHORT_NAME_LENGTH = 32;
 const LONG_NAME_STYLE = { ...TEXT_STYLES.title, size: 19 };
 const LABEL_WIDTH = 54;
@@ -66,15 +67,26 @@ function createEntry(label, text) {
   return createLabeledRow(label, [compactText ? createText(compactText) : writingLine]);
 }
 
-function createHeader(project) {
-  const logo = createDiagramBlock(
+function createStarBlock() {
+  return createDiagramBlock(
     {
       width: MOTIF_GRID,
       height: MOTIF_GRID,
       shapes: [createRect(0, 0, MOTIF_GRID, MOTIF_GRID, 0), ...MOTIFS.star],
     },
-    { maxHeight: LOGO_SIZE, tones: COLORWAYS.indigo.map(fill => ({ fill })), isOutlined: false },
+    { maxHeight: PICTURE_SIZE, tones: COLORWAYS.indigo.map(fill => ({ fill })), isOutlined: false },
   );
+}
+
+function createThumbnail({ finishedWidthIn, finishedLengthIn }) {
+  const scale = PICTURE_SIZE / Math.max(finishedWidthIn, finishedLengthIn);
+  const [width, height] = [finishedWidthIn * scale, finishedLengthIn * scale];
+  return createDrawing(PICTURE_SIZE, (canvas, { x, y }) =>
+    canvas.drawImage(THUMBNAIL_NAME, x, y + (PICTURE_SIZE - height) / 2, width, height),
+  );
+}
+
+function createHeader(project, picture) {
   const titles = createStack([
     createText('Longarm handover sheet', { ...TEXT_STYLES.strong, color: LIGHT_COLORS.danger }),
     createText(
@@ -82,7 +94,7 @@ function createHeader(project) {
       project.name.length > MAX_SHORT_NAME_LENGTH ? LONG_NAME_STYLE : TEXT_STYLES.title,
     ),
   ]);
-  return createRow([logo, createBox(titles, { top: 2 })], { widths: [LOGO_SIZE], gap: 14 });
+  return createRow([picture, createBox(titles, { top: 2 })], { widths: [PICTURE_SIZE], gap: 14 });
 }
 
 function describeMeasurements(inputs, measure) {
@@ -154,20 +166,25 @@ function createReceiptSection() {
   return [createHeading('For the longarmer'), createRow(lines, { gap: COLUMN_GAP })];
 }
 
-/** Resolves to the result of `renderPdf`. `inputs` are described in finishPlan.js, and `time` is epoch milliseconds. */
-export function createHandoverPdf({ project, inputs, checklist, measure, time, readFont }) {
+/**
+ * Resolves to the result of `renderPdf`. `inputs` are those of createFinishInputs, `time` is epoch milliseconds,
+ * and the optional `thumbnailJpeg` is the bytes of the quilt plan's picture.
+ */
+export function createHandoverPdf({ project, inputs, checklist, thumbnailJpeg, measure, time, readFont }) {
+  const items = checklist.map(item => ({ ...item, text: formatItemText(item, inputs, measure) }));
   return renderPdf({
     title: `${project.name}: longarm handover sheet`,
     blocks: [
-      createHeader(project),
+      createHeader(project, thumbnailJpeg ? createThumbnail(project) : createStarBlock()),
       createLayersSection(inputs, measure),
       createOrderSection(inputs, measure),
-      ...createChecklistSection(checklist),
+      ...createChecklistSection(items),
       ...(checklist.length <= MAX_ITEMS_WITH_RECEIPT ? createReceiptSection() : []),
     ],
     footerText: `Planned with Piecewise · ${formatDate(time)}`,
     units: measure.units,
     readFont,
+    jpegs: thumbnailJpeg ? { [THUMBNAIL_NAME]: thumbnailJpeg } : {},
     prefersOnePage: true,
   });
 }

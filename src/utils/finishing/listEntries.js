@@ -1,14 +1,17 @@
 import { listSourceItems } from '../shopping/syncSourceItems.js';
 import { putRecord } from '../storage/changes.js';
 
-const AMOUNT_PROPERTIES = ['lengthIn', 'fabricWidthIn', 'lengthCount'];
-
 /** `id` is a project's id, or any unique id for a typed size. */
 export const createFinishSource = id => ({ type: 'finishPlan', id });
 
+/** Each typed size is another quilt, whose items must not replace those of the last one. */
+export function createTypedSizeSource(formId, { widthIn, lengthIn }) {
+  return createFinishSource(`${formId}-${Math.round(widthIn)}x${Math.round(lengthIn)}`);
+}
+
 /**
  * Selects the `entries` that have one of `roles` or are already listed for `source`. The list drops a role that
- * its source leaves out, and a new overhang changes the batting as well as the back.
+ * its source leaves out.
  */
 export function selectEntriesToList(records, { source, entries, roles }) {
   const items = listSourceItems(records, source);
@@ -22,14 +25,6 @@ export function selectEntriesToList(records, { source, entries, roles }) {
 
 export function getListedRoles(records, source) {
   return listSourceItems(records, source).map(item => item.source.role);
-}
-
-/** Whether an item of `source` was listed for another amount than its entry now needs. */
-export function isListOutdated(records, { source, entries }) {
-  return listSourceItems(records, source).some(item => {
-    const entry = entries.find(({ need }) => need.role === item.need?.role);
-    return Boolean(entry) && AMOUNT_PROPERTIES.some(name => entry.need[name] !== item.need[name]);
-  });
 }
 
 /** Gives the items listed for a typed size to a project, unless the project already lists that role. */

@@ -1,0 +1,3 @@
+export function getProjectSize(project) {
+  return { widthIn: project.finishedWidthIn, lengthIn: project.finishedLengthIn };
+}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_TARGET } from '../../constants/theme.js';
 import { useLayout } from '../../hooks/useLayout.js';
@@ -108,7 +108,9 @@ export function ListField({ field, rows, error, measure, onChange }) {
           variant="text"
           icon="plus"
           label={`Add a ${field.itemLabel.toLowerCase()}`}
-          onPress={() => onChange([...rows, getExampleInputs(field.itemFields, measure.units)])}
+          onPress={() =>
+            startTransition(() => onChange([...rows, getExampleInputs(field.itemFields, measure.units)]))
+          }
           style={styles.addButton}
         />
       ) : (

@@ -2,13 +2,22 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useOptionDialog } from '../../hooks/useOptionDialog.js';
 import { Icon } from '../Icon.jsx';
+import { memoizeControl } from '../memoizeControl.jsx';
 import { OptionDialog } from '../OptionDialog.jsx';
 import { Text } from '../Text.jsx';
 import { Touchable } from '../Touchable.jsx';
 import { FieldFrame } from './FieldFrame.jsx';
 
 /** Picks one of `options` (see OptionDialog) in a dialog. */
-export function SelectField({ label, options, value, onChange, placeholder = 'Choose', error, hint }) {
+export const SelectField = memoizeControl(function SelectField({
+  label,
+  options,
+  value,
+  onChange,
+  placeholder = 'Choose',
+  error,
+  hint,
+}) {
   const { isOpen, openDialog, dialogProps } = useOptionDialog(onChange);
   const selected = options.find(option => option.value === value);
 
@@ -27,7 +36,7 @@ export function SelectField({ label, options, value, onChange, placeholder = 'Ch
       {isOpen && <OptionDialog title={label} options={options} value={value} {...dialogProps} />}
     </FieldFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: {

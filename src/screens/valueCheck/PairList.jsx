@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListCard } from '../../components/Card.jsx';
 import { ListRow } from '../../components/ListRow.jsx';
@@ -9,7 +10,7 @@ import { BLEND_GAP, getGrayHex, SUBTLE_GAP } from '../../utils/value/lightness.j
 
 const RELATION_VERBS = { blends: 'blend', subtle: 'are subtle', contrasts: 'contrast' };
 
-export function PairList({ pins }) {
+export const PairList = memo(function PairList({ pins }) {
   const getPinGray = number => getGrayHex(pins.find(pin => pin.number === number).lightness);
   return (
     <CollapsibleSection title="Compare every pair">
@@ -35,7 +36,7 @@ export function PairList({ pins }) {
       </ListCard>
     </CollapsibleSection>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', borderRadius: RADII.sm, overflow: 'hidden' },

@@ -1,4 +1,5 @@
 import { Image, StyleSheet, View } from 'react-native';
+import { memoizeControl } from '../../components/memoizeControl.jsx';
 import { RADII } from '../../constants/theme.js';
 import { useColors } from '../../hooks/useColors.js';
 import { usePhotoUri } from '../../hooks/usePhotoUri.js';
@@ -8,7 +9,14 @@ import { useServices } from '../../hooks/useServices.js';
 const BLUR_FRACTION = 0.025;
 
 /** A photo file at the size of `frame`. The file `previewName` shows until `name` has loaded. */
-export function Photo({ name, previewName, label, frame, isSquinting, onError }) {
+export const Photo = memoizeControl(function Photo({
+  name,
+  previewName,
+  label,
+  frame,
+  isSquinting,
+  onError,
+}) {
   const colors = useColors();
   const { BlurOverlay } = useServices().blur;
   const uri = usePhotoUri(name);
@@ -26,6 +34,6 @@ export function Photo({ name, previewName, label, frame, isSquinting, onError })
       {isSquinting && <BlurOverlay uri={uri ?? previewUri} radius={blurRadius} />}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ photo: { borderRadius: RADII.lg, overflow: 'hidden' } });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { memoizeControl } from '../../components/memoizeControl.jsx';
 import { Text } from '../../components/Text.jsx';
 import { Touchable } from '../../components/Touchable.jsx';
 import { PALETTE, TOUCH_TARGET } from '../../constants/theme.js';
@@ -15,7 +16,15 @@ const NUMBER_SIZE = { fontSize: 0.6 * HEAD_SIZE, lineHeight: 0.8 * HEAD_SIZE };
 const SHADOW = '0 0 3px rgba(0, 0, 0, 0.55)';
 
 /** A numbered, draggable marker inside the outline of the patch that it samples. */
-export function Pin({ pin, frame, isSelected, isFocusable, onPress, onMove, onRemove }) {
+export const Pin = memoizeControl(function Pin({
+  pin,
+  frame,
+  isSelected,
+  isFocusable,
+  onPress,
+  onMove,
+  onRemove,
+}) {
   const { width, height } = frame;
   const { left, top, width: side } = getPatchRect(pin, frame);
   const radius = side / 2;
@@ -87,7 +96,7 @@ export function Pin({ pin, frame, isSelected, isFocusable, onPress, onMove, onRe
       </Animated.View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   patch: {

@@ -1,5 +1,6 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card.jsx';
+import { memoizeControl } from '../../components/memoizeControl.jsx';
 import { Text } from '../../components/Text.jsx';
 import { Touchable } from '../../components/Touchable.jsx';
 import { RADII, SPACING } from '../../constants/theme.js';
@@ -39,7 +40,12 @@ function getColumnCount(pinCount, { contentWidth, fontScale }) {
 }
 
 /** The pinned fabrics from light to dark, each above a gray chip of its measured lightness. */
-export function PinRanking({ headline, check, selectedNumber, onPressPin }) {
+export const PinRanking = memoizeControl(function PinRanking({
+  headline,
+  check,
+  selectedNumber,
+  onPressPin,
+}) {
   const colors = useColors();
   const layout = useLayout();
   const uri = usePhotoUri(check.originalPath);
@@ -83,7 +89,7 @@ export function PinRanking({ headline, check, selectedNumber, onPressPin }) {
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   swatches: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.sm, marginHorizontal: -SPACING.xs },

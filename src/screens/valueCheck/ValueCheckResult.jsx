@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Banner } from '../../components/Banner.jsx';
 import { Chip, ChipRow } from '../../components/Chip.jsx';
 import { SegmentedControl } from '../../components/fields/SegmentedControl.jsx';
@@ -27,7 +27,11 @@ export function ValueCheckResult({ draft, check, isMissing, projectId }) {
   const { showToast } = useFeedback();
   const [view, setView] = useState('sideBySide');
   const [isSquinting, setIsSquinting] = useState(false);
-  const [selectedNumber, setSelectedNumber] = useState(null);
+  const [tappedNumber, setTappedNumber] = useState(null);
+  // A tapped control paints before the pictures and the pin editor follow it.
+  const shownView = useDeferredValue(view);
+  const isBlurred = useDeferredValue(isSquinting);
+  const selectedNumber = useDeferredValue(tappedNumber);
   const selectedPin = check.pins.find(pin => pin.number === selectedNumber);
   const showPhotoError = error => showToast(getPhotoErrorMessage(error));
 
@@ -51,7 +55,7 @@ export function ValueCheckResult({ draft, check, isMissing, projectId }) {
   }
 
   function removePin(number) {
-    setSelectedNumber(null);
+    setTappedNumber(null);
     draft.removePin(number);
   }
 
@@ -60,20 +64,20 @@ export function ValueCheckResult({ draft, check, isMissing, projectId }) {
     if (inputs) navigation.navigate('FabricEditor', { inputs, ...(projectId && { projectId }) });
   }
 
-  const togglePin = number => setSelectedNumber(number === selectedNumber ? null : number);
-  const Comparison = view === 'slider' ? CompareSlider : SideBySide;
+  const togglePin = number => setTappedNumber(number === tappedNumber ? null : number);
+  const Comparison = shownView === 'slider' ? CompareSlider : SideBySide;
 
   return (
     <>
       <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
       <Comparison
         aspectRatio={check.aspectRatio}
-        colorPhoto={{ name: check.originalPath, label: 'Your photo in color', isSquinting }}
+        colorPhoto={{ name: check.originalPath, label: 'Your photo in color', isSquinting: isBlurred }}
         grayPhoto={{
           name: check.grayscalePath,
           previewName: check.previewPath,
           label: 'Your photo in gray',
-          isSquinting,
+          isSquinting: isBlurred,
           onError: () => draft.rebuildGrayPicture().catch(showPhotoError),
         }}
         renderPins={layerProps => (
@@ -101,7 +105,7 @@ export function ValueCheckResult({ draft, check, isMissing, projectId }) {
           label="Pin"
           aria-label="Add a pin"
           disabled={!check.image}
-          onPress={() => setSelectedNumber(addPin()?.number)}
+          onPress={() => setTappedNumber(addPin()?.number)}
         />
         <Text variant="caption" color="textMuted">
           {check.pins.length < 2 ? 'Tap a fabric to pin it' : 'Drag or tap a pin'}
@@ -113,7 +117,7 @@ export function ValueCheckResult({ draft, check, isMissing, projectId }) {
           onChange={changes => draft.updatePin(selectedNumber, changes)}
           onRemove={() => removePin(selectedNumber)}
           onAddToStash={() => addToStash(selectedPin)}
-          onClose={() => setSelectedNumber(null)}
+          onClose={() => setTappedNumber(null)}
         />
       )}
       <ValueAnswers check={check} selectedNumber={selectedNumber} onPressPin={togglePin} />

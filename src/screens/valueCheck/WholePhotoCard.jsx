@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card.jsx';
 import { Heading, Text } from '../../components/Text.jsx';
@@ -9,7 +10,7 @@ import { AnswerHeading } from './AnswerHeading.jsx';
 
 const BAR_HEIGHT = 10;
 
-export function WholePhotoCard({ check, isLeading = false }) {
+export const WholePhotoCard = memo(function WholePhotoCard({ check, isLeading = false }) {
   const colors = useColors();
   const headline = describeWholePhoto(check);
   return (
@@ -32,7 +33,7 @@ export function WholePhotoCard({ check, isLeading = false }) {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   compactHeader: {

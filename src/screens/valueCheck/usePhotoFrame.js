@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useLayout } from '../../hooks/useLayout.js';
 
 /** A tall photo leaves this much of the window's height to the controls and the answer. */
@@ -8,5 +9,8 @@ export function usePhotoFrame(aspectRatio, { count = 1, gap = 0 } = {}) {
   const layout = useLayout();
   const maxWidth = (layout.contentWidth - gap * (count - 1)) / count;
   const width = Math.min(maxWidth, layout.height * MAX_HEIGHT_FRACTION * aspectRatio);
-  return { width: Math.max(1, Math.floor(width)), height: Math.max(1, Math.round(width / aspectRatio)) };
+  return useMemo(
+    () => ({ width: Math.max(1, Math.floor(width)), height: Math.max(1, Math.round(width / aspectRatio)) }),
+    [width, aspectRatio],
+  );
 }

@@ -153,3 +153,12 @@ test('any conversation gets a well-formed reply', async () => {
     { numRuns: 2000 },
   );
 });
+
+test('says first that a size given by a bed’s name is assumed', async () => {
+  const { text } = await askGuide(['How much backing do I need for my Wedding Queen?']);
+  expect(text).toMatch(/^I can’t see your quilt, so this is for a standard .*Queen, 90 × 95 in/);
+});
+
+test('does not correct "wedding" to "wadding"', async () => {
+  expect((await askGuide(['backing for my 60 x 80 wedding quilt'])).text).not.toContain('Batting');
+});

@@ -5,6 +5,7 @@ export const WRITTEN_ANSWER_QUESTIONS = [
   ['pattern says RST??', expectAnswer('abbreviations')],
   ['what does right sides together mean', expectAnswer('abbreviations')],
   ['how can I tell the right side of fabric', expectAnswer('abbreviations', 'right-side')],
+  ['What do I still need to buy?', expectAnswer('shopping-list')],
   ['are you an AI', expectAnswer('about-perle')],
   ['how do i put my fabrics in the stash', expectAnswer('add-fabric')],
   ['where do I log my fat quarters', expectAnswer('add-fabric')],

@@ -41,9 +41,14 @@ export const TERM_ANSWERS = [
   },
   {
     id: 'classic-blocks',
-    questions: ['What is a nine patch?', 'What is a log cabin block?', 'What is a common block size?'],
+    questions: [
+      'What is a nine patch?',
+      'What is a log cabin block?',
+      'What is a common block size?',
+      'How do I sew a sawtooth star or an Ohio star block?',
+    ],
     keywords: 'four patch rail fence pinwheel churn dash ohio sawtooth star traditional classic sampler',
-    text: 'A nine patch is squares in a 3 × 3 grid, a rail fence is strips side by side, a log cabin is strips around a center square, and a pinwheel is four half-square triangles. Blocks of 6, 9 and 12 in are common. A project’s quilt plan draws these and many stars, and works out the cutting.',
+    text: 'A nine patch is squares in a 3 × 3 grid, a rail fence is strips side by side, a log cabin is strips around a center square, and a pinwheel is four half-square triangles. A sawtooth star is a center square with four flying geese and four corner squares, sewn in three rows, and an Ohio star has four hourglass units in a nine patch. Blocks of 6, 9 and 12 in are common. A project’s quilt plan draws these and many stars, and gives the cutting and sewing steps.',
     link: LINKS.projects,
   },
   {

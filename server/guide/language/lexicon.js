@@ -175,7 +175,7 @@ export const QUALIFIER_WORDS = createWordSet(`
 export const EVERYDAY_WORDS = createWordSet(`
   baking banking bath bathing batter battery beating begging betting bidding boating bonding booking bored bother
   building cancer car cat flight hit invest lock male meeting metal model noodle passport price quit scandal seat sing
-  sitting smart sport spring stack stock trip
+  sitting smart sport spring stack stock trip wedding
 `);
 
 /** Words that are about quilting or the app wherever they appear. */

@@ -20,6 +20,17 @@ function formatInputs(leadIn, request, result) {
   return phrases.length > 0 && `${leadIn}: ${phrases.join('; ')}.`;
 }
 
+/** A size given only by a bed's name may not be the size of the user's quilt, so it is said first. */
+function describeAssumedSize({ assignments, measure }) {
+  const assignment = assignments.find(
+    ({ slot, mention }) => mention.kind === 'bed' && slot.field.projectProperty,
+  );
+  if (!assignment) return null;
+  const { name, sides } = assignment.mention;
+  const size = measure.formatSize(sides[0].value, sides[1].value);
+  return `I can’t see your quilt, so this is for a standard ${name}, ${size}. Tell me if yours differs.`;
+}
+
 function createLink({ calculator, inputs, measure }, settings) {
   const overrides = Object.keys(DEFAULT_SETTINGS)
     .filter(name => measure[name] !== settings[name])
@@ -88,6 +99,7 @@ async function answerRequest(request, settings) {
   const [lines, probeLines = lines] = results.map(candidate => describeResult(candidate, request, settings));
   return {
     text: joinParagraphs([
+      describeAssumedSize(request),
       lines.filter(line => probeLines.includes(line)).join('\n'),
       formatInputs('This is a suggestion, based on', request, result) || SUGGESTION_NOTE,
       request.measure.usableWidthIn > settings.usableWidthIn && SELVAGE_NOTE,

@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { ScreenErrorBoundary } from '../components/ScreenErrorBoundary.jsx';
 import { useColors } from '../hooks/useColors.js';
 import { useEntitlement } from '../hooks/useEntitlement.js';
+import { useFeedback } from '../hooks/useFeedback.js';
 import { useRecordStoreState } from '../hooks/useRecords.js';
 import { LaunchScreen, StorageErrorScreen } from './LaunchScreen.jsx';
 import { LOCKED_ROUTES, PUBLIC_ROUTES, SUBSCRIBER_ROUTES } from './routes.js';
@@ -19,6 +20,7 @@ const renderScreenLayout = ({ navigation, children }) => (
 
 export function RootNavigator({ linking }) {
   const { background } = useColors();
+  const { dismissStaleToast } = useFeedback();
   const storageStatus = useRecordStoreState(state => state.status);
   const entitlementStatus = useEntitlement().status;
   const theme = useMemo(
@@ -34,7 +36,12 @@ export function RootNavigator({ linking }) {
     ...PUBLIC_ROUTES,
   };
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+      onStateChange={dismissStaleToast}
+    >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
         {Object.entries(routes).map(([name, component]) => (
           <Stack.Screen key={name} name={name} component={component} />

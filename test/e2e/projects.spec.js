@@ -122,3 +122,10 @@ test('the buying unit is independent of the sewing unit', async ({ page }) => {
   await openCalculator(page, 'backing');
   await expect(getAnswer(page)).toContainText(/Buy 4\.6 m.*68 × 88 in/);
 });
+
+test('a toast with an action can be dismissed', async ({ page }) => {
+  await openCalculator(page, 'backing');
+  await getButton(page, 'Add to list').click();
+  await getButton(page, 'Dismiss').click();
+  await expect(getButton(page, 'View')).toHaveCount(0, { timeout: 2000 });
+});

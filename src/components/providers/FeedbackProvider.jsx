@@ -9,6 +9,8 @@ import { Text } from '../Text.jsx';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
+/** A toast this new belongs to the action that caused a navigation, and stays for the next screen. */
+const FRESH_TOAST_MS = 1500;
 const FOOTER_CLEARANCE = 76;
 
 export function FeedbackProvider({ children }) {
@@ -29,8 +31,10 @@ export function FeedbackProvider({ children }) {
       return Boolean(await showPrompt({ ...options, actions }));
     }
     const showToast = (message, action) =>
-      setToast(previous => ({ message, action, id: (previous?.id ?? 0) + 1 }));
-    return { showPrompt, confirmAction, showToast };
+      setToast(previous => ({ message, action, shownAt: Date.now(), id: (previous?.id ?? 0) + 1 }));
+    const dismissStaleToast = () =>
+      setToast(current => (current && Date.now() - current.shownAt < FRESH_TOAST_MS ? current : null));
+    return { showPrompt, confirmAction, showToast, dismissStaleToast };
   }, []);
 
   const [prompt] = prompts;
@@ -51,6 +55,9 @@ export function FeedbackProvider({ children }) {
           action={
             toast.action && { ...toast.action, labelStyle: styles.actionLabel, contentStyle: styles.action }
           }
+          onIconPress={toast.action && (() => setToast(null))}
+          iconAccessibilityLabel="Dismiss"
+          icon="close"
           wrapperStyle={styles.toastWrapper}
           style={styles.toast}
         >

@@ -2,6 +2,7 @@ import { useContext } from 'react';
 import { MAX_BACKUP_BYTES, MAX_BACKUP_GIGABYTES } from '../../constants/transferLimits.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { AppContext } from '../../hooks/useServices.js';
+import { writeLastBackupTime } from '../../utils/backup/backupHistory.js';
 import { discardCacheFile } from '../../utils/backup/exportFiles.js';
 import { formatDateTime } from './formatDateTime.js';
 import { RestoreComparison } from './RestoreComparison.jsx';
@@ -41,7 +42,7 @@ export function useRestoreBackup() {
   const showNotice = useNotice();
   const { runWithProgress, progressDialog } = useProgressDialog();
 
-  /** Resolves to whether the user confirmed and the restore succeeded. */
+  /** Resolves to the backup once it is restored, or to null if the user declines. */
   async function checkAndRestore(file, { title, confirmLabel }) {
     const { openBackup, restoreBackup } = await import('../../utils/backup/index.js');
     const backup = await runWithProgress('Checking the backup', monitor => openBackup(files, file, monitor));
@@ -52,15 +53,17 @@ export function useRestoreBackup() {
       content: <RestoreComparison current={await app.recordStore.captureRecords()} restored={backup} />,
     });
     if (isConfirmed) await runWithProgress('Restoring', monitor => restoreBackup(app, backup, monitor));
-    return isConfirmed;
+    return isConfirmed ? backup : null;
   }
 
   async function restoreFromFile() {
     const file = await sharing.pickFile({ maxByteCount: MAX_BACKUP_BYTES });
     if (!file) return;
     try {
-      if (await checkAndRestore(file, { title: 'Restore this backup?', confirmLabel: 'Restore' }))
-        showToast('Backup restored.');
+      const backup = await checkAndRestore(file, { title: 'Restore this backup?', confirmLabel: 'Restore' });
+      if (!backup) return;
+      await writeLastBackupTime(files, Date.parse(backup.createdAt));
+      showToast('Backup restored.');
     } finally {
       await discardCacheFile(files, file.uri);
     }

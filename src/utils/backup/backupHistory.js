@@ -8,8 +8,10 @@ const UNDO_COPY_NAME = /^before-restore-(\d+)-.+\.zip$/;
 export const createUndoCopyPath = clock =>
   `${HISTORY_DIRECTORY}/before-restore-${clock.getTime()}-${createId()}.zip`;
 
-export const writeLastBackupTime = ({ files, clock }) =>
-  files.writeTextFile(LAST_BACKUP_PATH, String(clock.getTime()));
+export const writeLastBackupTime = (files, time) =>
+  files
+    .writeTextFile(LAST_BACKUP_PATH, String(time))
+    .catch(error => console.warn(`Failed to write ${LAST_BACKUP_PATH}`, error));
 
 /** Resolves to `{ lastBackupTime, undoCopies: [{ path, time }] }`, newest first. Times are epoch milliseconds or null. */
 export async function readBackupHistory(files) {

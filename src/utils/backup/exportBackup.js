@@ -11,6 +11,6 @@ export async function exportBackup({ services, recordStore }, monitor) {
   );
   const isSaved = await saveCacheFile(services, { uri, name, mimeType: 'application/zip' });
   // The backup is saved whether or not its date can be recorded.
-  if (isSaved) await writeLastBackupTime(services).catch(() => {});
+  if (isSaved) await writeLastBackupTime(services.files, services.clock.getTime());
   return { isSaved, missingPhotoCount };
 }

@@ -67,6 +67,14 @@ export default [
     ignores: TEST_FILES,
     languageOptions: { globals: REACT_NATIVE_GLOBALS },
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name=/View$|Card$/]) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type=Literal])',
+          message: 'React Native renders a string only inside Text.',
+        },
+      ],
       'no-restricted-globals': ['error', { name: 'Intl', message: 'Hermes implements only part of Intl.' }],
       'no-restricted-properties': [
         'error',

@@ -73,7 +73,6 @@ export function Screen({
 
   const body = (
     <>
-      {' '}
       {isScrollable ? (
         <FormScrollView
           ref={scrollRef}

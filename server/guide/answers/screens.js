@@ -222,7 +222,6 @@ export const SCREEN_ANSWERS = [
       'Can I share my shopping list?',
       'How do I put yardage on my shopping list?',
       'Where is my list of what to buy?',
-      'What do I still need to buy?',
       'How do I put the fabric I need on a list?',
     ],
     keywords: 'item send text store remove edit delete',

@@ -34,6 +34,7 @@ export const STOP_WORDS = createWordSet(`
 
 /** Phrases that are read as one word, in the order that they are applied. */
 export const PHRASES = [
+  [/what (?:do i still (?:need|have)|is left) to buy/, 'where is my shopping list'],
   [/half ?squares?(?: triangles?)?|triangle squares?/, 'hst'],
   [/(?<!fat )quarter ?squares?(?: triangles?)?|hour ?glass(?:es)?/, 'qst'],
   [/squares? (?:in|within) (?:a )?squares?|economy blocks?|diamond in a square/, 'squareinsquare'],

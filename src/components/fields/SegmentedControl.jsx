@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING, TOUCH_TARGET } from '../../constants/theme.js';
 import { useColors } from '../../hooks/useColors.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { memoizeControl } from '../memoizeControl.jsx';
 import { Text } from '../Text.jsx';
 import { Touchable } from '../Touchable.jsx';
@@ -13,6 +14,7 @@ export const SegmentedControl = memoizeControl(function SegmentedControl({
   onChange,
 }) {
   const colors = useColors();
+  const minWidth = useLayout().isLargeText ? TOUCH_TARGET : `${96 / options.length}%`;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: colors.track }]}>
       {options.map(option => {
@@ -25,7 +27,7 @@ export const SegmentedControl = memoizeControl(function SegmentedControl({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              { minWidth: `${96 / options.length}%`, borderColor: colors.track },
+              { minWidth, borderColor: colors.track },
               isSelected && { backgroundColor: colors.thumb },
             ]}
           >

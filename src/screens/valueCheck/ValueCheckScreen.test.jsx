@@ -29,8 +29,8 @@ async function openPhoto() {
 test('a screen reader can adjust the slider', async () => {
   await openPhoto();
   fireEvent.press(screen.getByText('Slider'));
-  performAction(screen.getByRole('slider'), 'increment');
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 60 });
+  performAction(screen.getByRole('adjustable'), 'increment');
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 60 });
 });
 
 test('a screen reader can move a pin', async () => {

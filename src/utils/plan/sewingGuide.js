@@ -43,7 +43,7 @@ function listUnitSteps(quilt, measure) {
       `${formatCount(unit.count, name)}: ${describeFabrics(...pieceNames)}`,
       describeUnfinishedSize(unit.widthIn, unit.lengthIn, measure),
     );
-    return { ...step, instructions: isFirstOfType ? listInstructions(measure) : [] };
+    return isFirstOfType ? { ...step, instructions: listInstructions(measure) } : step;
   });
 }
 

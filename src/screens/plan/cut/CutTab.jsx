@@ -1,21 +1,17 @@
-import { memo, useCallback, useMemo, useState } from 'react';
-import { Card } from '../../../components/Card.jsx';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { LoadingState } from '../../../components/EmptyState.jsx';
 import { Section } from '../../../components/Section.jsx';
-import { Heading, Text } from '../../../components/Text.jsx';
-import { useRecord, useRecordStore } from '../../../hooks/useRecords.js';
+import { Text } from '../../../components/Text.jsx';
+import { useRecord } from '../../../hooks/useRecords.js';
 import { useMeasure } from '../../../hooks/useSettings.js';
 import { useSlicedTask } from '../../../hooks/useSlicedTask.js';
 import { useTransaction } from '../../../hooks/useTransaction.js';
 import { createCuttingGuide, describeCuttingRules } from '../../../utils/plan/cuttingGuide.js';
-import { createFinishingStage } from '../../../utils/plan/finishingGuide.js';
 import { setStepCompleted } from '../../../utils/plan/planChanges.js';
-import { createSewingGuide, describeSewingRules } from '../../../utils/plan/sewingGuide.js';
 import { FabricCutting } from './FabricCutting.jsx';
-import { StepChecklist } from './StepChecklist.jsx';
+import { SewingSteps } from './SewingSteps.jsx';
 
 export const CutTab = memo(function CutTab({ projectId, quilt, supplies }) {
-  const store = useRecordStore();
   const measure = useMeasure();
   const runTransaction = useTransaction();
   const completedKeys = useRecord('quiltPlans', projectId)?.completedStepKeys ?? [];
@@ -23,12 +19,8 @@ export const CutTab = memo(function CutTab({ projectId, quilt, supplies }) {
   const { result: cuttingGuide } = useSlicedTask(
     useCallback(() => createCuttingGuide(quilt, supplies, measure), [quilt, supplies, measure]),
   );
-  const sewingGuide = useMemo(() => createSewingGuide(quilt, measure), [quilt, measure]);
-  const finishingStage = useMemo(
-    () => createFinishingStage(store, { projectId, design: quilt.design }, measure),
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- `supplies` changes with the choices in `store`.
-    [store, projectId, quilt, measure, supplies],
-  );
+  // The sewing steps start below the viewport, so the cutting paints before they render.
+  const isSewingShown = useDeferredValue(true, false);
 
   function changeStep(stepKey, isCompleted) {
     runTransaction(transaction =>
@@ -58,19 +50,14 @@ export const CutTab = memo(function CutTab({ projectId, quilt, supplies }) {
           />
         ))}
       </Section>
-      <Section title="Sew it together">
-        <Text variant="caption" color="textMuted">
-          {describeSewingRules(measure)}
-        </Text>
-        {[...sewingGuide, finishingStage].map(({ title, steps }) => (
-          <Card key={title}>
-            <Heading level={3} variant="strong" color="primary">
-              {title}
-            </Heading>
-            <StepChecklist steps={steps} quilt={quilt} completedKeys={completedKeys} onChange={changeStep} />
-          </Card>
-        ))}
-      </Section>
+      {isSewingShown && (
+        <SewingSteps
+          projectId={projectId}
+          quilt={quilt}
+          completedKeys={completedKeys}
+          onStepChange={changeStep}
+        />
+      )}
     </>
   );
 });

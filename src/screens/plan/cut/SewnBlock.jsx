@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { PIXELS_PER_POINT } from '../../../constants/quiltPlan.js';
-import { SPACING } from '../../../constants/theme.js';
 import { createPaints } from '../../../utils/plan/picture/textures.js';
 import { getTileUri } from '../../../utils/plan/picture/tileImages.js';
 
@@ -18,4 +17,4 @@ export const SewnBlock = memo(function SewnBlock({ tile, quilt }) {
   return <Image aria-hidden source={{ uri }} style={styles.block} />;
 });
 
-const styles = StyleSheet.create({ block: { width: SIZE, height: SIZE, marginTop: SPACING.sm } });
+const styles = StyleSheet.create({ block: { width: SIZE, height: SIZE } });

@@ -6,20 +6,32 @@ import { Text } from '../../../components/Text.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { SewnBlock } from './SewnBlock.jsx';
 
-const Instructions = memo(function Instructions({ instructions, color }) {
-  return instructions.map((instruction, index) => (
-    <View key={index} style={styles.instruction}>
-      <Text color="textMuted" style={styles.number}>{`${index + 1}.`}</Text>
-      <Text color={color} style={styles.text}>
-        {instruction}
-      </Text>
+/** As wide as the checkbox of a CheckRow, so that instructions line up with its label. */
+const NUMBER_WIDTH = 28;
+
+const Instructions = memo(function Instructions({ instructions, tile, quilt, color }) {
+  return (
+    <View style={styles.instructions}>
+      {tile && (
+        <View style={styles.block}>
+          <SewnBlock tile={tile} quilt={quilt} />
+        </View>
+      )}
+      {instructions.map((instruction, index) => (
+        <View key={index} accessible style={styles.instruction}>
+          <Text color="textMuted" align="center" style={styles.number}>{`${index + 1}.`}</Text>
+          <Text color={color} style={styles.text}>
+            {instruction}
+          </Text>
+        </View>
+      ))}
     </View>
-  ));
+  );
 });
 
 /**
- * Each step is `{ key, text, detail?, instructions?, tile? }`. A `tile` is drawn in the fabrics of `quilt`.
- * Calls `onChange(key, isCompleted)`.
+ * Each step is `{ key, text, detail?, instructions?, tile? }`. A `tile` is drawn over the instructions, in the
+ * fabrics of `quilt`. Calls `onChange(key, isCompleted)`.
  */
 export function StepChecklist({ steps, quilt, completedKeys, onChange }) {
   return (
@@ -28,18 +40,21 @@ export function StepChecklist({ steps, quilt, completedKeys, onChange }) {
         const isCompleted = completedKeys.includes(key);
         const color = isCompleted ? 'textMuted' : 'text';
         return (
-          <CheckRow key={index} isChecked={isCompleted} onChange={isChecked => onChange(key, isChecked)}>
-            <Text variant={detail || instructions ? 'strong' : 'body'} color={color}>
-              {text}
-            </Text>
-            {detail ? (
-              <Text variant="caption" color="textMuted">
-                {detail}
+          <View key={index}>
+            <CheckRow isChecked={isCompleted} onChange={isChecked => onChange(key, isChecked)}>
+              <Text variant={detail || instructions ? 'strong' : 'body'} color={color}>
+                {text}
               </Text>
-            ) : null}
-            {tile && <SewnBlock tile={tile} quilt={quilt} />}
-            {instructions && <Instructions instructions={instructions} color={color} />}
-          </CheckRow>
+              {detail ? (
+                <Text variant="caption" color="textMuted">
+                  {detail}
+                </Text>
+              ) : null}
+            </CheckRow>
+            {instructions && (
+              <Instructions instructions={instructions} tile={tile} quilt={quilt} color={color} />
+            )}
+          </View>
         );
       })}
     </StitchedRows>
@@ -47,7 +62,9 @@ export function StepChecklist({ steps, quilt, completedKeys, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  instruction: { flexDirection: 'row', gap: SPACING.xs, marginTop: SPACING.sm },
-  number: { flexShrink: 0, minWidth: SPACING.lg },
+  instructions: { gap: SPACING.sm, paddingBottom: SPACING.md },
+  block: { marginLeft: NUMBER_WIDTH + SPACING.md },
+  instruction: { flexDirection: 'row', gap: SPACING.md },
+  number: { flexShrink: 0, minWidth: NUMBER_WIDTH },
   text: { flex: 1 },
 });

@@ -24,7 +24,7 @@ function BlockSample({ blockKey, arrangement }) {
 /** `item` is a key of BLOCKS, or null for no block. */
 export function BlockChoice({ item, ...props }) {
   return (
-    <PictureChoice label={BLOCKS[item]?.name ?? 'None'} {...props}>
+    <PictureChoice label={BLOCKS[item]?.name ?? 'None'} numberOfLines={3} {...props}>
       {item ? <BlockSample blockKey={item} /> : <IconTile icon="cancel" size={PICTURE_SIZE} />}
     </PictureChoice>
   );

@@ -23,7 +23,7 @@ import { createSewingGuide, describeSewingRules } from '../sewingGuide.js';
 import { createBlockDrawing, createQuiltDrawing, createSwatch, QUILT_JPEG_NAME } from './drawings.js';
 
 const COVER_HEIGHT = 330;
-const LAYOUT_HEIGHT = 260;
+const LAYOUT_HEIGHT = 340;
 const SWATCH_SIZE = 14;
 const AMOUNT_WIDTH = 84;
 const DIAGRAM_WIDTH = 280;

@@ -260,7 +260,7 @@ for (const colorScheme of ['light', 'dark']) {
       Size: 'Fit a bed',
       Layout: 'Arrangement',
       Borders: 'Border 1',
-      Fabrics: 'Your stash',
+      Fabrics: 'Mix several fabrics',
     };
     for (const [tool, text] of Object.entries(textsByTool)) {
       await getTool(page, tool).click();

@@ -6,6 +6,7 @@ import { useRecordStore } from '../../hooks/useRecords.js';
 import { useMeasure } from '../../hooks/useSettings.js';
 import { useStableCallback } from '../../hooks/useStableCallback.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
+import { yieldToEventLoop } from '../../utils/async/timing.js';
 import { getExampleInputs, getVisibleFields, validateFields } from '../../utils/fields/validateFields.js';
 import { getSavedChoices, saveChoices, selectValidChoices } from '../../utils/finishing/choices.js';
 import { SIZE_FIELDS } from '../../utils/finishing/fields.js';
@@ -73,9 +74,11 @@ export function useFinishForm(project) {
     runTransaction(transaction => refreshSourceItems(transaction, { source, entries, itemBaselines }));
   }
 
-  const setValues = useStableCallback(changedValues => {
+  const setValues = useStableCallback(async changedValues => {
     const nextEdits = { ...edits, ...changedValues };
     setEdits(nextEdits);
+    // Saving recalculates the listed amounts, which must not delay the tap's own render.
+    await yieldToEventLoop();
     if (project) saveProjectEdits(nextEdits);
     else updateTypedSizeItems(nextEdits);
   });

@@ -1,8 +1,9 @@
 import { formatSpacing } from '../finishing/battingAdvice.js';
 import { createSewingSteps } from '../finishing/backing/steps.js';
 import { describeLayout } from '../finishing/backing/wording.js';
-import { completeChoices, getSavedChoices } from '../finishing/choices.js';
+import { getSavedChoices } from '../finishing/choices.js';
 import { getChosenBacking, getChosenBatting } from '../finishing/finishPlan.js';
+import { createFinishInputs } from '../finishing/inputs.js';
 import { describeBiasMethod } from '../piecing/index.js';
 import { getSettings } from '../settings/settingsRecord.js';
 import { measureTop } from './quiltSize.js';
@@ -47,7 +48,7 @@ function createBindingStep({ bindingCalculatorKey, stripWidthIn }, measure) {
 export function createFinishingStage(records, { projectId, design }, measure) {
   const settings = getSettings(records);
   const { widthIn, lengthIn } = measureTop(design, measure);
-  const inputs = { ...completeChoices(getSavedChoices(records, projectId), settings), widthIn, lengthIn };
+  const inputs = createFinishInputs(getSavedChoices(records, projectId), { widthIn, lengthIn }, settings);
   return {
     title: 'Finishing',
     steps: [

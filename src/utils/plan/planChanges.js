@@ -1,6 +1,7 @@
 import { createFinishSource } from '../finishing/listEntries.js';
 import { updateProject } from '../projects/projectChanges.js';
 import { applyPendingChanges } from '../shopping/applyPendingChanges.js';
+import { includeFinishingUpdates } from '../shopping/refreshListedItems.js';
 import { listSourceItems, syncSourceItems } from '../shopping/syncSourceItems.js';
 import { deleteRecord, putRecord } from '../storage/changes.js';
 import { isSameDesign } from './designEdits.js';
@@ -35,10 +36,13 @@ export function savePlan(transaction, { projectId, design, ...values }, measure)
 }
 
 export function setStepCompleted(transaction, { projectId, design, stepKey, isCompleted }, measure) {
-  const savedKeys = transaction.getRecord('quiltPlans', projectId)?.completedStepKeys ?? [];
+  const savedPlan = transaction.getRecord('quiltPlans', projectId);
+  const savedKeys = savedPlan?.completedStepKeys ?? [];
   const otherKeys = savedKeys.filter(key => key !== stepKey);
   const completedStepKeys = isCompleted ? [...otherKeys, stepKey] : otherKeys;
-  return savePlan(transaction, { projectId, design, completedStepKeys }, measure);
+  const changes = savePlan(transaction, { projectId, design, completedStepKeys }, measure);
+  // The first save of a design can resize the project.
+  return savedPlan ? changes : includeFinishingUpdates(transaction, changes, { projectId });
 }
 
 /**

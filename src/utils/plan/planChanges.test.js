@@ -9,12 +9,13 @@ import {
 import { createFabric, createYardage, IMPERIAL } from '../../../test/support/stashFixtures.js';
 import { SOLIDS } from '../../constants/quiltPlan.js';
 import { runToCompletion } from '../async/slices.js';
+import { clearBoughtItems } from '../shopping/clearItems.js';
 import { markItemBought, movePurchaseToStash } from '../shopping/purchaseChanges.js';
 import { syncSourceItems } from '../shopping/syncSourceItems.js';
 import { deleteFabric, saveFabric } from '../stash/fabricChanges.js';
 import { createCuttingGuide } from './cuttingGuide.js';
 import { describeAmounts } from './describeSupplies.js';
-import { removePlan, savePlan, updateListedItems } from './planChanges.js';
+import { removePlan, savePlan, setStepCompleted, updateListedItems } from './planChanges.js';
 import { createListRequests } from './planEntries.js';
 import { createStashChoice } from './planFabrics.js';
 import { isListCurrent, listSupplies } from './planSupplies.js';
@@ -59,6 +60,35 @@ test('the project takes the size of the bordered top', async () => {
   expect(store.getRecord('projects', BABY_STARS.id)).toMatchObject({
     finishedWidthIn: 96,
     finishedLengthIn: 96,
+  });
+});
+
+test('ticking a step of an unsaved design resizes a listed back', async () => {
+  const store = await createPlanStore();
+  await store.commit(syncSourceItems, createListRequests(store, createPlan(BABY_EDIT), IMPERIAL).finishing);
+  const widerPlan = createPlan({ ...BABY_EDIT, across: 12 });
+  await store.commit(setStepCompleted, { ...widerPlan, stepKey: 'step', isCompleted: true }, IMPERIAL);
+  expect(findItem(store, 'Backing').need.lengthIn).toBe(112);
+});
+
+describe('fat quarters that were bought and cleared from the list', () => {
+  const edit = { ...BABY_EDIT, buysFatQuarters: true };
+
+  async function createClearedPlan() {
+    const store = await createListedPlan(edit);
+    const { id } = findItem(store, 'Indigo');
+    await store.commit(markItemBought, id);
+    await store.commit(clearBoughtItems, [id]);
+    return store;
+  }
+
+  test('stay bought', async () => {
+    expect(getAmounts(await createClearedPlan(), edit).Indigo.toBuy).toBe('Bought');
+  });
+
+  test('keep their cutting steps', async () => {
+    const listSteps = store => listCuttingSections(store, edit).flatMap(section => section.steps);
+    expect(listSteps(await createClearedPlan())).toEqual(listSteps(await createListedPlan(edit)));
   });
 });
 

@@ -19,7 +19,7 @@ export function createStripes(groundColor, stripeColor, { period = 52, stripeWid
 }
 
 /** `colors` are those of the ground, a band, and two crossed bands. */
-export function createGingham(colors, { bandWidth = 24 } = {}) {
+function createGingham(colors, { bandWidth = 24 } = {}) {
   const shades = colors.map(parseHexColor);
   return (x, y) => shades[(Math.floor(x / bandWidth) % 2) + (Math.floor(y / bandWidth) % 2)];
 }

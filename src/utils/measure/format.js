@@ -6,7 +6,7 @@ export function formatDecimal(value, maxDecimals = 2) {
 }
 
 /** Formats a multiple of ⅛ as on a ruler (3⅞), and any other value as a decimal. */
-export function formatFraction(value) {
+function formatFraction(value) {
   const eighths = Math.round(value * 8);
   if (Math.abs(value * 8 - eighths) > 1e-5) return formatDecimal(value, Number.isInteger(value * 16) ? 4 : 2);
   const whole = Math.floor(eighths / 8);

@@ -1,7 +1,7 @@
 // Lightness is CIE L*, from 0 (black) to 100 (white). An `rgb` is `[red, green, blue]` in sRGB, 0 to 255.
 
-export const DARK_BELOW = 45;
-export const LIGHT_ABOVE = 65;
+const DARK_BELOW = 45;
+const LIGHT_ABOVE = 65;
 export const BLEND_GAP = 10;
 export const SUBTLE_GAP = 20;
 

@@ -1,11 +1,10 @@
 import { COLOR_FAMILIES, NEIGHBORING_COLORS } from '../../constants/fabrics.js';
-import { isAtMost, sumValues } from '../measure/index.js';
-import { getEquivalentLengthIn } from '../stash/fabricAmount.js';
+import { sumValues } from '../measure/index.js';
 import { createTextKey, getFabricKeys, normalizeSearchText } from '../stash/fabricKeys.js';
 import { allocateSupply } from './allocateSupply.js';
 import { dependsOnFabric, getOpenDemand } from './coverage.js';
-import { getPiecesArea, isFabricItem, listPieces, planShortfall } from './demand.js';
-import { planPurchase } from './planPurchase.js';
+import { getPiecesArea, isFabricItem, listPieces } from './demand.js';
+import { createSavingCheck } from './savingCheck.js';
 import { createFabricSupply } from './supply.js';
 
 /** The item's color family, or else the first one that its description names, or null. */
@@ -37,24 +36,6 @@ function createScorer(item) {
       fabric.cutType === item.cutType,
     ];
     return criteria.reduce((score, isMet) => 2 * score + Number(isMet), 0);
-  };
-}
-
-/** Returns a function that tells whether a shortfall of allocateSupply is a smaller purchase than `item` is now. */
-function createSavingCheck(item, settings) {
-  const getPurchaseLengthIn = shortfall =>
-    getEquivalentLengthIn(planPurchase({ ...item, shortfall }, settings));
-  const currentIn = getPurchaseLengthIn(item.shortfall);
-  // planShortfall is slow, and many fabrics leave the same pieces.
-  const resultsByKey = new Map();
-  return shortfall => {
-    const key = [
-      shortfall.amountYards,
-      ...listPieces(shortfall.need).map(piece => [piece.widthIn, piece.lengthIn, piece.count]),
-    ].join(':');
-    if (!resultsByKey.has(key))
-      resultsByKey.set(key, !isAtMost(currentIn, getPurchaseLengthIn(planShortfall(shortfall, settings))));
-    return resultsByKey.get(key);
   };
 }
 

@@ -8,6 +8,7 @@ import {
   IMPERIAL,
 } from '../../../test/support/stashFixtures.js';
 import { runToCompletion } from '../async/slices.js';
+import { createPiecesNeed } from '../needs/fabricNeed.js';
 import { describeMatch } from './describeMatch.js';
 import { findStashMatches } from './stashMatches.js';
 import { groupReservationsByFabric } from './supply.js';
@@ -82,4 +83,17 @@ test.each([
   const fabrics = [createFabric('dot', { quantity: 3 })];
   const { completeTexts } = await findMatches({ need: createSquaresNeed(count) }, fabrics, [otherItem]);
   expect(completeTexts).toEqual([expected]);
+});
+
+test('for pieces in several sizes, only the fabric that reduces the purchase is suggested', async () => {
+  const pieces = [
+    { widthIn: 5, lengthIn: 5, count: 24 },
+    { widthIn: 10, lengthIn: 10, count: 8 },
+  ];
+  const need = createPiecesNeed({ role: 'Pieces', pieces, fabricWidthIn: 40 });
+  const fabrics = [
+    createFabric('charm', { cutType: 'charm', widthIn: 5, lengthIn: 5 }),
+    createYardage('stripe', 20),
+  ];
+  expect((await findMatches({ need }, fabrics)).partialTexts).toEqual([expect.stringContaining('Buy ½ yd')]);
 });

@@ -225,7 +225,7 @@ export const SCREEN_ANSWERS = [
       'How do I put the fabric I need on a list?',
     ],
     keywords: 'item send text store remove edit delete',
-    text: 'Tap Add to list under a calculator’s answer, or Add item in the Shopping List. Tick an item when it’s bought, or edit it to change or delete it. The list works with no signal, and Share list sends it as text.',
+    text: 'Tap Add to list under a calculator’s answer, or Add item in the Shopping List. Tick an item when it’s bought, or tap its pencil to change or delete it. The list works with no signal, and Share list sends it as text.',
     link: LINKS.shoppingList,
   },
   {

@@ -1,3 +1,5 @@
+import { isItemCleared } from '../shopping/clearItems.js';
+
 /** Counts what a quilter would recognize in `records`, which is anything with `listRecords`. */
 export function countContents(records) {
   const countRecords = collection => records.listRecords(collection).length;
@@ -10,7 +12,10 @@ export function countContents(records) {
     },
     { noun: 'value check', count: countRecords('valueChecks') },
     { noun: 'calculation', count: countRecords('calculations') },
-    { noun: 'list item', count: countRecords('shoppingItems') },
+    {
+      noun: 'list item',
+      count: records.listRecords('shoppingItems').filter(item => !isItemCleared(item)).length,
+    },
     { noun: 'chat message', count: countRecords('chatMessages') },
   ];
 }

@@ -46,7 +46,7 @@ body {
 /* A covered screen keeps its layout, as on a phone. With no size, a FlashList mounts every row. */
 #app [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
 }
 
 #dev-controls {

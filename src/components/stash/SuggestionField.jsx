@@ -1,20 +1,26 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme.js';
 import { useDesignerLines } from '../../hooks/useFabrics.js';
 import { filterTexts } from '../../utils/stash/queryFabrics.js';
 import { Chip, ChipRow } from '../Chip.jsx';
 import { TextField } from '../fields/TextField.jsx';
+import { memoizeControl } from '../memoizeControl.jsx';
 
 const MAX_SUGGESTIONS = 3;
 
 /** A TextField that offers those of `suggestions` that contain what is typed. */
-export function SuggestionField({ suggestions, value, onChangeText, ...props }) {
+export const SuggestionField = memoizeControl(function SuggestionField({
+  suggestions,
+  value,
+  onChangeText,
+  ...props
+}) {
   const [isSuggesting, setIsSuggesting] = useState(false);
-  const matches =
-    isSuggesting && value.trim()
-      ? filterTexts(suggestions, value, MAX_SUGGESTIONS).filter(text => text !== value)
-      : [];
+  const query = useDeferredValue(isSuggesting ? value : '');
+  const matches = query.trim()
+    ? filterTexts(suggestions, query, MAX_SUGGESTIONS).filter(text => text !== query)
+    : [];
 
   function changeText(text, isTyped) {
     setIsSuggesting(isTyped);
@@ -39,7 +45,7 @@ export function SuggestionField({ suggestions, value, onChangeText, ...props }) 
       )}
     </View>
   );
-}
+});
 
 export function DesignerLineField(props) {
   return (

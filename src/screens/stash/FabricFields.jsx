@@ -13,6 +13,8 @@ import { getCutValues, getSizeFields, NO_PHOTO, QUANTITY_FIELD } from '../../uti
 import { FabricPhotoField } from './FabricPhotoField.jsx';
 import { ProjectLinks } from './ProjectLinks.jsx';
 
+const CUT_OPTIONS = createOptions(CUT_TYPES);
+
 /** `form` comes from useFabricForm. */
 export function FabricFields({ form }) {
   const { values, errors, measure, updateValues, chooseColor } = form;
@@ -40,12 +42,7 @@ export function FabricFields({ form }) {
       <ColorFamilyField value={values.colorFamily} error={errors.colorFamily} onChange={chooseColorFamily} />
       <ValueField value={values.value} onChange={value => chooseColor({ value })} />
       <FieldRow>
-        <SelectField
-          label="Cut"
-          options={createOptions(CUT_TYPES)}
-          value={values.cutType}
-          onChange={changeCutType}
-        />
+        <SelectField label="Cut" options={CUT_OPTIONS} value={values.cutType} onChange={changeCutType} />
         <DeclaredFields fields={[QUANTITY_FIELD]} {...numberProps} />
       </FieldRow>
       <DeclaredFields fields={getSizeFields(values.cutType)} {...numberProps} />

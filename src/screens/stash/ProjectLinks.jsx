@@ -1,11 +1,12 @@
 import { Chip, ChipRow } from '../../components/Chip.jsx';
 import { LabeledControl } from '../../components/fields/FieldFrame.jsx';
+import { memoizeControl } from '../../components/memoizeControl.jsx';
 import { useProjects } from '../../hooks/useRecords.js';
 
 const MAX_SUGGESTED_PROJECTS = 6;
 
 /** Chips for the latest unfinished projects and those in `projectIds`. `onChange` receives `(projectId, isLinked)`. */
-export function ProjectLinks({ projectIds, onChange }) {
+export const ProjectLinks = memoizeControl(function ProjectLinks({ projectIds, onChange }) {
   const allProjects = useProjects();
   const suggested = allProjects
     .filter(({ status }) => status !== 'finished')
@@ -33,4 +34,4 @@ export function ProjectLinks({ projectIds, onChange }) {
       </ChipRow>
     </LabeledControl>
   );
-}
+});

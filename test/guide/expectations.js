@@ -9,10 +9,12 @@ function assertContains(actual, expected, path) {
   if (typeof expected === 'number') {
     assert.ok(Math.abs(actual - expected) < TOLERANCE, `${path} is ${actual}, expected ${expected}`);
   } else if (typeof expected === 'object') {
-    if (Array.isArray(expected))
-      {assert.equal(actual?.length, expected.length, `${path} has the wrong length`);}
-    for (const [key, value] of Object.entries(expected))
-      {assertContains(actual?.[key], value, `${path}.${key}`);}
+    if (Array.isArray(expected)) {
+      assert.equal(actual?.length, expected.length, `${path} has the wrong length`);
+    }
+    for (const [key, value] of Object.entries(expected)) {
+      assertContains(actual?.[key], value, `${path}.${key}`);
+    }
   } else {
     assert.equal(actual, expected, `${path} is ${actual}, expected ${expected}`);
   }

@@ -18,9 +18,11 @@ export function AskPerleCard({ onPress }) {
         <Text variant="title" color="onHero">
           Ask Perle
         </Text>
-        <Text variant={isCompact ? 'caption' : 'body'} color="onHero">
-          Quilt math, fabric choices, or how to use the app
-        </Text>
+        {!isLargeText && (
+          <Text variant={isCompact ? 'caption' : 'body'} color="onHero">
+            Quilt math, fabric choices, or how to use the app
+          </Text>
+        )}
       </View>
       {!isCompact && <Icon name="chevron-right" color="onHero" />}
     </HeroCard>

@@ -46,7 +46,8 @@ test('a saved calculation reopens with its inputs', async ({ page }) => {
 
 test('a fraction key completes the typed number', async ({ page }) => {
   await page.goto('/project-editor');
-  await getField(page, 'Finished width').fill('36');
+  await getField(page, 'Finished width').click({ delay: 100 });
+  await page.keyboard.type('36');
   await getButton(page, '⅞').click();
   await expect(getField(page, 'Finished width')).toHaveValue('36⅞');
 });

@@ -1,4 +1,4 @@
-import { startTransition, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_TARGET } from '../../constants/theme.js';
 import { useLayout } from '../../hooks/useLayout.js';
@@ -108,9 +108,7 @@ export function ListField({ field, rows, error, measure, onChange }) {
           variant="text"
           icon="plus"
           label={`Add a ${field.itemLabel.toLowerCase()}`}
-          onPress={() =>
-            startTransition(() => onChange([...rows, getExampleInputs(field.itemFields, measure.units)]))
-          }
+          onPress={() => onChange([...rows, getExampleInputs(field.itemFields, measure.units)])}
           style={styles.addButton}
         />
       ) : (

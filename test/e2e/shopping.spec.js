@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { storeScreenData } from '../support/screenData.js';
 import {
   expect,
   getButton,
@@ -155,4 +156,13 @@ test('a calculator raises the duplicate prompt, and Cancel lists nothing', async
   await getButton(getDuplicatePrompt(page), 'Cancel').click();
   await page.goto('/shopping-list');
   await expect(page.getByRole('heading', { name: 'Nothing to buy' })).toBeVisible();
+});
+
+test('a list with many projects is filtered through a dialog', async ({ page }) => {
+  await startTrial(page);
+  await storeScreenData(page, { fabricCount: 0, projectCount: 9, messageCount: 0 });
+  await page.goto('/shopping-list');
+  await getButton(page, 'Project').click();
+  await getRadio(page, 'Quilt 3').click();
+  await expect(page.getByTestId('list-total')).toContainText('for Quilt 3');
 });

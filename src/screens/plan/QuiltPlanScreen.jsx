@@ -2,12 +2,15 @@ import { useEffect, useState } from 'react';
 import { EmptyState, LoadingState } from '../../components/EmptyState.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { useRecord, useRecordStoreState } from '../../hooks/useRecords.js';
+import { yieldToEventLoop } from '../../utils/async/timing.js';
 
 /** The editor imports the image codecs, so it is loaded on first use. Returns undefined until then. */
 function usePlanEditor() {
   const [{ PlanEditor, error }, setOutcome] = useState({});
   useEffect(() => {
-    import('./PlanEditor.jsx').then(setOutcome, loadError => setOutcome({ error: loadError }));
+    yieldToEventLoop()
+      .then(() => import('./PlanEditor.jsx'))
+      .then(setOutcome, loadError => setOutcome({ error: loadError }));
   }, []);
   if (error) throw error;
   return PlanEditor;

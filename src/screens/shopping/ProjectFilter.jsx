@@ -1,12 +1,15 @@
 import { useRef } from 'react';
 import { View } from 'react-native';
-import { Chip } from '../../components/Chip.jsx';
-import { ChipScroller } from '../../components/stash/FilterChip.jsx';
+import { Chip, ChipRow } from '../../components/Chip.jsx';
+import { ChipScroller, FilterChip } from '../../components/stash/FilterChip.jsx';
 import { SPACING } from '../../constants/theme.js';
 import { useLayout } from '../../hooks/useLayout.js';
 
-/** Selects one of `projects`, or null for all. The selected chip is scrolled inside the page margins. */
-export function ProjectFilter({ projects, value, onChange }) {
+/** More projects than this are quicker to find in a searchable dialog than in a row. */
+const MAX_CHIP_COUNT = 8;
+
+/** The selected chip is scrolled inside the page margins. */
+function ProjectChips({ projects, value, onChange }) {
   const { contentWidth } = useLayout();
   const scrollerRef = useRef(null);
   const layoutsByIdRef = useRef(new Map());
@@ -40,5 +43,16 @@ export function ProjectFilter({ projects, value, onChange }) {
         </View>
       ))}
     </ChipScroller>
+  );
+}
+
+/** Selects one of `projects`, or null for all. */
+export function ProjectFilter({ projects, ...selection }) {
+  if (projects.length <= MAX_CHIP_COUNT) return <ProjectChips projects={projects} {...selection} />;
+  const options = projects.map(({ id, name }) => ({ value: id, label: name }));
+  return (
+    <ChipRow>
+      <FilterChip label="Project" options={options} {...selection} />
+    </ChipRow>
   );
 }

@@ -4,7 +4,7 @@ import { calculate } from '../../src/utils/calculators/index.js';
 import { createProject } from '../../src/utils/projects/projectChanges.js';
 import { syncSourceItems } from '../../src/utils/shopping/syncSourceItems.js';
 import { putRecord } from '../../src/utils/storage/changes.js';
-import { createTestStore } from '../../test/support/createTestStore.js';
+import { createTestStore } from './createTestStore.js';
 
 /** Each project has a back and a binding on the shopping list. */
 export const USUAL_COUNTS = { fabricCount: 500, projectCount: 10, messageCount: 20 };

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING, TOUCH_TARGET } from '../../constants/theme.js';
 import { useLayout } from '../../hooks/useLayout.js';
@@ -74,6 +74,8 @@ const Row = memoizeControl(function Row({ field, row, index, measure, isRemovabl
 export function ListField({ field, rows, error, measure, onChange }) {
   // A removal remounts the rows, since each keeps the text typed at its index.
   const [removalCount, setRemovalCount] = useState(0);
+  // An added row counts at once, and its fields mount after the tap has painted.
+  const mountedCount = useDeferredValue(rows.length);
 
   const replaceRow = (rowIndex, nextRow) =>
     onChange(rows.map((row, index) => (index === rowIndex ? nextRow : row)));
@@ -90,7 +92,7 @@ export function ListField({ field, rows, error, measure, onChange }) {
       <Text variant="caption" color="textMuted">
         {field.label}
       </Text>
-      {rows.map((row, index) => (
+      {rows.slice(0, mountedCount).map((row, index) => (
         <Row
           key={`${removalCount}-${index}`}
           field={field}

@@ -164,5 +164,5 @@ test('a list with many projects is filtered through a dialog', async ({ page }) 
   await page.goto('/shopping-list');
   await getButton(page, 'Project').click();
   await getRadio(page, 'Quilt 3').click();
-  await expect(page.getByTestId('list-total')).toContainText('for Quilt 3');
+  await expect(page.getByTestId('list-total')).toHaveText(/^Buy 5 yd\s*2 items$/);
 });

@@ -202,8 +202,9 @@ export const SUFFICIENCY_CHECKS = {
 
   binding_bias(inputs, { needs }, { seamAllowanceIn }) {
     const [{ widthIn, lengthIn }] = getFirstPieces(needs);
-    const rowCount = Math.floor(lengthIn / Math.SQRT2 / inputs.stripWidthIn);
-    expectAtLeast(rowCount * (widthIn - 4 * seamAllowanceIn) * Math.SQRT2, getRequiredBinding(inputs));
+    const [tubeWidthIn, tubeLengthIn] = [widthIn, lengthIn].map(sideIn => sideIn - 2 * seamAllowanceIn);
+    const rowCount = Math.floor(tubeLengthIn / Math.SQRT2 / inputs.stripWidthIn);
+    expectAtLeast(rowCount * tubeWidthIn * Math.SQRT2, getRequiredBinding(inputs));
   },
 
   batting({ widthIn, lengthIn, overhangIn }, { needs: [need] }) {

@@ -6,10 +6,14 @@ import { createBindingLengthStep, getBindingLengthIn } from './bindingLength.js'
 import { BINDING_STRIP_FIELD, PIECING_SETTING_NAMES, QUILT_SIZE_FIELDS } from './commonFields.js';
 import { createBiasBindingDiagrams } from './diagrams/bindingDiagrams.js';
 
-/** What the continuous method yields from `widthIn` × `lengthIn`: whole rows only, less its two seams. */
+/**
+ * What the continuous method yields from `widthIn` × `lengthIn`, in whole rows. The first seam shortens the edge along
+ * which the rows are marked. Each row loses the tube's seam, and as much again toward the strip's pointed ends.
+ */
 function getBiasYield({ widthIn, lengthIn }, stripWidthIn, measure) {
-  const rowCount = floorCount(lengthIn / Math.SQRT2 / stripWidthIn);
-  const rowLengthIn = (widthIn - 2 * getAllowanceIn('patch', measure)) * Math.SQRT2;
+  const seamLossIn = getAllowanceIn('patch', measure);
+  const rowCount = floorCount((lengthIn - seamLossIn) / Math.SQRT2 / stripWidthIn);
+  const rowLengthIn = (widthIn - 2 * seamLossIn) * Math.SQRT2;
   return { rowCount, yieldIn: rowCount * rowLengthIn };
 }
 

@@ -199,9 +199,13 @@ describe('binding and batting', () => {
     expect(getValues('binding_bias')).toMatchObject({ squareIn: 28, cutSquareIn: 29 });
   });
 
+  test('the first seam of a 32 in bias square costs its ninth row, so a 90 × 95 quilt takes 33 in', () => {
+    expect(getValues('binding_bias', { widthIn: 90, lengthIn: 95 }).cutSquareIn).toBe(33);
+  });
+
   test('a bias square past the usable width becomes a full-width rectangle', () => {
     const [need] = calculate('binding_bias', {}, { usableWidthIn: 21 }).needs;
-    expect(need.pieces).toEqual([{ widthIn: 21, lengthIn: 39, count: 1 }]);
+    expect(need.pieces).toEqual([{ widthIn: 21, lengthIn: 40, count: 1 }]);
   });
 
   test.each([

@@ -36,7 +36,7 @@ export const SQUARE_IN_SQUARE_METHOD =
 /** The two stages of making continuous bias strip from a square or rectangle. */
 export function describeBiasMethod(stripWidthIn, measure) {
   return {
-    marking: `Cut at 45° from one corner, and sew the triangle to the opposite edge with a ${formatSeam(measure)} seam. Mark lines ${measure.formatLength(stripWidthIn)} apart, parallel to the bias edges.`,
+    marking: `Cut at 45° from one corner, and sew the triangle to the opposite edge with a ${formatSeam(measure)} seam. Mark lines ${measure.formatLength(stripWidthIn)} apart, parallel to the bias edges, and cut off any narrower last row.`,
     cutting: 'Sew the straight edges into a tube, offset by one row, and cut along the line',
   };
 }

@@ -1,17 +1,27 @@
-import { SEWING_UNIT } from '../../constants/units.js';
-import { formatCount, formatInUnit } from '../measure/index.js';
+import { formatCount, formatSewingNumber } from '../measure/index.js';
 import { getAllowanceIn } from '../piecing/index.js';
 
 /** For example "4 in finished + ⅞ in for seams + ⅛ in to trim". */
-export function describeAllowance({ finishedIn, shape, trimIn = 0 }, measure) {
+export function describeAllowanceSum({ finishedIn, shape, trimIn = 0 }, measure) {
   const { formatLength } = measure;
   const sum = `${formatLength(finishedIn)} finished + ${formatLength(getAllowanceIn(shape, measure))} for seams`;
   return trimIn > 0 ? `${sum} + ${formatLength(trimIn)} to trim` : sum;
 }
 
+/** ", rounded up" when the size to cut reads larger than `exactIn`, or else an empty string. */
+export function describeRounding(exactIn, { formatLength, roundCutSize }) {
+  return formatLength(exactIn) === formatLength(roundCutSize(exactIn)) ? '' : ', rounded up';
+}
+
+/** describeAllowanceSum, for a sum that is the size to cut. */
+export function describeAllowance({ finishedIn, shape, trimIn = 0 }, measure) {
+  const exactIn = finishedIn + getAllowanceIn(shape, measure) + trimIn;
+  return describeAllowanceSum({ finishedIn, shape, trimIn }, measure) + describeRounding(exactIn, measure);
+}
+
 /** For example "7¼ and 3⅞ in". */
 export function describeLengthPair(firstIn, secondIn, measure) {
-  return `${formatInUnit(firstIn, SEWING_UNIT[measure.units])} and ${measure.formatLength(secondIn)}`;
+  return `${formatSewingNumber(firstIn, measure.units)} and ${measure.formatLength(secondIn)}`;
 }
 
 /** For example "24 units" or "23 units, with 1 spare". */

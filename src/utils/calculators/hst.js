@@ -7,19 +7,27 @@ import {
   TRIM_IN,
 } from '../piecing/index.js';
 import { defineCountField, FINISHED_SIZE_FIELD, PIECING_SETTING_NAMES, TRIM_FIELD } from './commonFields.js';
-import { createUnfinishedSizeStep, describeAllowance, describeUnitCount } from './commonSteps.js';
+import {
+  createUnfinishedSizeStep,
+  describeAllowance,
+  describeAllowanceSum,
+  describeRounding,
+  describeUnitCount,
+} from './commonSteps.js';
 import { createHalfSquareDiagrams, DARK_TONE, LIGHT_TONE } from './diagrams/unitDiagrams.js';
 import { planFabrics } from './fabricResults.js';
 
 function describeFormula({ finishedIn, atATime, trim }, measure) {
   if (atATime === 4) {
-    const unfinished = describeAllowance({ finishedIn, shape: 'patch' }, measure);
+    const unfinished = describeAllowanceSum({ finishedIn, shape: 'patch' }, measure);
     const formula = `(${unfinished}) × √2 + ${measure.formatLength(getAllowanceIn('patch', measure))}`;
     return `${formula}${trim ? ` + ${measure.formatLength(TRIM_IN)} to trim` : ''}, rounded up`;
   }
   const trimIn = trim ? HALF_SQUARE_TRIM_IN : 0;
-  const formula = describeAllowance({ finishedIn, shape: 'halfSquare', trimIn }, measure);
-  return atATime === 8 ? `2 × (${formula})` : formula;
+  const terms = { finishedIn, shape: 'halfSquare', trimIn };
+  if (atATime === 2) return describeAllowance(terms, measure);
+  const exactIn = 2 * (finishedIn + getAllowanceIn('halfSquare', measure) + trimIn);
+  return `2 × (${describeAllowanceSum(terms, measure)})${describeRounding(exactIn, measure)}`;
 }
 
 function describeMethod(atATime, measure) {

@@ -3,6 +3,7 @@ import { createOptions } from '../fields/options.js';
 import { isAtMost } from '../measure/index.js';
 import { getAllowanceIn, getCutSizeIn } from '../piecing/index.js';
 import { defineExample } from './commonFields.js';
+import { describeRounding } from './commonSteps.js';
 
 const SHAPES = {
   square: { label: 'Square', allowance: 'patch', side: 'Each side' },
@@ -155,8 +156,13 @@ export const seamAllowance = {
     const [cut, finished] = [cutSizes, finishedSizes].map(sizes =>
       sizes.length === 1 ? formatLength(sizes[0]) : measure.formatSize(...sizes),
     );
+    const rounding =
+      givenSizes.map(sizeIn => describeRounding(sizeIn + allowanceIn, measure)).find(Boolean) ?? '';
     const sumStep = isToCut
-      ? { text: `${side}, ${finished} finished + ${formatLength(allowanceIn)}`, result: `cut ${cut}` }
+      ? {
+          text: `${side}, ${finished} finished + ${formatLength(allowanceIn)}${rounding}`,
+          result: `cut ${cut}`,
+        }
       : { text: `${side}, ${cut} cut − ${formatLength(allowanceIn)}`, result: `${finished} finished` };
 
     return {

@@ -4,6 +4,13 @@ const CM = 1 / 2.54;
 const getValues = (...parameters) => calculate(...parameters).values;
 
 describe('triangles and blocks', () => {
+  test('a step says when its sum was rounded up', () => {
+    expect(calculate('hst', { finishedIn: 10 * CM }, { units: 'metric' }).steps[0]).toEqual({
+      text: '10 cm finished + 2.2 cm for seams, rounded up',
+      result: 'cut 12.3 cm',
+    });
+  });
+
   test.each([
     [2, false, 3.875],
     [2, true, 4],

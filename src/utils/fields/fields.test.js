@@ -1,6 +1,7 @@
 import fc from 'fast-check';
+import { createMeasureContext } from '../measure/index.js';
 import { formatMoney, parseMoney } from './money.js';
-import { applyFieldDefaults, getExampleInputs } from './validateFields.js';
+import { applyFieldDefaults, getExampleInputs, validateField } from './validateFields.js';
 
 describe('parseMoney', () => {
   test.each([
@@ -50,4 +51,12 @@ describe('field defaults', () => {
   test('a metric form opens with the metric example', () => {
     expect(getExampleInputs([sizeField], 'metric')).toEqual({ sizeIn: 10 / 2.54 });
   });
+});
+
+test.each([
+  [0.5, 'Must be at least 2 cm'],
+  [13, 'Must be 30.4 cm or less'],
+])('the metric error for %d in names a bound that is accepted', (inches, expected) => {
+  const field = { type: 'length', min: 0.75, max: 12 };
+  expect(validateField(field, inches, createMeasureContext({ units: 'metric' }))).toBe(expected);
 });

@@ -1,5 +1,5 @@
 import { MAX_DIMENSION_IN } from '../../constants/limits.js';
-import { formatDecimal, isAtMost } from '../measure/index.js';
+import { formatDecimal, isAtMost, roundSizeDown } from '../measure/index.js';
 import { formatAmount } from './money.js';
 
 /*
@@ -22,12 +22,19 @@ import { formatAmount } from './money.js';
  *                     and has no value of its own
  */
 
-function validateRange(value, { min, max = MAX_DIMENSION_IN }, formatBound) {
+function validateRange(value, { min, max = MAX_DIMENSION_IN }, formatMin, formatMax = formatMin) {
   if (!Number.isFinite(value)) return 'Enter a number';
   if (min === undefined && isAtMost(value, 0)) return 'Must be more than 0';
-  if (min !== undefined && !isAtMost(min, value)) return `Must be at least ${formatBound(min)}`;
-  if (!isAtMost(value, max)) return `Must be ${formatBound(max)} or less`;
+  if (min !== undefined && !isAtMost(min, value)) return `Must be at least ${formatMin(min)}`;
+  if (!isAtMost(value, max)) return `Must be ${formatMax(max)} or less`;
   return null;
+}
+
+/** The bounds in a message are rounded inward, so that typing the figure shown is accepted. */
+function validateLength(inches, field, { formatLength, roundCutSize, units }) {
+  const formatMin = minIn => formatLength(roundCutSize(minIn));
+  const formatMax = maxIn => formatLength(roundSizeDown(maxIn, units));
+  return validateRange(inches, field, formatMin, formatMax);
 }
 
 /** Names `itemField` in row `index` of a list, for example "Piece 2, cut width". */
@@ -49,7 +56,7 @@ function validateList(rows, listField, measure) {
 }
 
 const VALIDATORS = {
-  length: (value, field, measure) => validateRange(value, field, measure.formatLength),
+  length: validateLength,
   yardage: (value, field, measure) => validateRange(value, field, measure.formatYardage),
   number: (value, field) => validateRange(value, field, formatDecimal),
   count: (value, field) =>

@@ -1,4 +1,6 @@
 import { BATTING_PREFERENCES, BATTING_TYPES, QUILTING_DENSITIES } from '../../constants/battingTypes.js';
+import { INCHES_PER_UNIT, SEWING_UNIT } from '../../constants/units.js';
+import { floorCount } from '../measure/index.js';
 
 const MIN_BABY_LENGTH_IN = 36;
 /** The size of a crib batting. */
@@ -38,8 +40,9 @@ export function suggestBattings({ use, warmth, density }) {
 }
 
 /** Formats a quilting distance in whole inches or centimeters, rounded down. */
-export function formatSpacing(spacingIn, { formatLength }) {
-  return formatLength(spacingIn).replace(/\.\d+/, '');
+export function formatSpacing(spacingIn, { units }) {
+  const unit = SEWING_UNIT[units];
+  return `${floorCount(spacingIn / INCHES_PER_UNIT[unit])} ${unit}`;
 }
 
 /** The reasons for `batting`, then its figures, as steps of `{ text, result? }`. */

@@ -1,5 +1,5 @@
 import { BUYING_UNIT, EIGHTH_GLYPHS, INCHES_PER_UNIT, SEWING_UNIT } from '../../constants/units.js';
-import { roundPurchase } from './round.js';
+import { roundFinishedSize, roundPurchase } from './round.js';
 
 export function formatDecimal(value, maxDecimals = 2) {
   return String(Number(value.toFixed(maxDecimals)));
@@ -28,12 +28,21 @@ export function formatInUnit(inches, unit) {
   return isFractionalUnit(unit) ? formatFraction(value) : formatDecimal(value);
 }
 
+/**
+ * Formats `inches` for text in the sewing unit, without the unit's name. Centimeters go to the nearest millimeter,
+ * except under 1 cm, where that would change a seam allowance.
+ */
+export function formatSewingNumber(inches, units) {
+  const isRounded = units === 'metric' && inches > INCHES_PER_UNIT.cm;
+  return formatInUnit(isRounded ? roundFinishedSize(inches, units) : inches, SEWING_UNIT[units]);
+}
+
 export function formatLength(inches, units) {
-  return `${formatInUnit(inches, SEWING_UNIT[units])} ${SEWING_UNIT[units]}`;
+  return `${formatSewingNumber(inches, units)} ${SEWING_UNIT[units]}`;
 }
 
 export function formatSize(widthIn, lengthIn, units) {
-  return `${formatInUnit(widthIn, SEWING_UNIT[units])} × ${formatLength(lengthIn, units)}`;
+  return `${formatSewingNumber(widthIn, units)} × ${formatLength(lengthIn, units)}`;
 }
 
 /** Formats `inches` in yards or meters, without rounding to a shop's step. */

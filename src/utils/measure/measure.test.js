@@ -1,5 +1,12 @@
 import fc from 'fast-check';
-import { appendFraction, formatLength, formatPurchase, parseLength, roundCutSize } from './index.js';
+import {
+  appendFraction,
+  formatInUnit,
+  formatLength,
+  formatPurchase,
+  parseLength,
+  roundCutSize,
+} from './index.js';
 
 describe('parseLength', () => {
   test.each([
@@ -73,6 +80,19 @@ test.each([
   [100 / 2.54, 'metric', '1 m'],
 ])('formatPurchase(%d, %s) is %s', (inches, units, expected) => {
   expect(formatPurchase(inches, units)).toBe(expected);
+});
+
+test.each([
+  [36, '91.4 cm'],
+  [72, '182.9 cm'],
+  [2.5, '6.4 cm'],
+  [0.75 / 2.54, '0.75 cm'],
+])('formatLength(%d) in metric is %s', (inches, expected) => {
+  expect(formatLength(inches, 'metric')).toBe(expected);
+});
+
+test('formatInUnit, which fields use, keeps the exact conversion', () => {
+  expect(formatInUnit(36, 'cm')).toBe('91.44');
 });
 
 test('roundCutSize ignores floating-point error', () => {

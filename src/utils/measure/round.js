@@ -17,9 +17,14 @@ export function roundCutSize(inches, units) {
   return roundUpToStep(inches, CUT_STEP_IN[units]);
 }
 
-/** Rounds to the nearest ⅛ in or 1 mm. */
+/** Rounds down to ⅛ in or 1 mm. */
+export function roundSizeDown(inches, units) {
+  return floorCount(inches / CUT_STEP_IN[units]) * CUT_STEP_IN[units];
+}
+
+/** Rounds to the nearest ⅛ in or 1 mm, halves up. */
 export function roundFinishedSize(inches, units) {
-  return Math.round(inches / CUT_STEP_IN[units]) * CUT_STEP_IN[units];
+  return Math.round(inches / CUT_STEP_IN[units] + EPSILON) * CUT_STEP_IN[units];
 }
 
 /** Rounds up to ⅛ yd or 10 cm. The result is in inches. */

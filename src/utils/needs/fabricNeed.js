@@ -44,7 +44,7 @@ export function createBuyStep(need, measure) {
   const buyIn = getBuyLengthIn(need, measure);
   const perLength = need.lengthCount > 1 ? ' a panel' : '';
   return {
-    text: `${measure.formatLength(measure.squaringAllowanceIn)}${perLength} for squaring = ${measure.formatLength(buyIn)}`,
+    text: `Plus ${measure.formatLength(measure.squaringAllowanceIn)}${perLength} for squaring = ${measure.formatLength(buyIn)}`,
     result: `buy ${measure.formatPurchase(buyIn)}`,
   };
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../constants/theme.js';
+import { LIST_ROW_STYLE } from '../constants/theme.js';
 import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { useLayout } from '../hooks/useLayout.js';
 import { Icon } from './Icon.jsx';
@@ -38,24 +38,15 @@ export const ListRow = memoizeControl(function ListRow({
   );
   if (!onPress)
     return (
-      <View style={styles.row} {...props}>
+      <View style={LIST_ROW_STYLE} {...props}>
         {content}
       </View>
     );
   return (
-    <Touchable onPress={() => runAction()} style={styles.row} {...props}>
+    <Touchable onPress={() => runAction()} style={LIST_ROW_STYLE} {...props}>
       {content}
     </Touchable>
   );
 });
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: 54,
-    paddingVertical: SPACING.sm,
-  },
-  text: { flex: 1 },
-});
+const styles = StyleSheet.create({ text: { flex: 1 } });

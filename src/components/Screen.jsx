@@ -74,11 +74,7 @@ export function Screen({
   const body = (
     <>
       {isScrollable ? (
-        <FormScrollView
-          ref={scrollRef}
-
-          contentContainerStyle={styles.content}
-        >
+        <FormScrollView ref={scrollRef} contentContainerStyle={styles.content}>
           {children}
         </FormScrollView>
       ) : (

@@ -123,3 +123,11 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADII = { sm: 8, md: 12, lg: 16, pill: 26 };
 export const TOUCH_TARGET = 48;
 export const MAX_CONTENT_WIDTH = 680;
+
+export const LIST_ROW_STYLE = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: SPACING.md,
+  minHeight: 54,
+  paddingVertical: SPACING.sm,
+};

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme.js';
+import { LIST_ROW_STYLE } from '../../constants/theme.js';
 import { Icon } from '../Icon.jsx';
 import { Touchable } from '../Touchable.jsx';
 
@@ -10,7 +10,7 @@ export function CheckRow({ isChecked, onChange, style, children, ...props }) {
       role="checkbox"
       aria-checked={isChecked}
       onPress={() => onChange(!isChecked)}
-      style={[styles.row, style]}
+      style={[LIST_ROW_STYLE, style]}
       {...props}
     >
       <Icon
@@ -23,13 +23,4 @@ export function CheckRow({ isChecked, onChange, style, children, ...props }) {
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    minHeight: 54,
-    paddingVertical: SPACING.sm,
-  },
-  label: { flex: 1 },
-});
+const styles = StyleSheet.create({ label: { flex: 1 } });

@@ -4,6 +4,7 @@ import { Card } from '../../components/Card.jsx';
 import { QuiltBlock } from '../../components/drawing/QuiltBlock.jsx';
 import { Text } from '../../components/Text.jsx';
 import { COLORWAYS, SPACING } from '../../constants/theme.js';
+import { useColumnCount } from '../../hooks/useColumnCount.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useRecordCount, useRecords } from '../../hooks/useRecords.js';
 import { calculators } from '../../utils/calculators/index.js';
@@ -64,11 +65,8 @@ function useTiles() {
 
 export function HomeTiles() {
   const navigation = useNavigation();
-  const { contentWidth, fontScale } = useLayout();
-  const columnCount = Math.max(
-    1,
-    Math.min(MAX_COLUMNS, Math.floor(contentWidth / (MIN_TILE_WIDTH * fontScale))),
-  );
+  const { contentWidth } = useLayout();
+  const columnCount = useColumnCount(MIN_TILE_WIDTH, { maxCount: MAX_COLUMNS });
   const width = Math.floor((contentWidth - (columnCount - 1) * SPACING.md) / columnCount);
 
   return (

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.jsx';
-import { EmptyState } from '../../components/EmptyState.jsx';
 import { SelectField } from '../../components/fields/SelectField.jsx';
+import { NotFoundScreen } from '../../components/NotFoundScreen.jsx';
 import { ProjectThumbnail } from '../../components/projects/ProjectThumbnail.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Text } from '../../components/Text.jsx';
@@ -51,14 +51,12 @@ export function ProjectScreen({ navigation, route }) {
 
   if (!project) {
     return (
-      <Screen title="Project">
-        <EmptyState
-          mood="thinking"
-          title="This project is gone"
-          message="It has been deleted."
-          actions={[{ label: 'Go home', onPress: () => navigation.popToTop() }]}
-        />
-      </Screen>
+      <NotFoundScreen
+        screenTitle="Project"
+        title="This project is gone"
+        message="It has been deleted."
+        action={{ label: 'Go home', onPress: () => navigation.popToTop() }}
+      />
     );
   }
 

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState.jsx';
 import { ScreenList } from '../../components/ScreenList.jsx';
 import { SPACING } from '../../constants/theme.js';
+import { useColumnCount } from '../../hooks/useColumnCount.js';
 import { useReservationsByFabric } from '../../hooks/useFabrics.js';
-import { useLayout } from '../../hooks/useLayout.js';
 import { createFabricFilter, sortFabrics } from '../../utils/stash/queryFabrics.js';
 import { CARD_MARGIN, FabricCard } from './FabricCard.jsx';
 import { StashToolbar } from './StashToolbar.jsx';
@@ -14,7 +14,6 @@ const MAX_COLUMNS = 3;
 const FLOATING_BUTTON_CLEARANCE = 96;
 
 export const FabricGrid = memo(function FabricGrid({ fabrics, filters, onChangeFilters }) {
-  const { contentWidth, fontScale } = useLayout();
   const reservationsByFabric = useReservationsByFabric();
   const listRef = useRef(null);
   const [view, setView] = useState({ sortOrder: 'newest', isGray: false });
@@ -28,10 +27,7 @@ export const FabricGrid = memo(function FabricGrid({ fabrics, filters, onChangeF
     () => sortedFabrics.filter(createFabricFilter(filters, reservationsByFabric)),
     [sortedFabrics, filters, reservationsByFabric],
   );
-  const columnCount = Math.max(
-    1,
-    Math.min(MAX_COLUMNS, Math.floor(contentWidth / (MIN_CARD_WIDTH * fontScale))),
-  );
+  const columnCount = useColumnCount(MIN_CARD_WIDTH, { maxCount: MAX_COLUMNS });
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

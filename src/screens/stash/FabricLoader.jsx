@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { EmptyState, LoadingState } from '../../components/EmptyState.jsx';
+import { LoadingState } from '../../components/EmptyState.jsx';
+import { NotFoundScreen } from '../../components/NotFoundScreen.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { useRecordStoreState } from '../../hooks/useRecords.js';
 import { useRetainedRecord } from '../../hooks/useRetainedRecord.js';
@@ -10,18 +11,19 @@ export function FabricLoader({ fabricId, children }) {
   const isFullyLoaded = useRecordStoreState(state => state.isFullyLoaded);
   const fabric = useRetainedRecord('fabrics', fabricId);
   if (fabric) return children(fabric);
-  return (
-    <Screen title="Fabric">
-      {isFullyLoaded ? (
-        <EmptyState
-          mood="thinking"
-          title="This fabric is gone"
-          message="It has been used up or deleted."
-          actions={[{ label: 'Open your stash', onPress: () => navigation.popTo('Stash') }]}
-        />
-      ) : (
+  if (!isFullyLoaded) {
+    return (
+      <Screen title="Fabric">
         <LoadingState label="Opening your stash" />
-      )}
-    </Screen>
+      </Screen>
+    );
+  }
+  return (
+    <NotFoundScreen
+      screenTitle="Fabric"
+      title="This fabric is gone"
+      message="It has been used up or deleted."
+      action={{ label: 'Open your stash', onPress: () => navigation.popTo('Stash') }}
+    />
   );
 }

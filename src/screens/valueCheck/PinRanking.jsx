@@ -6,7 +6,7 @@ import { Touchable } from '../../components/Touchable.jsx';
 import { RADII, SPACING } from '../../constants/theme.js';
 import { PATCH_SIZES } from '../../constants/valueCheck.js';
 import { useColors } from '../../hooks/useColors.js';
-import { useLayout } from '../../hooks/useLayout.js';
+import { useColumnCount } from '../../hooks/useColumnCount.js';
 import { usePhotoUri } from '../../hooks/usePhotoUri.js';
 import { rankPins } from '../../utils/value/comparePins.js';
 import { getGrayHex } from '../../utils/value/lightness.js';
@@ -32,8 +32,7 @@ function getCropStyle({ x, y, size }, aspectRatio) {
 }
 
 /** Spreads the swatches evenly over the fewest rows, without letting one or two grow very wide. */
-function getColumnCount(pinCount, { contentWidth, fontScale }) {
-  const maxColumnCount = Math.max(2, Math.floor(contentWidth / (MIN_COLUMN_WIDTH * fontScale)));
+function getColumnCount(pinCount, maxColumnCount) {
   const minColumnCount = Math.max(2, Math.floor(maxColumnCount / 2));
   const rowCount = Math.ceil(pinCount / maxColumnCount);
   return Math.max(Math.ceil(pinCount / rowCount), minColumnCount);
@@ -47,9 +46,9 @@ export const PinRanking = memoizeControl(function PinRanking({
   onPressPin,
 }) {
   const colors = useColors();
-  const layout = useLayout();
+  const maxColumnCount = useColumnCount(MIN_COLUMN_WIDTH, { minCount: 2 });
   const uri = usePhotoUri(check.originalPath);
-  const columnCount = getColumnCount(check.pins.length, layout);
+  const columnCount = getColumnCount(check.pins.length, maxColumnCount);
   const Swatch = onPressPin ? Touchable : View;
 
   return (

@@ -7,6 +7,7 @@ import { RADII, SPACING } from '../../constants/theme.js';
 import { PATCH_SIZES } from '../../constants/valueCheck.js';
 import { useColors } from '../../hooks/useColors.js';
 import { useColumnCount } from '../../hooks/useColumnCount.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { usePhotoUri } from '../../hooks/usePhotoUri.js';
 import { rankPins } from '../../utils/value/comparePins.js';
 import { getGrayHex } from '../../utils/value/lightness.js';
@@ -46,6 +47,7 @@ export const PinRanking = memoizeControl(function PinRanking({
   onPressPin,
 }) {
   const colors = useColors();
+  const { isLargeText } = useLayout();
   const maxColumnCount = useColumnCount(MIN_COLUMN_WIDTH, { minCount: 2 });
   const uri = usePhotoUri(check.originalPath);
   const columnCount = getColumnCount(check.pins.length, maxColumnCount);
@@ -80,7 +82,7 @@ export const PinRanking = memoizeControl(function PinRanking({
                 color={isSelected ? 'primary' : 'textMuted'}
                 align="center"
               >
-                {[pin.number, getValueLabel(pin)].join(layout.isLargeText ? '\n' : ' · ')}
+                {[pin.number, getValueLabel(pin)].join(isLargeText ? '\n' : ' · ')}
               </Text>
             </Swatch>
           );

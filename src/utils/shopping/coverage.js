@@ -3,7 +3,7 @@ import { deleteRecord, putRecord } from '../storage/changes.js';
 import { sortAscending } from '../storage/sortRecords.js';
 import { allocateSupply } from './allocateSupply.js';
 import { isBatting, isNotion, planShortfall } from './demand.js';
-import { createFabricSupply, getFreeLengths, groupReservationsByFabric } from './supply.js';
+import { createFabricSupply, createReservationIndex, getFreeLengths } from './supply.js';
 
 const SIZE_PROPERTIES = ['cutType', 'widthIn', 'lengthIn', 'quantity'];
 
@@ -98,9 +98,20 @@ function resolveItem({ item, fabricIds }, { getFabric, listReservations, current
   };
 }
 
+/** An item without a source forms a group of its own. */
+function groupRequestsBySource(requests) {
+  const groups = new Map();
+  for (const request of requests) {
+    const { id, source } = request.item;
+    const key = source ? `${source.type}:${source.id}` : id;
+    groups.set(key, [...(groups.get(key) ?? []), request]);
+  }
+  return [...groups.values()];
+}
+
 /**
- * Resolves `requests`, each `{ item, fabricIds }`, in order. Then resolves, oldest first, every other item that
- * depends on a fabric that `fabricChanges` resize or delete. Returns the resolved items in that order.
+ * Resolves `requests`, each `{ item, fabricIds }`, source by source. Then resolves, oldest first, every other item
+ * that depends on a fabric that `fabricChanges` resize or delete. Returns the resolved items in that order.
  * `records` is the fully loaded record store or a transaction.
  */
 export function resolveItems(records, { requests = [], fabricChanges = [], deletedItemIds = [] }) {
@@ -113,24 +124,27 @@ export function resolveItems(records, { requests = [], fabricChanges = [], delet
     ),
   );
 
-  const releasedIds = new Set([...deletedItemIds, ...requests.map(({ item }) => item.id)]);
-  const otherItems = records.listRecords('shoppingItems').filter(item => !releasedIds.has(item.id));
-  const dependentItems = otherItems.filter(item => resizedIds.some(id => dependsOnFabric(item, id)));
-  const reservationsByFabric = groupReservationsByFabric(otherItems);
-  resizedIds.forEach(id => reservationsByFabric.delete(id));
-
-  const currentSettings = getSettings(records);
-  return [...requests, ...sortAscending(dependentItems, 'createdAt').map(item => createRequest(item))].map(
-    request => {
-      const listReservations = fabricId =>
-        (reservationsByFabric.get(fabricId) ?? []).filter(({ item }) => item.id !== request.item.id);
-      const item = resolveItem(request, { getFabric, listReservations, currentSettings });
-      for (const { fabricId, lengthsIn } of item.reservations) {
-        reservationsByFabric.set(fabricId, [...listReservations(fabricId), { item, lengthsIn }]);
-      }
-      return item;
-    },
+  const items = records.listRecords('shoppingItems').filter(item => !deletedItemIds.includes(item.id));
+  const requestedIds = new Set(requests.map(({ item }) => item.id));
+  const dependentItems = items.filter(
+    item => !requestedIds.has(item.id) && resizedIds.some(id => dependsOnFabric(item, id)),
   );
+  const requestGroups = [
+    ...groupRequestsBySource(requests),
+    ...sortAscending(dependentItems, 'createdAt').map(item => [createRequest(item)]),
+  ];
+  const { listReservations, addReservations, removeReservations } = createReservationIndex(items, resizedIds);
+  const currentSettings = getSettings(records);
+
+  // Only one group's reservations are released at a time, so no item can take the share of another source's item.
+  return requestGroups.flatMap(group => {
+    group.forEach(({ item }) => removeReservations(item.id));
+    return group.map(request => {
+      const item = resolveItem(request, { getFabric, listReservations, currentSettings });
+      addReservations(item);
+      return item;
+    });
+  });
 }
 
 /** A request of resolveItems that keeps the fabrics chosen for `item`, and adds `addedFabricIds` after them. */

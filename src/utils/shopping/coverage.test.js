@@ -11,6 +11,7 @@ import {
 } from '../../../test/support/stashFixtures.js';
 import { createPiecesNeed } from '../needs/fabricNeed.js';
 import { deleteFabric, saveFabric } from '../stash/fabricChanges.js';
+import { buildCoverageChanges, createRequest } from './coverage.js';
 import { formatItemAmount } from './describeItems.js';
 import { releaseFabric, reserveFabric } from './itemChanges.js';
 
@@ -165,4 +166,39 @@ test('renaming a fabric writes only that fabric', async () => {
   const stash = await createCoveredStash({}, createFabric('dot'));
   const { changes } = await stash.commit(saveFabric, createFabric('dot', { name: 'Navy Dot' }));
   expect(changes).toHaveLength(1);
+});
+
+describe('items that are resolved in one write', () => {
+  const createYardItem = (id, values) =>
+    createItemValues(id, { cutType: 'yardage', amountYards: 1, ...values });
+
+  test('keep their shares of a fabric, whichever is resolved first', async () => {
+    const stash = await createStash({
+      fabrics: [createYardage('teal', 45)],
+      items: [
+        createYardItem('top', { fabricIds: ['teal'] }),
+        createYardItem('binding', { fabricIds: ['teal'] }),
+      ],
+    });
+    const requests = ['binding', 'top'].map(id => createRequest(stash.getItem(id)));
+    await stash.commit(buildCoverageChanges, { requests });
+    expect(stash.getItem('top').reservations).toEqual([{ fabricId: 'teal', lengthsIn: [36] }]);
+    expect(stash.getItem('binding').reservations).toEqual([{ fabricId: 'teal', lengthsIn: [9] }]);
+  });
+
+  test('can swap fabrics when they have the same source', async () => {
+    const createPlanItem = (role, fabricId) =>
+      createYardItem(role, { source: { type: 'quiltPlan', id: 'plan', role }, fabricIds: [fabricId] });
+    const stash = await createStash({
+      fabrics: [createYardage('teal', 36), createYardage('cream', 36)],
+      items: [createPlanItem('stars', 'teal'), createPlanItem('background', 'cream')],
+    });
+    const requests = [
+      { item: stash.getItem('stars'), fabricIds: ['cream'] },
+      { item: stash.getItem('background'), fabricIds: ['teal'] },
+    ];
+    await stash.commit(buildCoverageChanges, { requests });
+    expect(stash.getItem('stars')).toMatchObject({ status: 'covered', coveredByStashId: 'cream' });
+    expect(stash.getItem('background')).toMatchObject({ status: 'covered', coveredByStashId: 'teal' });
+  });
 });

@@ -55,6 +55,25 @@ export function groupReservationsByFabric(items) {
   return groups;
 }
 
+/** A mutable index of the reservations of `items`, less those on the fabrics in `excludedFabricIds`. */
+export function createReservationIndex(items, excludedFabricIds) {
+  let entries = [];
+
+  function addReservations(item) {
+    entries.push(...item.reservations.map(reservation => ({ ...reservation, itemId: item.id })));
+  }
+
+  function removeReservations(itemId) {
+    entries = entries.filter(entry => entry.itemId !== itemId);
+  }
+
+  const listReservations = fabricId => entries.filter(entry => entry.fabricId === fabricId);
+
+  items.forEach(addReservations);
+  entries = entries.filter(entry => !excludedFabricIds.includes(entry.fabricId));
+  return { listReservations, addReservations, removeReservations };
+}
+
 /** The part of `fabric` that `reservations` leave free for `need`. */
 export function createFabricSupply(fabric, reservations, need, settings) {
   return {

@@ -14,6 +14,7 @@ export const Chip = memoizeControl(function Chip({
   picture,
   isSelected = false,
   role = 'button',
+  numberOfLines,
   ...props
 }) {
   const colors = useColors();
@@ -29,7 +30,9 @@ export const Chip = memoizeControl(function Chip({
       {...props}
     >
       {icon ? <Icon name={icon} size={20} color={color} /> : picture}
-      <Text color={color}>{label}</Text>
+      <Text color={color} numberOfLines={numberOfLines}>
+        {label}
+      </Text>
       {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
     </Touchable>
   );

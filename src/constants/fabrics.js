@@ -20,6 +20,9 @@ export const COLOR_FAMILIES = {
   },
 };
 
+/** The families whose fabrics are rarely medium. */
+export const USUAL_FABRIC_VALUES = { white: 'light', yellow: 'light', black: 'dark' };
+
 /** The families that are the next best match for each family. */
 export const NEIGHBORING_COLORS = {
   red: ['pink', 'orange'],

@@ -86,6 +86,11 @@ test.describe('the fabric editor', () => {
     await expect.poll(() => listPhotoFiles(page)).toEqual([]);
   });
 
+  test('suggests a light value for white', async ({ page }) => {
+    await getRadio(page, 'White or cream').click();
+    await expect(getRadio(page, 'Light')).toBeChecked();
+  });
+
   test('fills the dimensions of a cut', async ({ page }) => {
     await chooseCut(page, '10 in square');
     await expect(getField(page, 'Width')).toHaveValue('10');
@@ -159,6 +164,29 @@ test.describe('with the sample stash', () => {
     await getField(page, 'Length used').fill('1 1/4');
     await getButton(page, 'Record').click();
     await expect(getText(page, '1¾ yd')).toBeVisible();
+  });
+
+  test('recording use for the quilt that reserved a fabric lists nothing to buy', async ({ page }) => {
+    await getFabricCard(page, 'Madder Stripe').click();
+    await getButton(page, 'Record use').click();
+    await getButton(page.getByRole('dialog'), 'Mark used for Binding').click();
+    await expect(getText(page, 'Taken out of your stash.')).toHaveText('Taken out of your stash.');
+  });
+
+  test('finishing a project can take its items off the list', async ({ page }) => {
+    await page.goto('/project?projectId=sample-baby-stars');
+    await expect(getButton(page, /^Still to buy/)).toBeVisible();
+    await getButton(page, /^Status/).click();
+    await getRadio(page, 'Finished').click();
+    await getButton(page, 'Tidy up').click();
+    await expect(getText(page, 'All tidied up.')).toBeVisible();
+    await expect(getText(page, 'Still to buy')).toBeHidden();
+  });
+
+  test('a project opens its own fabrics in gray', async ({ page }) => {
+    await page.goto('/project?projectId=sample-baby-stars');
+    await getButton(page, 'Compare them in gray').click();
+    await expect(page.getByTestId('gray-picture')).toHaveCount(2);
   });
 
   test('undoing a deletion restores the fabric and its reservation', async ({ page }) => {

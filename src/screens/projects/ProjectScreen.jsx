@@ -1,42 +1,32 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.jsx';
-import { SelectField } from '../../components/fields/SelectField.jsx';
 import { NotFoundScreen } from '../../components/NotFoundScreen.jsx';
 import { ProjectThumbnail } from '../../components/projects/ProjectThumbnail.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Text } from '../../components/Text.jsx';
-import { PROJECT_STATUS_LABELS } from '../../constants/projects.js';
 import { SPACING } from '../../constants/theme.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useRetainedRecord } from '../../hooks/useRetainedRecord.js';
 import { useMeasure } from '../../hooks/useSettings.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
-import { createOptions } from '../../utils/fields/options.js';
-import { deleteProject, updateProject } from '../../utils/projects/projectChanges.js';
+import { deleteProject } from '../../utils/projects/projectChanges.js';
 import { ProjectFinishing } from '../finish/ProjectFinishing.jsx';
 import { ProjectPlan } from '../plan/ProjectPlan.jsx';
 import { ProjectFabrics } from '../stash/ProjectFabrics.jsx';
 import { ProjectValueChecks } from '../valueCheck/ProjectValueChecks.jsx';
 import { ProjectCalculations } from './ProjectCalculations.jsx';
+import { ProjectStatusField } from './ProjectStatusField.jsx';
 
 function ProjectSummary({ project }) {
   const { formatSize } = useMeasure();
   const { isLargeText } = useLayout();
-  const runTransaction = useTransaction();
   return (
     <View style={styles.summary}>
       {!isLargeText && <ProjectThumbnail project={project} size={96} />}
       <View style={styles.summaryText}>
         <Text variant="title">{formatSize(project.finishedWidthIn, project.finishedLengthIn)}</Text>
-        <SelectField
-          label="Status"
-          options={createOptions(PROJECT_STATUS_LABELS)}
-          value={project.status}
-          onChange={status =>
-            runTransaction(transaction => updateProject(transaction, project.id, { status }))
-          }
-        />
+        <ProjectStatusField project={project} />
       </View>
     </View>
   );

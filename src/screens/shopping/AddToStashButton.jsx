@@ -7,7 +7,7 @@ import { useFeedback } from '../../hooks/useFeedback.js';
 import { useRecordStore } from '../../hooks/useRecords.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
 import { createPurchasedFabric, movePurchaseToStash } from '../../utils/shopping/purchaseChanges.js';
-import { inferColorFamily } from '../../utils/shopping/stashMatches.js';
+import { getDefaultValue } from '../../utils/stash/fabricColor.js';
 import { useFabricDuplicateCheck } from '../stash/useDuplicatePrompt.jsx';
 import { ItemAction } from './ItemAction.jsx';
 
@@ -20,7 +20,10 @@ function ColorDialog({ initialValue, onSelect, onDismiss }) {
       actions={[{ label: 'Cancel', onPress: onDismiss }]}
     >
       <ValueField value={value} onChange={setValue} />
-      <ColorFamilyField value={null} onChange={colorFamily => onSelect({ colorFamily, value })} />
+      <ColorFamilyField
+        value={null}
+        onChange={colorFamily => onSelect({ colorFamily, value: value ?? getDefaultValue(colorFamily) })}
+      />
     </Dialog>
   );
 }
@@ -50,8 +53,7 @@ export function AddToStashButton({ item }) {
   }
 
   function addOrPickColor() {
-    const colorFamily = createPurchasedFabric(store, item).colorFamily ?? inferColorFamily(item);
-    return colorFamily ? addToStash({ colorFamily }) : setIsPickingColor(true);
+    return createPurchasedFabric(store, item).colorFamily ? addToStash() : setIsPickingColor(true);
   }
 
   return (
@@ -64,7 +66,7 @@ export function AddToStashButton({ item }) {
       />
       {isPickingColor && (
         <ColorDialog
-          initialValue={item.value ?? 'medium'}
+          initialValue={item.value}
           onSelect={addToStash}
           onDismiss={() => setIsPickingColor(false)}
         />

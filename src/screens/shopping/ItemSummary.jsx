@@ -15,10 +15,6 @@ import {
 } from '../../utils/shopping/describeItems.js';
 import { formatReservedAmount } from '../../utils/stash/fabricAmount.js';
 
-/** A longer description wraps anyway, so it stays beside the amount where MIN_DESCRIPTION_WIDTH is free. */
-const MAX_ONE_LINE_LENGTH = 24;
-const MIN_DESCRIPTION_WIDTH = 150;
-
 function ReservedFabric({ reservation, isPartial }) {
   const measure = useMeasure();
   const fabric = useRecord('fabrics', reservation.fabricId);
@@ -36,25 +32,19 @@ function ReservedFabric({ reservation, isPartial }) {
 
 function ItemHeading({ item }) {
   const measure = useMeasure();
-  const { isLargeText, fontScale } = useLayout();
+  const { isLargeText } = useLayout();
   const isOpen = item.status === 'to_buy';
   const isProminent = isOpen && item.cutType === 'yardage' && !isLargeText;
-  const wrappingStyle = { flexGrow: 1, flexBasis: MIN_DESCRIPTION_WIDTH * fontScale };
   return (
-    <View style={styles.heading}>
+    <>
       {!(isNotion(item) && item.notionCount === 1) && (
         <Text variant={isProminent ? 'display' : 'title'} color={isOpen ? 'text' : 'textMuted'}>
           {formatItemAmount(item, measure)}
           {isOpen && item.shortfall && <Text variant="title"> more</Text>}
         </Text>
       )}
-      <Text
-        variant={isOpen && !isLargeText ? 'large' : 'strong'}
-        style={item.description.length > MAX_ONE_LINE_LENGTH && wrappingStyle}
-      >
-        {item.description}
-      </Text>
-    </View>
+      <Text variant={isOpen && !isLargeText ? 'large' : 'strong'}>{item.description}</Text>
+    </>
   );
 }
 
@@ -69,19 +59,17 @@ export function ItemSummary({ item, isProjectShown }) {
   return (
     <>
       <ItemHeading item={item} />
-      <View style={styles.details}>
-        {details ? (
-          <View style={styles.line}>
-            {item.colorFamily && <ColorDot colorFamily={item.colorFamily} size={16} />}
-            <Text color="textMuted">{details}</Text>
-          </View>
-        ) : null}
-        {isProjectShown && project && (
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
-            for {project.name}
-          </Text>
-        )}
-      </View>
+      {details ? (
+        <View style={styles.line}>
+          {item.colorFamily && <ColorDot colorFamily={item.colorFamily} size={16} />}
+          <Text color="textMuted">{details}</Text>
+        </View>
+      ) : null}
+      {isProjectShown && project && (
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
+          for {project.name}
+        </Text>
+      )}
       {item.status === 'to_buy' && hasPurchases && (
         <Text variant="caption" color="warning">
           {describeEarlierPurchases(item, measure)}
@@ -107,8 +95,6 @@ export function ItemSummary({ item, isProjectShown }) {
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
   reservation: { marginTop: SPACING.xs },
 });

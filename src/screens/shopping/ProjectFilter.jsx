@@ -7,10 +7,11 @@ import { useLayout } from '../../hooks/useLayout.js';
 
 /** More projects than this are quicker to find in a searchable dialog than in a row. */
 const MAX_CHIP_COUNT = 8;
+const MAX_CHIP_WIDTH = 210;
 
 /** The selected chip is scrolled inside the page margins. */
 function ProjectChips({ projects, value, onChange }) {
-  const { contentWidth } = useLayout();
+  const { contentWidth, fontScale } = useLayout();
   const scrollerRef = useRef(null);
   const layoutsByIdRef = useRef(new Map());
 
@@ -36,10 +37,16 @@ function ProjectChips({ projects, value, onChange }) {
       {[{ id: null, name: 'Everything' }, ...projects].map(({ id, name }) => (
         <View
           key={String(id)}
-          style={{ maxWidth: contentWidth }}
+          style={{ maxWidth: Math.min(contentWidth, MAX_CHIP_WIDTH * fontScale) }}
           onLayout={event => recordLayout(id, event.nativeEvent.layout)}
         >
-          <Chip role="radio" label={name} isSelected={id === value} onPress={() => selectProject(id)} />
+          <Chip
+            role="radio"
+            label={name}
+            numberOfLines={1}
+            isSelected={id === value}
+            onPress={() => selectProject(id)}
+          />
         </View>
       ))}
     </ChipScroller>

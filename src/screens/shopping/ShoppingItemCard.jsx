@@ -43,7 +43,6 @@ export const ShoppingItemCard = memo(function ShoppingItemCard({ item, isProject
         color="primary"
         label={`Edit ${item.description}`}
         onPress={() => navigation.navigate('ShoppingItemEditor', { itemId: item.id })}
-        style={styles.editButton}
       />
     </>
   );
@@ -61,9 +60,9 @@ export const ShoppingItemCard = memo(function ShoppingItemCard({ item, isProject
             {summary}
           </BoughtCheckRow>
         )}
-        {isInline && actions}
+        {isInline && <View style={styles.actionColumn}>{actions}</View>}
       </View>
-      {!isInline && <View style={styles.row}>{actions}</View>}
+      {!isInline && <View style={[styles.row, styles.actionRow]}>{actions}</View>}
     </ListCard>
   );
 });
@@ -72,5 +71,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   covered: { gap: SPACING.md, paddingVertical: SPACING.sm },
   fill: { flex: 1 },
-  editButton: { marginLeft: 'auto', marginRight: -SPACING.md },
+  actionColumn: {
+    alignItems: 'center',
+    marginLeft: SPACING.xs,
+    marginRight: -SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  actionRow: { justifyContent: 'flex-end', marginRight: -SPACING.md },
 });

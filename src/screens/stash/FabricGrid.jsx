@@ -13,10 +13,10 @@ const MIN_CARD_WIDTH = 140;
 const MAX_COLUMNS = 3;
 const FLOATING_BUTTON_CLEARANCE = 96;
 
-export const FabricGrid = memo(function FabricGrid({ fabrics, filters, onChangeFilters }) {
+export const FabricGrid = memo(function FabricGrid({ fabrics, filters, isInitiallyGray, onChangeFilters }) {
   const reservationsByFabric = useReservationsByFabric();
   const listRef = useRef(null);
-  const [view, setView] = useState({ sortOrder: 'newest', isGray: false });
+  const [view, setView] = useState({ sortOrder: 'newest', isGray: isInitiallyGray });
   const { sortOrder, isGray } = useDeferredValue(view);
 
   const sortedFabrics = useMemo(

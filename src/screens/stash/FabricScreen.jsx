@@ -2,57 +2,21 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button } from '../../components/Button.jsx';
 import { ListCard } from '../../components/Card.jsx';
-import { ListRow } from '../../components/ListRow.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { Section } from '../../components/Section.jsx';
 import { useReservationsByFabric } from '../../hooks/useFabrics.js';
 import { useNavigateBack } from '../../hooks/useNavigateBack.js';
-import { useRecord, useRecordStore } from '../../hooks/useRecords.js';
-import { useMeasure } from '../../hooks/useSettings.js';
+import { useRecordStore } from '../../hooks/useRecords.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
 import { useUndoableChange } from '../../hooks/useUndoableChange.js';
-import { isItemCleared, removeItem } from '../../utils/shopping/clearItems.js';
-import { formatReservedAmount } from '../../utils/stash/fabricAmount.js';
+import { removeItem } from '../../utils/shopping/clearItems.js';
 import { deleteFabric, setProjectLink } from '../../utils/stash/fabricChanges.js';
 import { recordFabricUse, recordItemUse } from '../../utils/stash/usageChanges.js';
 import { FabricLoader } from './FabricLoader.jsx';
 import { FabricSummary } from './FabricSummary.jsx';
 import { ProjectLinks } from './ProjectLinks.jsx';
 import { RecordUseDialog } from './RecordUseDialog.jsx';
-
-function ReservationRow({ fabric, reservation, onUse, onRelease }) {
-  const measure = useMeasure();
-  const { item } = reservation;
-  const project = useRecord('projects', item.projectId);
-  return (
-    <>
-      <ListRow
-        title={item.description}
-        subtitle={[formatReservedAmount(fabric, [reservation], measure), project?.name]
-          .filter(Boolean)
-          .join(' · ')}
-        trailing={
-          item.status !== 'to_buy' && (
-            <Button
-              variant="outline"
-              label="Mark used"
-              aria-label={`Mark used for ${item.description}`}
-              onPress={onUse}
-            />
-          )
-        }
-      />
-      {isItemCleared(item) && (
-        <Button
-          variant="text"
-          label="Free for other quilts"
-          aria-label={`Free for other quilts: ${item.description}`}
-          onPress={onRelease}
-        />
-      )}
-    </>
-  );
-}
+import { ReservationRow } from './ReservationRow.jsx';
 
 function FabricDetails({ fabric }) {
   const navigation = useNavigation();
@@ -68,6 +32,11 @@ function FabricDetails({ fabric }) {
     setIsRecordingUse(false);
     if (!store.getRecord('fabrics', fabric.id)) navigateBack();
   }
+
+  const markItemUsed = item =>
+    removeFromStash('Taken out of your stash.', transaction => recordItemUse(transaction, item.id));
+  const releaseItem = item =>
+    runUndoableChange('No longer reserved.', transaction => removeItem(transaction, item.id));
 
   return (
     <Screen
@@ -86,16 +55,9 @@ function FabricDetails({ fabric }) {
                 key={reservation.item.id}
                 fabric={fabric}
                 reservation={reservation}
-                onRelease={() =>
-                  runUndoableChange('No longer reserved.', transaction =>
-                    removeItem(transaction, reservation.item.id),
-                  )
-                }
-                onUse={() =>
-                  removeFromStash('Taken out of your stash.', transaction =>
-                    recordItemUse(transaction, reservation.item.id),
-                  )
-                }
+                reservations={reservations}
+                onUse={markItemUsed}
+                onRelease={releaseItem}
               />
             ))}
           </ListCard>
@@ -119,6 +81,7 @@ function FabricDetails({ fabric }) {
         <RecordUseDialog
           fabric={fabric}
           reservations={reservations}
+          onUseForItem={markItemUsed}
           onRecord={lengthsIn =>
             removeFromStash('Taken out of your stash.', transaction =>
               recordFabricUse(transaction, fabric.id, lengthsIn),

@@ -51,6 +51,13 @@ export function ProjectFabrics({ projectId }) {
             onPress={() => navigation.navigate('Fabric', { fabricId: fabric.id })}
           />
         ))}
+        {projectFabrics.length > 1 && (
+          <ListRow
+            icon="contrast-box"
+            title="Compare them in gray"
+            onPress={() => navigation.navigate('Stash', { projectId, view: 'gray' })}
+          />
+        )}
         {openItems.length > 0 && (
           <ListRow
             icon="cart-outline"

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Button } from '../../components/Button.jsx';
 import { Dialog } from '../../components/Dialog.jsx';
 import { DeclaredFields } from '../../components/fields/DeclaredFields.jsx';
@@ -6,9 +7,10 @@ import { useFormValues } from '../../hooks/useFormValues.js';
 import { useMeasure } from '../../hooks/useSettings.js';
 import { validateFields } from '../../utils/fields/validateFields.js';
 import { formatStockAmount } from '../../utils/stash/fabricAmount.js';
+import { ReservationRow } from './ReservationRow.jsx';
 
 /** Asks how much of `fabric` was used, and calls `onRecord` with the length used from each copy. */
-export function RecordUseDialog({ fabric, reservations, onRecord, onDismiss }) {
+function AmountDialog({ fabric, reservations, onRecord, onDismiss }) {
   const measure = useMeasure();
   const isYardage = fabric.cutType === 'yardage';
   const fields = [
@@ -45,6 +47,35 @@ export function RecordUseDialog({ fabric, reservations, onRecord, onDismiss }) {
         onChange={(name, value) => form.updateValues({ [name]: value })}
       />
       <Button variant="outline" label="I used all of it" onPress={() => recordCopies(fabric.quantity)} />
+    </Dialog>
+  );
+}
+
+/** Asks first whether `fabric` was cut for an item that it covers, because a plain amount would reopen that item. */
+export function RecordUseDialog({ onUseForItem, ...props }) {
+  const { fabric, reservations, onDismiss } = props;
+  const [isOtherUse, setIsOtherUse] = useState(false);
+  const usableReservations = reservations.filter(({ item }) => item.status !== 'to_buy');
+  if (isOtherUse || usableReservations.length === 0) return <AmountDialog {...props} />;
+
+  return (
+    <Dialog
+      title="What did you use it for?"
+      onDismiss={onDismiss}
+      actions={[
+        { label: 'Cancel', onPress: onDismiss },
+        { label: 'Something else', onPress: () => setIsOtherUse(true) },
+      ]}
+    >
+      {usableReservations.map(reservation => (
+        <ReservationRow
+          key={reservation.item.id}
+          fabric={fabric}
+          reservation={reservation}
+          reservations={reservations}
+          onUse={onUseForItem}
+        />
+      ))}
     </Dialog>
   );
 }

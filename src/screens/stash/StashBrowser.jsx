@@ -33,10 +33,10 @@ function FilterChips({ filters, onChange }) {
 }
 
 /** The search box, filters and grid of a stash that has fabrics. */
-export function StashBrowser({ fabrics }) {
+export function StashBrowser({ fabrics, initialProjectId, isInitiallyGray }) {
   const navigation = useNavigation();
   const isKeyboardVisible = useKeyboardVisible();
-  const [filters, setFilters] = useState({});
+  const [filters, setFilters] = useState({ projectId: initialProjectId });
   const setFilter = (name, value) => setFilters(current => ({ ...current, [name]: value }));
   // The controls paint first, and the grid follows in a render that the next keystroke can interrupt.
   const deferredFilters = useDeferredValue(filters);
@@ -54,7 +54,12 @@ export function StashBrowser({ fabrics }) {
         <FilterChips filters={filters} onChange={setFilter} />
       </View>
       {deferredFabrics && (
-        <FabricGrid fabrics={deferredFabrics} filters={deferredFilters} onChangeFilters={setFilters} />
+        <FabricGrid
+          fabrics={deferredFabrics}
+          filters={deferredFilters}
+          isInitiallyGray={isInitiallyGray}
+          onChangeFilters={setFilters}
+        />
       )}
       {!isKeyboardVisible && (
         <Button

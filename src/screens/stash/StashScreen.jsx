@@ -38,7 +38,8 @@ function StashMenu({ onNavigate, onDismiss }) {
   );
 }
 
-export function StashScreen({ navigation }) {
+/** Route parameters: optionally `projectId` to filter by, and `view`, which is 'gray' to start in gray. */
+export function StashScreen({ navigation, route }) {
   const fabrics = useFabrics();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const hasFabrics = fabrics?.length > 0;
@@ -65,7 +66,13 @@ export function StashScreen({ navigation }) {
           ]}
         />
       )}
-      {hasFabrics && <StashBrowser fabrics={fabrics} />}
+      {hasFabrics && (
+        <StashBrowser
+          fabrics={fabrics}
+          initialProjectId={route.params?.projectId}
+          isInitiallyGray={route.params?.view === 'gray'}
+        />
+      )}
       {isMenuOpen && <StashMenu onNavigate={openRoute} onDismiss={() => setIsMenuOpen(false)} />}
     </Screen>
   );

@@ -10,6 +10,7 @@ import { appendReopenedCount } from '../../hooks/useUndoableChange.js';
 import { deleteUnreferencedPhotos, saveFabricPhoto } from '../../utils/photos/fabricPhoto.js';
 import { listPhotoNames } from '../../utils/photos/photoFiles.js';
 import { saveFabric } from '../../utils/stash/fabricChanges.js';
+import { getDefaultValue } from '../../utils/stash/fabricColor.js';
 import {
   convertValuesToFabric,
   createFabricValues,
@@ -59,12 +60,14 @@ export function useFabricForm({ fabric, initialValues = {} }) {
   const [isNextFabric, setIsNextFabric] = useState(false);
 
   const { updateValues } = form;
+  const hasMeasuredValue = form.values.photoPath !== null;
   const chooseColor = useCallback(
     colorValues => {
       Object.assign(chosenColorRef.current, colorValues);
-      updateValues(colorValues);
+      const { colorFamily, value = getDefaultValue(colorFamily) } = chosenColorRef.current;
+      updateValues(hasMeasuredValue ? colorValues : { ...colorValues, value });
     },
-    [updateValues],
+    [updateValues, hasMeasuredValue],
   );
 
   /** Resolves to whether the values, which must be valid, were saved. */

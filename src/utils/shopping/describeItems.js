@@ -1,7 +1,7 @@
 import { COLOR_FAMILIES, CUT_TYPES, FABRIC_VALUE_LABELS, FAT_CUT_TYPES } from '../../constants/fabrics.js';
 import { INCHES_PER_YARD } from '../../constants/units.js';
 import { formatCount, isAtMost, sumValues } from '../measure/index.js';
-import { formatCutCount, isPrecut } from '../stash/fabricAmount.js';
+import { formatCutCount, formatOwnedLength, isPrecut } from '../stash/fabricAmount.js';
 import { isBatting, isFabricItem, isNotion } from './demand.js';
 import { groupItems } from './groupItems.js';
 import { planPurchase } from './planPurchase.js';
@@ -21,7 +21,7 @@ function listShownPurchases(item, settings) {
 export function formatItemAmount(item, measure) {
   if (isNotion(item)) return `${item.notionCount} ×`;
   const formatAmount = ({ cutType, pack, lengthIn, quantity }) =>
-    isPrecut(cutType) ? formatCutCount(quantity, cutType) : (pack ?? measure.formatYardage(lengthIn));
+    isPrecut(cutType) ? formatCutCount(quantity, cutType) : (pack ?? formatOwnedLength(lengthIn, measure));
   return listShownPurchases(item, measure).map(formatAmount).join(' + ');
 }
 
@@ -68,7 +68,7 @@ export function listTotals(items, measure) {
   const battingCount = items.filter(isBatting).length;
   const notionCount = items.filter(isNotion).length;
   return [
-    lengthIn > 0 && measure.formatYardage(lengthIn),
+    lengthIn > 0 && formatOwnedLength(lengthIn, measure),
     ...precutTotals,
     battingCount > 0 && formatCount(battingCount, 'batting'),
     notionCount > 0 && formatCount(notionCount, 'notion'),

@@ -93,3 +93,8 @@ test('the shared text has each group with its project labels and total', async (
     'Total: 1 fat quarter',
   ]);
 });
+
+test('a length that was bought in meters is shown in whole eighths of a yard', () => {
+  const purchases = [{ cutType: 'yardage', widthIn: 40, lengthIn: 820 / 2.54, quantity: 1, pack: null }];
+  expect(formatItemAmount(createOpenItem({ status: 'bought', purchases }), IMPERIAL)).toBe('8⅞ yd');
+});

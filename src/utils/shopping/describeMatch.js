@@ -53,5 +53,6 @@ export function describeMatch(item, match, measure) {
     { ...item, shortfall: planShortfall(match.shortfall, measure) },
     measure,
   );
-  return `${describeYield(getOpenDemand(item).need, match)} Buy ${remainingAmount} for the rest.`;
+  const spareNote = match.sharedCopyCount > 0 ? 'Uses only what is spare. ' : '';
+  return `${spareNote}${describeYield(getOpenDemand(item).need, match)} Buy ${remainingAmount} for the rest.`;
 }

@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH, MAX_YARDAGE_IN } from '../../constants/limits.js';
 import { ceilCount } from '../measure/index.js';
 import { getSettings } from '../settings/settingsRecord.js';
+import { getDefaultValue } from '../stash/fabricColor.js';
 import { createTextKey } from '../stash/fabricKeys.js';
 import { mergeFabric } from '../stash/mergeFabric.js';
 import { createId, putRecord } from '../storage/changes.js';
@@ -9,6 +10,7 @@ import { isBatting, isNotion } from './demand.js';
 import { buildCoverageChanges, createRequest, listChosenFabricIds } from './coverage.js';
 import { updateItem } from './itemChanges.js';
 import { planPurchase } from './planPurchase.js';
+import { inferColorFamily } from './stashMatches.js';
 
 const PRINT_PROPERTIES = [
   'name',
@@ -76,8 +78,13 @@ function findOwnedPrint(records, item) {
 function getPrintValues(records, item) {
   const owned = findOwnedPrint(records, item);
   if (owned) return Object.fromEntries(PRINT_PROPERTIES.map(name => [name, owned[name]]));
-  const { colorFamily, value, designerLine } = item;
-  return { name: getStashName(records, item), colorFamily, value: value ?? 'medium', designerLine };
+  const colorFamily = inferColorFamily(item);
+  return {
+    name: getStashName(records, item),
+    colorFamily,
+    value: item.value ?? getDefaultValue(colorFamily),
+    designerLine: item.designerLine,
+  };
 }
 
 /** The fabric values of the item's first unstashed purchase. `colorFamily` is null when the item has none. */

@@ -10,7 +10,12 @@ import { DEFAULT_SETTINGS, SETTINGS_ID } from '../../constants/settings.js';
 import { deleteFabric, saveFabric } from '../stash/fabricChanges.js';
 import { putRecord } from '../storage/changes.js';
 import { saveItem } from './itemChanges.js';
-import { markItemBought, movePurchaseToStash, unmarkItemBought } from './purchaseChanges.js';
+import {
+  createPurchasedFabric,
+  markItemBought,
+  movePurchaseToStash,
+  unmarkItemBought,
+} from './purchaseChanges.js';
 
 const AS_RED = { values: { id: 'purchase', colorFamily: 'red' } };
 
@@ -134,4 +139,14 @@ test('a bought notion can be unmarked', async () => {
   const stash = await buyItem({ amountYards: null, notionCount: 2 });
   await stash.commit(unmarkItemBought, 'item');
   expect(stash.getItem('item').status).toBe('to_buy');
+});
+
+test.each([
+  [{ description: 'White backing' }, 'light'],
+  [{ colorFamily: 'black' }, 'dark'],
+  [{ colorFamily: 'blue' }, 'medium'],
+  [{ colorFamily: 'white', value: 'medium' }, 'medium'],
+])('a purchase for %j is %s in the stash', async (itemValues, expected) => {
+  const stash = await buyItem(itemValues);
+  expect(createPurchasedFabric(stash, stash.getItem('item')).value).toBe(expected);
 });

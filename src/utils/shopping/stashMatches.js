@@ -39,6 +39,9 @@ function createScorer(item) {
   };
 }
 
+/** Orders by score, and then puts the leftovers of another item's fabric last. */
+const compareMatches = (a, b) => b.score - a.score || a.sharedCopyCount - b.sharedCopyCount;
+
 /**
  * A sliced task that finds the fabrics that reduce what there is to buy for `item`. It returns
  * `{ complete, partial }`, best color first. A match is `{ fabric, lengthsIn, shortfall, freeSqIn, uncutSqIn,
@@ -80,10 +83,10 @@ export function* findStashMatches({ item, fabrics, reservationsByFabric, setting
 
   const complete = matches
     .filter(match => !match.shortfall)
-    .sort((a, b) => b.score - a.score || a.freeSqIn - b.freeSqIn);
+    .sort((a, b) => compareMatches(a, b) || a.freeSqIn - b.freeSqIn);
   yield;
   const partial = matches
     .filter(match => match.shortfall)
-    .sort((a, b) => b.score - a.score || a.uncutSqIn - b.uncutSqIn || b.freeSqIn - a.freeSqIn);
+    .sort((a, b) => compareMatches(a, b) || a.uncutSqIn - b.uncutSqIn || b.freeSqIn - a.freeSqIn);
   return { complete, partial };
 }

@@ -97,3 +97,13 @@ test('for pieces in several sizes, only the fabric that reduces the purchase is 
   ];
   expect((await findMatches({ need }, fabrics)).partialTexts).toEqual([expect.stringContaining('Buy ½ yd')]);
 });
+
+test('the leftovers of a reserved fabric are labeled, and rank after a free fabric of the same color', async () => {
+  const otherItem = createItemValues('other', { need: createSquaresNeed(8), fabricIds: ['reserved'] });
+  const fabrics = [createYardage('reserved', 25), createYardage('free', 10)];
+  const { partialTexts } = await findMatches({ need: createSquaresNeed(54) }, fabrics, [otherItem]);
+  expect(partialTexts).toEqual([
+    'Yields 16 of the 54 squares. Buy ¾ yd for the rest.',
+    'Uses only what is spare. Yields 32 of the 54 squares. Buy ½ yd for the rest.',
+  ]);
+});

@@ -1,6 +1,6 @@
 import { CUT_TYPES, SQ_IN_PER_YARD } from '../../constants/fabrics.js';
 import { INCHES_PER_YARD } from '../../constants/units.js';
-import { floorCount, formatCount, roundPurchase, sumValues } from '../measure/index.js';
+import { floorCount, formatCount, isAtMost, roundPurchase, sumValues } from '../measure/index.js';
 
 const EIGHTH_YARD_IN = INCHES_PER_YARD / 8;
 
@@ -8,7 +8,8 @@ export const isPrecut = cutType => CUT_TYPES[cutType].yardsEach !== undefined;
 
 /** Formats a length that is owned. Yards round down to ⅛, so that the figure never overstates it. */
 export function formatOwnedLength(inches, measure) {
-  if (inches < EIGHTH_YARD_IN) return measure.formatLength(inches);
+  const smallestPurchaseIn = roundPurchase(1, measure.buyingUnits);
+  if (!isAtMost(smallestPurchaseIn, inches)) return measure.formatLength(inches);
   if (measure.buyingUnits === 'metric') return measure.formatYardage(inches);
   return measure.formatYardage(floorCount(inches / EIGHTH_YARD_IN) * EIGHTH_YARD_IN);
 }
@@ -57,13 +58,20 @@ function countReservedCopies(reservations) {
   return new Set(copyIndexes).size;
 }
 
+/** Like formatReservedAmount for one of `reservations`, but marks copies that another one also cuts into. */
+export function formatReservationShare(fabric, reservation, reservations, measure) {
+  const amount = formatReservedAmount(fabric, [reservation], measure);
+  const sharesCopy = other =>
+    other !== reservation &&
+    other.lengthsIn.some((lengthIn, copyIndex) => lengthIn > 0 && reservation.lengthsIn[copyIndex] > 0);
+  return fabric.cutType !== 'yardage' && reservations.some(sharesCopy) ? `Part of ${amount}` : amount;
+}
+
 /** Formats the amount of `fabric` with its reserved part, such as "¾ yd · ⅝ yd reserved". */
 export function formatStockAmount(fabric, reservations, measure) {
   const amount = formatFabricAmount(fabric, measure);
   if (reservations.length === 0) return amount;
-  const reserved =
-    fabric.cutType === 'yardage'
-      ? formatReservedAmount(fabric, reservations, measure)
-      : countReservedCopies(reservations);
-  return `${amount} · ${reserved} reserved`;
+  return fabric.cutType === 'yardage'
+    ? `${amount} · ${formatReservedAmount(fabric, reservations, measure)} reserved`
+    : `${amount} · ${countReservedCopies(reservations)}\u00a0reserved`;
 }

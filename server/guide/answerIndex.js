@@ -1,19 +1,18 @@
-import MiniSearch from 'minisearch';
 import { ANSWERS } from './answers/index.js';
 import { QUALIFIER_WORDS } from './language/lexicon.js';
 import { readQuestionForm } from './language/questionForm.js';
 import { getContentTerms, getTerm } from './language/terms.js';
 import { tokenize } from './language/tokenize.js';
 
-export const FIELD_WEIGHTS = { text: 0.45, keywords: 0.9, questions: 1 };
-const CANDIDATE_COUNT = 12;
+/** What one occurrence of a term counts for, in each part of an answer. */
+const OCCURRENCE_COUNTS = { keywords: 2, question: 1, text: 0.3 };
+/** The count at which a term's relevance to an answer is 0.5. Relevance approaches 1 as the count grows. */
+const HALF_RELEVANCE_COUNT = 0.25;
 const UNKNOWN_TERM_WEIGHT = 3.5;
 /** Applies to a qualifier, and to a term that only the text of answers has. */
 const WEAK_TERM_FACTOR = 0.45;
-/** How much an answer counts toward a term's frequency when only its text has the term. */
+/** How much an answer counts toward a term's document frequency when only its text has the term. */
 const TEXT_FREQUENCY = 0.1;
-/** A more frequent term in an answer's text does not make it a candidate, which keeps the search fast. */
-const MAX_INDEXED_TEXT_FREQUENCY = 4;
 const QUALIFIER_TERMS = new Set([...QUALIFIER_WORDS].map(getTerm));
 
 function parseQuestion(text) {
@@ -21,61 +20,55 @@ function parseQuestion(text) {
   return { terms: getContentTerms(tokens), asksForAmount: readQuestionForm(tokens).asksForAmount };
 }
 
-function createDocument(answer, id) {
+function createDocument(answer) {
   const questions = answer.questions.map(parseQuestion);
-  const termsByField = {
-    text: getContentTerms(tokenize(answer.text)),
+  const termsByPart = {
     keywords: getContentTerms(tokenize(answer.keywords)),
-    questions: questions.flatMap(question => question.terms),
+    question: questions.flatMap(question => question.terms),
+    text: getContentTerms(tokenize(answer.text)),
   };
-  // Fields go from weakest to strongest, so each term ends with the weight of its strongest.
-  const fieldWeights = new Map(
-    Object.entries(FIELD_WEIGHTS).flatMap(([field, weight]) =>
-      termsByField[field].map(term => [term, weight]),
+  const counts = new Map();
+  for (const [part, terms] of Object.entries(termsByPart)) {
+    for (const term of terms) counts.set(term, (counts.get(term) ?? 0) + OCCURRENCE_COUNTS[part]);
+  }
+  return {
+    answer,
+    questions,
+    subjectTerms: new Set([...termsByPart.keywords, ...termsByPart.question]),
+    relevanceByTerm: new Map(
+      Array.from(counts, ([term, count]) => [term, count / (count + HALF_RELEVANCE_COUNT)]),
     ),
+  };
+}
+
+function createIndexEntry(term, documents) {
+  const subjectDocuments = documents.filter(({ subjectTerms }) => subjectTerms.has(term));
+  const frequency = subjectDocuments.length + (documents.length - subjectDocuments.length) * TEXT_FREQUENCY;
+  const isWeak = subjectDocuments.length === 0 || QUALIFIER_TERMS.has(term);
+  return {
+    weight: Math.log(1 + ANSWERS.length / (1 + frequency)) * (isWeak ? WEAK_TERM_FACTOR : 1),
+    candidates: subjectDocuments.length > 0 ? subjectDocuments : documents,
+  };
+}
+
+function createIndex() {
+  const documentsByTerm = new Map();
+  for (const document of ANSWERS.map(createDocument)) {
+    for (const term of document.relevanceByTerm.keys()) {
+      documentsByTerm.set(term, [...(documentsByTerm.get(term) ?? []), document]);
+    }
+  }
+  return new Map(
+    Array.from(documentsByTerm, ([term, documents]) => [term, createIndexEntry(term, documents)]),
   );
-  return { id, answer, questions, termsByField, fieldWeights };
 }
 
-const documents = ANSWERS.map(createDocument);
-const frequencies = new Map();
-const subjectTerms = new Set();
-for (const [term, weight] of documents.flatMap(({ fieldWeights }) => [...fieldWeights])) {
-  const isSubject = weight > FIELD_WEIGHTS.text;
-  frequencies.set(term, (frequencies.get(term) ?? 0) + (isSubject ? 1 : TEXT_FREQUENCY));
-  if (isSubject && !QUALIFIER_TERMS.has(term)) subjectTerms.add(term);
-}
+const INDEX = createIndex();
 
-const termWeights = new Map(
-  Array.from(frequencies, ([term, frequency]) => [
-    term,
-    Math.log(1 + documents.length / (1 + frequency)) * (subjectTerms.has(term) ? 1 : WEAK_TERM_FACTOR),
-  ]),
-);
-
-const index = new MiniSearch({
-  fields: Object.keys(FIELD_WEIGHTS),
-  stringifyField: terms => terms.join('|'),
-  tokenize: text => text.split('|'),
-  searchOptions: { boost: FIELD_WEIGHTS },
-});
-index.addAll(
-  documents.map(({ id, termsByField }) => ({
-    ...termsByField,
-    id,
-    text: termsByField.text.filter(term => frequencies.get(term) <= MAX_INDEXED_TEXT_FREQUENCY),
-  })),
-);
-
-export const isKnownTerm = term => termWeights.has(term);
+export const isKnownTerm = term => INDEX.has(term);
 
 /** Returns the inverse document frequency of `term`. */
-export const getTermWeight = term => termWeights.get(term) ?? UNKNOWN_TERM_WEIGHT;
+export const getTermWeight = term => INDEX.get(term)?.weight ?? UNKNOWN_TERM_WEIGHT;
 
-/** Returns `{ answer, questions, fieldWeights }` for the answers that best match `terms`. */
-export function findCandidates(terms) {
-  return index
-    .search(terms.join('|'))
-    .slice(0, CANDIDATE_COUNT)
-    .map(({ id }) => documents[id]);
-}
+/** Returns `{ answer, questions, subjectTerms, relevanceByTerm }` for each answer about one of `terms`. */
+export const findCandidates = terms => [...new Set(terms.flatMap(term => INDEX.get(term)?.candidates ?? []))];

@@ -1,5 +1,4 @@
 import { isQuiltMath, plainlyAsksForCalculation, prefersCalculation } from './chooseReply.js';
-import { isTopicTerm } from './language/terms.js';
 import { LINKS } from './links.js';
 import { answerMath } from './math/answerMath.js';
 import { readConversation } from './math/readConversation.js';
@@ -7,7 +6,7 @@ import { readMessage } from './readMessage.js';
 import { searchAnswers } from './searchAnswers.js';
 import { findSmallTalkReply } from './smallTalk.js';
 
-const NEAR_TIE_RATIO = 0.9;
+const NEAR_TIE_RATIO = 0.85;
 
 const OFF_TOPIC_TEXT =
   'I’m just a ball of thread, so I can only help with quilting and the app. Ask me about yardage, fabric or technique.';
@@ -29,6 +28,7 @@ function createWrittenReply({ answer, score, isSameQuestion }, runnerUp) {
 export async function answerBuiltIn({ messages, settings }) {
   const userTexts = messages.filter(({ role }) => role === 'user').map(({ text }) => text);
   const message = readMessage(userTexts.at(-1), settings.units);
+  if (message.isOffTopic) return { text: OFF_TOPIC_TEXT };
   if (message.hasTooManyMentions) return { text: TOO_MANY_NUMBERS_TEXT, link: LINKS.calculators };
 
   const turn = readConversation(message, userTexts.slice(0, -1), settings);
@@ -46,7 +46,7 @@ export async function answerBuiltIn({ messages, settings }) {
   const smallTalkReply = findSmallTalkReply(message.tokens);
   if (smallTalkReply) return smallTalkReply;
   if (match) return createWrittenReply(match, runnerUp);
-  if (matches.length === 0 && !message.terms.some(isTopicTerm)) return { text: OFF_TOPIC_TEXT };
+  if (matches.length === 0 && !message.hasTopicWord) return { text: OFF_TOPIC_TEXT };
   const supportDraft = { topic: 'other', message: userTexts.at(-1) };
   const text =
     matches.length > 0

@@ -1,12 +1,11 @@
-import { isTopicTerm } from './language/terms.js';
 import { hasRequiredInputs } from './math/createRequest.js';
 import { isComplete } from './math/readTurn.js';
 
 // Many messages name a calculator's subject without wanting a calculation: "why are my 4 in borders wavy?"
 // These rules choose between the `turn` of readTurn and `match`, the closest written answer.
 
-const CLOSE_MATCH_SCORE = 0.6;
-const EXACT_MATCH_SCORE = 0.95;
+const CLOSE_MATCH_SCORE = 0.58;
+const EXACT_MATCH_SCORE = 0.8;
 /** Without a quilting word, a message with more terms than this outside the math is about something else. */
 const MAX_OTHER_TERMS = 3;
 
@@ -16,7 +15,7 @@ const matchesOtherTerms = (match, message) =>
 
 /** Whether the numbers in `message` are about a quilt at all, unlike "paint for a 12 x 14 room". */
 export function isQuiltMath(turn, message) {
-  if (message.otherTerms.length === 0 || message.terms.some(isTopicTerm) || message.confirms) return true;
+  if (message.otherTerms.length === 0 || message.hasTopicWord || message.confirms) return true;
   return isComplete(turn) && message.hasNumbers && message.otherTerms.length <= MAX_OTHER_TERMS;
 }
 
@@ -27,8 +26,9 @@ export function plainlyAsksForCalculation(turn, message) {
   if (turn.isFollowUp && message.confirms) return true;
   const namesBed = message.mentions.some(({ kind }) => kind === 'bed');
   if (namesBed && message.asksForAmount) return true;
+  if (message.continuesEarlier && message.otherTerms.length === 0 && !message.asksForExplanation) return true;
   if (!isOnlyMath(message)) return false;
-  if (namesBed || message.continuesEarlier) return true;
+  if (namesBed) return true;
   // Unlike "with a wide back?", a follow-up such as "my blocks only measure 12" may be a new subject.
   return turn.isFollowUp ? !message.hasNumbers && !message.asksForAmount : message.hasNumbers;
 }
@@ -36,7 +36,7 @@ export function plainlyAsksForCalculation(turn, message) {
 /** "How much does cotton shrink?" has a written answer, and "how much binding?" does not. */
 function answersAmountQuestion(match, message, turn) {
   const isAboutMatch = match.isSameQuestion || matchesOtherTerms(match, message) || message.asksForWidth;
-  return match.score >= CLOSE_MATCH_SCORE && (isAboutMatch || Boolean(turn.isFollowUp));
+  return match.score >= CLOSE_MATCH_SCORE && (isAboutMatch || turn.isFollowUp || turn.unassigned.length > 0);
 }
 
 function answersQuestionWithNumbers(match, message, turn) {
@@ -44,7 +44,7 @@ function answersQuestionWithNumbers(match, message, turn) {
   const mayBeAboutWords = turn.isFollowUp ? message.terms.length > 1 : message.asksForDefinition;
   if (mayBeAboutWords && match.score >= EXACT_MATCH_SCORE) return true;
   if (isComplete(turn)) {
-    const isAboutMatch = match.isSameQuestion || (isCloseMatch && message.asksForAdvice);
+    const isAboutMatch = isCloseMatch && (match.isSameQuestion || message.asksForAdvice);
     return !message.asksForChoice && matchesOtherTerms(match, message) && isAboutMatch;
   }
   const hasSizes = turn.requests.length > 0 && turn.requests.every(hasRequiredInputs);

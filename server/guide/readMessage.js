@@ -1,4 +1,5 @@
 import { readQuestionForm } from './language/questionForm.js';
+import { readScope } from './language/scope.js';
 import { getContentTerms } from './language/terms.js';
 import { tokenize } from './language/tokenize.js';
 import { isNamedSize, isYardage, readMentions } from './mentions/readMentions.js';
@@ -23,7 +24,7 @@ function createOutline(tokens, mentions) {
 }
 
 /**
- * Parses one message. Besides the flags of readQuestionForm, it returns:
+ * Parses one message. Besides the flags of readQuestionForm and readScope, it returns:
  *   tokens, mentions  see tokenize and readMentions
  *   terms             its distinct content terms
  *   otherTerms        those that no calculation uses
@@ -46,6 +47,7 @@ export function readMessage(text, units) {
     hasTooManyMentions,
     hasNumbers: numericMentions.length > 0,
     ...readQuestionForm(tokens),
+    ...readScope(terms),
     ...createOutline(tokens, mentions),
   };
 }

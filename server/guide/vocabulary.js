@@ -1,7 +1,8 @@
 import { calculators } from '../../src/utils/calculators/index.js';
 import { ANSWERS } from './answers/index.js';
-import { EVERYDAY_WORDS, STOP_WORDS, SYNONYM_ROWS, TOPIC_WORDS } from './language/lexicon.js';
+import { EVERYDAY_WORDS, STOP_WORDS, SYNONYM_ROWS } from './language/lexicon.js';
 import { NUMBER_WORDS } from './language/numberWords.js';
+import { OTHER_SUBJECT_WORDS, TOPIC_WORDS } from './language/scope.js';
 import { createSpellChecker } from './language/spelling.js';
 import { getTerm } from './language/terms.js';
 import { listWords } from './language/tokenize.js';
@@ -37,8 +38,8 @@ export const correctWord = createSpellChecker({
     ...ANSWERS.flatMap(({ questions, keywords, text }) => [...questions, keywords, text].flatMap(listWords)),
     ...SYNONYM_ROWS.flat(),
     ...STOP_WORDS,
-    ...TOPIC_WORDS,
+    ...listWords(TOPIC_WORDS),
     ...SMALL_TALK_WORDS,
   ],
-  ignoredWords: EVERYDAY_WORDS,
+  ignoredWords: [...EVERYDAY_WORDS, ...listWords(OTHER_SUBJECT_WORDS)],
 });

@@ -902,7 +902,7 @@ export const CALCULATION_QUESTIONS = [
   ['how much backing should I buy', expectNoFigures(/size/)],
   ['binding for a 60x80 with a 1 inch flange', expectNoFigures(/flange/)],
   ['backing for 0 x 80', expectNoFigures(/more than 0/)],
-  ['backing for 2 quilts, both 50x60', expectNoFigures(/2 quilts/)],
+  ['backing for 2 quilts, both 50x60', expectText(/^This is for one quilt .* leaving out “2 quilts”/)],
   ['backing for a 60x80 and a 40x50', expectNoFigures(/40 x 50|60 x 80/)],
   ['binding for 60x80 after I add 4 inch borders', expectNoFigures(/4 inch border/)],
   ['backing for a quilt of 5x6 blocks', expectNoFigures(/5 x 6/)],
@@ -941,7 +941,7 @@ export const CALCULATION_QUESTIONS = [
     expectText(/overhang each side 4 in|not sure where/),
   ],
   ['how much minky for the back of a 40x50', expectText(/5[68] in|60 in|wide/)],
-  ["backing for 60x80 at $12 a yard, what's the cost", expectText(/60\.00|not sure where/)],
+  ["backing for 60x80 at $12 a yard, what's the cost", expectText(/leaving out “\$12 a yard”/, /Buy 5 yd/)],
   ['how do I calculate binding', expectText(/size/)],
   ['is half a yard enough to bind a 50x60', expectText(/7 strips/, /only just/)],
   ['3 inch and 4 inch HSTs', expectText(/not sure where|4⅞/)],
@@ -1026,4 +1026,100 @@ export const CALCULATION_QUESTIONS = [
   ['2/3 yard in inches', expectText(/24 in/)],
   ['1.5 m in yards', expectText(/1\.64/)],
   ['my quilter charges $0.02 an inch, top is 66 x 80', expectText(/105\.60/)],
+
+  [
+    'quilt #2 is 50 x 60. binding?',
+    expectCalculation('binding_straight', { ...createSize(50, 60), stripWidthIn: 2.5 }),
+  ],
+  [
+    "I'm 72 and still can't work out binding! The quilt is 66 x 82.",
+    expectCalculation('binding_straight', createSize(66, 82)),
+  ],
+  [
+    'for my grandson who is 8, quilt 55x70, how much batting',
+    expectCalculation('batting', createSize(55, 70)),
+  ],
+  ["need it done by Dec 20, it's 60x72, how much backing", expectCalculation('backing', createSize(60, 72))],
+  [
+    'started this in 2019 lol. 64 x 76. how much binding',
+    expectCalculation('binding_straight', createSize(64, 76)),
+  ],
+  ['backing with 5 inches extra on all 4 sides for 50x70', expectCalculation('backing', { overhangIn: 5 })],
+  [
+    'my quilt has 30 blocks and measures 60x72, how much backing',
+    expectCalculation('backing', createSize(60, 72)),
+  ],
+  [
+    'backing and binding for 60x80 with 12 inch blocks',
+    expectText(/^This is for .* leaving out “12 inch blocks”/, /8 strips/),
+  ],
+  ["it's a jelly roll quilt 50x64, how much backing", expectCalculation('backing', createSize(50, 64))],
+  [
+    'binding for 60x80 sewn with a 1/4 inch seam',
+    expectCalculation('binding_straight', { stripWidthIn: 2.5 }),
+  ],
+  ['backing for 60 X 80 using 42-44" fabric', expectCalculation('backing', { usableWidthIn: 42 })],
+  ['backing for a quilt about 60ish by approx 75', expectCalculation('backing', createSize(60, 75))],
+  ['90" wide muslin for backing 70x80', expectCalculation('backing', { type: 'wide', wideBackWidthIn: 90 })],
+  ['edging fabric for a 60 x 70 quilt', expectCalculation('binding_straight', createSize(60, 70))],
+  ['how much warm and natural for a 60x70', expectCalculation('batting', createSize(60, 70))],
+  ['70 by 90 inch quilt what do I need to finish it', expectText(/Backing: /, /binding: /, /Batting: /)],
+  ['1/2 square triangles 3 inch finished', expectCalculation('hst', { finishedIn: 3 })],
+  [
+    'half sq triangles 4 at a time, finished size 3.5',
+    expectCalculation('hst', { finishedIn: 3.5, atATime: 4 }),
+  ],
+  ['qtr sq triangles 6"', expectCalculation('qst', { finishedIn: 6 })],
+  ['hst 5.5 unfin', expectCalculation('hst', { finishedIn: 5 })],
+  [
+    "I need HSTs that measure 3.5 before they're sewn into the block",
+    expectCalculation('hst', { finishedIn: 3 }),
+  ],
+  [
+    'I want 2 inch squares in the finished quilt, what do I cut',
+    expectCalculation('seam_allowance', { mode: 'to_cut', finishedIn: 2 }),
+  ],
+  ['border strips cut 5.5 wide, quilt 52x64', expectCalculation('borders', { borders: [{ widthIn: 5 }] })],
+  [
+    'what do i cut for the four corners when 10" blocks are on point',
+    expectCalculation('corner_triangles', { blockIn: 10 }),
+  ],
+  [
+    'triangles to fill in the sides of an on point quilt with 8 inch blocks',
+    expectCalculation('setting_triangles', { blockIn: 8 }),
+  ],
+  [
+    'setting triangles for 9.5 inch blocks',
+    expectText(/^I’ve taken 9½ in as the finished block.* “9 in blocks”/),
+  ],
+  ['how many jelly roll strips from 1.5 yds', expectText(/21 strips/)],
+  ['how many 1.5 inch strips per yard', expectText(/24 strips/)],
+  ['how much fabric for 8 binding strips', expectCalculation('strips', { count: 8, stripWidthIn: 2.5 })],
+  [
+    'how much fabric to make my own jelly roll, 40 strips 2.5 wide',
+    expectCalculation('strips', { count: 40 }),
+  ],
+  ['how many 2.5 inch squares from a jelly roll', expectText(/not a whole pack/, /16 pieces/)],
+  ['how many 6" squares across a 42" strip', expectText(/: 7 pieces/)],
+  [
+    'I have 48 six inch blocks what size quilt can I make',
+    expectCalculation('quilt_size', createSize(36, 48)),
+  ],
+  ['I have 30 12" blocks and want 2 inch sashing', expectCalculation('sashing', { across: 5, down: 6 })],
+  ['I have 13 12" blocks and want 2 inch sashing', expectNoFigures(/across and down/)],
+  [
+    'how many blocks do I need for a king size quilt if they\'re 14"',
+    expectCalculation('quilt_size', { blockIn: 14 }),
+  ],
+  [
+    'I want it 60x60 after washing, cotton batting shrinks 5%',
+    expectCalculation('shrinkage', { percent: 5 }),
+  ],
+  ['LA quilter is 0.02/sq in. 70x90', expectText(/\$126\.00/)],
+  [
+    'longarm 60x80 2.5 cents, binding is 15 cents per linear inch',
+    expectNoFigures(/“15 cents per linear inch”/),
+  ],
+  ["what's a good size for a baby quilt", expectCalculation('standard_sizes', { size: 'us_baby' })],
+  ["what's 54 inches in yardage", expectText(/54 in is 1½ yd/)],
 ];

@@ -202,4 +202,39 @@ export const CONVERSATIONS = [
   [['how many blocks do I need', '60 x 80', '10 inch'], expectText(/48 blocks/)],
   [['how many cornerstones for 5x5 blocks', '10 inch', '2 inch'], expectText(/36 cornerstones/)],
   [['5/8 yard in cm', 'and 3/4?'], expectText(/68\.58/)],
+
+  [['how do I bind a quilt', 'mine is 50x60'], expectCalculation('binding_straight', createSize(50, 60))],
+  [
+    ['which batting for a baby quilt', 'how much for 36x45'],
+    expectCalculation('batting', createSize(36, 45)),
+  ],
+  [
+    ['how do I make half square triangles', 'for 5 inch finished'],
+    expectCalculation('hst', { finishedIn: 5 }),
+  ],
+  [
+    ['binding for 70x70', 'can I do that on the bias instead'],
+    expectCalculation('binding_bias', createSize(70, 70)),
+  ],
+  [
+    ['binding for 70x70', 'how many yards is that'],
+    expectCalculation('binding_straight', createSize(70, 70)),
+  ],
+  [
+    ['binding for 60x80', 'I prefer 2 inch strips'],
+    expectCalculation('binding_straight', { stripWidthIn: 2 }),
+  ],
+  [['backing for 60x80', 'why so much?'], expectAnswer('needs-and-buy')],
+  [
+    ['sashing', '10 inch blocks', '2 inches', '3 by 5'],
+    expectCalculation('sashing', { blockIn: 10, across: 3, down: 5 }),
+  ],
+  [
+    ['20 10" blocks with 2 inch sashing', 'make it 5 x 6'],
+    expectCalculation('sashing', { blockIn: 10, across: 5, down: 6 }),
+  ],
+  [
+    ['20 10" blocks with 2 inch sashing', 'what about 42 blocks'],
+    expectCalculation('sashing', { across: 6, down: 7 }),
+  ],
 ];

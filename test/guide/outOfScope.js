@@ -116,4 +116,11 @@ export const OUT_OF_SCOPE_QUESTIONS = [
   ['where should I go on holiday', expectOffTopic()],
   ['how do I do trapunto quilting', expectUnsure()],
   ['how do I get my quilt appraised for insurance', expectUnsure()],
+  ['best camera for travel', expectOffTopic()],
+  ['how do I back up my car into a parking space', expectOffTopic()],
+  ['how do I baste a turkey', expectOffTopic()],
+  ['how do I cancel my gym membership', expectOffTopic()],
+  ['how do I get a refund from amazon', expectOffTopic()],
+  ['how many calories in a jelly roll', expectOffTopic()],
+  ['my wifi is slow', expectOffTopic()],
 ];

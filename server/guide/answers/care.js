@@ -8,8 +8,10 @@ export const CARE_ANSWERS = [
       'How do I clean a quilt?',
       'Should I wash a quilt before giving it away?',
       'How do I care for a quilt?',
+      'Should I wash in hot or cold water?',
     ],
-    keywords: 'clean launder dry detergent washing machine tumble temperature handmade washer laundry soap',
+    keywords:
+      'clean launder dry detergent washing machine tumble temperature handmade washer laundry soap often cycle',
     text: 'Wash a quilt in cold water on a gentle cycle, with mild detergent and no bleach. Add a few color catchers the first time. Take it out promptly, then tumble on low or dry it flat. Don’t hang it wet: the weight strains the stitches.',
   },
   {
@@ -24,8 +26,8 @@ export const CARE_ANSWERS = [
   },
   {
     id: 'stains',
-    questions: ['How do I get a stain out of a quilt?'],
-    keywords: 'blood coffee wine tea spill spot remove',
+    questions: ['How do I get a stain out of a quilt?', 'I got blood on it'],
+    keywords: 'blood coffee wine tea spill spot remove finger pricked ink grease pet',
     text: 'Blot the stain, don’t rub, and rinse it from the back with cold water. Work in a little mild detergent, or soak in oxygen bleach after testing a hidden spot. Keep it out of the dryer until the mark is gone, since heat sets it.',
   },
   {
@@ -37,7 +39,7 @@ export const CARE_ANSWERS = [
   {
     id: 'antique-quilts',
     questions: ['How do I clean an antique quilt?', 'Can I wash a very old quilt?'],
-    keywords: 'vintage heirloom grandmother fragile inherited musty',
+    keywords: 'vintage heirloom grandmother fragile inherited musty grandma dirty smell yellowed',
     text: 'Be gentle: air an old quilt flat in the shade, or vacuum it on low through a mesh screen. Don’t machine wash or dry-clean it. If it’s sturdy and every color tests fast, soak it by hand in a tub and dry it flat. For a fragile or precious one, ask a textile conservator.',
   },
   {

@@ -10,9 +10,11 @@ export const MISHAP_ANSWERS = [
       'How do I prevent wavy borders?',
       'My borders ruffle',
       'My quilt top will not lie flat',
+      'My borders are too full',
+      'My border has too much fabric in it',
     ],
     keywords:
-      'wave ruffle flare frill lettuce fullness floppy baggy wobbly pucker friendly frilly ripply ruffly',
+      'wave ruffle flare frill lettuce fullness floppy baggy wobbly pucker friendly frilly ripply ruffly full lasagna excess edge',
     text: 'Wavy borders are longer than the quilt’s middle, usually from sewing on a long strip and trimming it afterward. Take them off, measure the top through the center, and cut both borders to that measurement. Pin the ends, middle and quarters, and ease the rest to fit.',
     link: createCalculatorLink('borders'),
   },
@@ -29,8 +31,8 @@ export const MISHAP_ANSWERS = [
       'How do I test whether a fabric is colorfast?',
     ],
     keywords:
-      'bleed color catcher colorfast pink quilt navy leak transfer test vinegar stained dark blue cream',
-    text: 'Don’t dry or iron it, since heat sets the dye. Wash it again with several color catchers. If the bleed stays, soak the quilt for about 12 hours, fully submerged, in a bathtub of hot water with dish soap or Synthrapol, then rinse well. An antique needs a conservator instead. Next time, prewash strong colors.',
+      'bleed color catcher colorfast pink quilt navy leak transfer test vinegar stained dark blue cream set retayne synthrapol',
+    text: 'Don’t dry or iron it, since heat sets the dye. Wash it again with several color catchers. If the bleed stays, soak the quilt for about 12 hours, fully submerged, in a bathtub of hot water with dish soap or Synthrapol, then rinse well. An antique needs a conservator instead. Next time, prewash strong colors, or test a scrap in hot water beside a white one.',
   },
   {
     id: 'small-blocks',
@@ -56,7 +58,7 @@ export const MISHAP_ANSWERS = [
       'How do I keep my points sharp?',
       'I keep losing my points',
     ],
-    keywords: 'lose losing chopped blunt tips star disappear',
+    keywords: 'lose losing chopped blunt tips star disappear sashing seam',
     text: 'A point needs ¼ in of fabric beyond it, or the seam allowance swallows it. Check that when you trim. Then pin, and sew with the point on top, so that you can see where the earlier seams cross, and pass one thread outside that X.',
   },
   {
@@ -68,8 +70,8 @@ export const MISHAP_ANSWERS = [
       'The backing bunched up while quilting',
       'My seams pucker',
     ],
-    keywords: 'pleats wrinkles folds bunch backing gather quilting',
-    text: 'Puckers come from layers shifting. Baste more closely, about every 4 in, with the backing taped smooth but not stretched. Use a walking foot, ease the presser-foot pressure, and quilt from the center out. Tiny puckers vanish in the crinkle after a wash.',
+    keywords: 'pleats wrinkles folds bunch backing gather quilting foot front lines cross',
+    text: 'Puckers and tucks come from layers shifting. Baste more closely, about every 4 in, with the backing taped smooth but not stretched. Use a walking foot, ease the presser-foot pressure, and quilt from the center out. Tiny puckers vanish in the crinkle after a wash.',
   },
   {
     id: 'thread-breaks',
@@ -80,7 +82,7 @@ export const MISHAP_ANSWERS = [
   {
     id: 'skipped-stitches',
     questions: ['Why is my machine skipping stitches?', 'My needle keeps breaking'],
-    keywords: 'skip missed bent snap',
+    keywords: 'skip missed bent snap missing fmq',
     text: 'Start with a new needle, pushed all the way up: a 90/14 for quilting. Then rethread and brush the lint from the bobbin area. Support the quilt’s weight and don’t pull it, since drag bends the needle, which then skips or breaks.',
   },
   {
@@ -95,7 +97,7 @@ export const MISHAP_ANSWERS = [
       'My machine is jamming',
     ],
     keywords:
-      'bobbin bird nest eyelash tangle loose jam stitches showing mess clump snarl knotting underside loopy',
+      'bobbin bird nest eyelash tangle loose jam stitches showing mess clump snarl knotting underside loopy dots front top',
     text: 'Loops or a nest underneath mean trouble on top: rethread with the presser foot up, then raise the top tension a little. If bobbin thread shows on top, lower it. Eyelashes on free-motion curves mean that your hands are outrunning the needle. Test on a scrap sandwich.',
   },
   {
@@ -111,14 +113,19 @@ export const MISHAP_ANSWERS = [
       'How do I stop triangles from stretching?',
       'My blocks are wonky',
       'My half square triangles are wonky',
+      'My half square triangles are not square',
     ],
-    keywords: 'distorted warped shape skewed',
+    keywords: 'distorted warped shape skewed square',
     text: 'Mist the block, pat it back to size, pin it square and let it dry. To prevent stretch, starch before cutting, handle bias edges gently, pin, and press straight down without steam. Sew with the bias piece underneath.',
   },
   {
     id: 'bent-strips',
-    questions: ['Why do my strips have a bend in the middle?', 'My cut strips are not straight'],
-    keywords: 'elbow v shape fold crooked kink',
+    questions: [
+      'Why do my strips have a bend in the middle?',
+      'My cut strips are not straight',
+      'My strips are wavy after cutting',
+    ],
+    keywords: 'elbow v shape fold crooked kink wavy zigzag',
     text: 'That bend means the cut wasn’t square to the fold. Refold the fabric so that it hangs without a twist, put a ruler line exactly on the fold, and trim a fresh edge. Square it again every few strips.',
   },
   {
@@ -129,8 +136,12 @@ export const MISHAP_ANSWERS = [
   },
   {
     id: 'bulky-seams',
-    questions: ['How do I reduce bulky seams?', 'The center of my pinwheel has a lump'],
-    keywords: 'bulk spin swirl thick bump meet',
+    questions: [
+      'How do I reduce bulky seams?',
+      'The center of my pinwheel has a lump',
+      'There is a bump where the points meet',
+    ],
+    keywords: 'bulk spin swirl thick bump meet points center intersection',
     text: 'Press the seams open, or spin them: undo the few stitches inside the seam allowance at the center, and fan the seams all the same way around. A shot of steam and a wooden clapper flatten what’s left.',
   },
   {
@@ -139,41 +150,59 @@ export const MISHAP_ANSWERS = [
       'I ran out of fabric',
       'I cut my fabric wrong',
       'My fabric is discontinued',
-      'I cut my pieces too small',
+      'I am a few inches short',
+      'I do not have enough fabric to finish',
     ],
-    keywords: 'enough short miscut mistake more sold',
+    keywords: 'enough short miscut mistake more sold inches finish blocks',
     text: 'It happens to everyone. Search for the name on the selvage, in case a shop still has it. Otherwise piece scraps together to make the size, or use another fabric of the same value and scatter it through the quilt, so that it looks planned.',
     link: LINKS.stash,
   },
   {
     id: 'small-backing',
-    questions: ['My backing is too small', 'I do not have enough backing fabric'],
-    keywords: 'short narrow wide back',
+    questions: [
+      'My backing is too small',
+      'I do not have enough backing fabric',
+      'My backing is smaller than the top',
+    ],
+    keywords: 'short narrow wide back smaller top',
     text: 'Split the backing and sew in a strip of another fabric or some spare blocks. Put it well off center, so that it looks intended and isn’t trimmed away. The Finish Planner also shows thriftier layouts, such as a diagonal seam.',
     link: LINKS.finishPlanner,
   },
   {
     id: 'unpicking',
-    questions: ['How do I unpick a seam?', 'I sewed a block in upside down'],
-    keywords: 'rip ripper remove stitches undo wrong way mistake',
+    questions: [
+      'How do I unpick a seam?',
+      'I sewed a block in upside down',
+      'How do I take out quilting stitches?',
+      'I sewed the wrong pieces together',
+    ],
+    keywords: 'rip ripper remove stitches undo wrong way mistake quilting pieces together',
     text: 'With a seam ripper, cut every third or fourth stitch on one side, then lift the long thread off the other. Don’t pull the pieces apart, which stretches them. For one wrong block, open only the seams around it, turn it and sew it back.',
   },
   {
     id: 'bearding',
     questions: ['What is bearding?', 'Batting is poking through my fabric'],
-    keywords: 'fibers fuzz fluff coming white tufts',
+    keywords: 'fibers fuzz fluff coming white tufts black dark',
     text: 'That’s bearding: batting fibers working out through the fabric. Trim them rather than pull. A new, sharp needle, closely woven fabric and a bonded or scrim batting help prevent it, and black batting hides it in a dark quilt.',
   },
   {
     id: 'fraying',
-    questions: ['How do I stop fabric from fraying?', 'My seams are coming apart'],
-    keywords: 'unravel ravel undone splitting popping',
+    questions: [
+      'How do I stop fabric from fraying?',
+      'My seams are coming apart',
+      'My fabric unravelled in the wash',
+    ],
+    keywords: 'unravel ravel undone splitting popping wash edges',
     text: 'Shorten your stitch to about 2 mm, and resew any seam that’s much narrower than ¼ in. Starch and gentle handling slow fraying. Pink or zigzag raw edges before prewashing, and stay-stitch around a finished top.',
   },
   {
     id: 'uneven-stitches',
-    questions: ['My stitches are uneven when quilting', 'My quilting stitches are tiny'],
-    keywords: 'irregular inconsistent drag feed',
+    questions: [
+      'My stitches are uneven when quilting',
+      'My quilting stitches are tiny',
+      'My stitch length keeps changing',
+    ],
+    keywords: 'irregular inconsistent drag feed length changing vary',
     text: 'Uneven or tiny stitches usually mean that the quilt is dragging. Keep all its weight up on the table, use a walking foot with a 3 mm stitch, and sew at a steady pace without pushing. In free motion, match your hands to the machine’s speed.',
   },
   {
@@ -181,5 +210,11 @@ export const MISHAP_ANSWERS = [
     questions: ['I scorched my fabric with the iron', 'I got fusible on my iron'],
     keywords: 'burn burnt shiny melted gunk',
     text: 'Dab a light scorch on pale cotton with hydrogen peroxide, testing first, and rinse it. A brown, brittle one is burned, so replace that piece. Clean fusible off an iron with iron cleaner, and use a pressing sheet next time.',
+  },
+  {
+    id: 'miscut-pieces',
+    questions: ['I cut my pieces too small', 'I cut my squares the wrong size'],
+    keywords: 'miscut save rescue forgot allowance',
+    text: 'If the pieces are only about ⅛ in small, center them and sew a slightly narrower seam on those edges, with a short stitch. Any smaller, and it’s better to recut them, or to trim everything to match and make smaller blocks. Save the miscuts for smaller units.',
   },
 ];

@@ -11,7 +11,7 @@ export const STOP_WORDS = createWordSet(`
   his hmm hope how i id idea ideas if ill im in into is it its ive just kind kinda know last let lets like little
   lot lots made make makes making may maybe me mean meaning means meant might mine most mostly much must my
   myself need needed needs no normally not now of often oh ok okay on once one ones only onto oops or other our
-  out over people perhaps please pls plz possible possibly pretty probably proper properly question quite rather
+  out over people perhaps please pls plz possible possibly prefer pretty probably proper properly question quite rather
   really recommend recommended recommendation roughly said say saying says see seem seems she should so some
   something somethings sometimes sorry still such suggest suggestion suggestions suppose supposed sure take takes taking tell term terrible
   than thank thanks that thats the their them then there theres these they theyre thing things think thinking
@@ -29,14 +29,23 @@ export const STOP_WORDS = createWordSet(`
   mention mentioned nervous nobody nothing obviously omg opinion ours plenty preferably reason reckon
   regarding remember remind sad scared seen silly since somebody somewhat somewhere soon stupid surely therefore
   tonight toward understand unless unsure until upon urgent useful week weekend whatever whose woman
+  addition chance expert further present previous unable wherever
   aunt daughter friend granddaughter grandson husband mom mother mum nephew niece sister son wife
 `);
 
 /** Phrases that are read as one word, in the order that they are applied. */
 export const PHRASES = [
   [/what (?:do i still (?:need|have)|is left) to buy/, 'where is my shopping list'],
-  [/half ?squares?(?: triangles?)?|triangle squares?/, 'hst'],
-  [/(?<!fat )quarter ?squares?(?: triangles?)?|hour ?glass(?:es)?/, 'qst'],
+  [/why (?:is it )?so much|seems (?:like )?(?:a lot|too much)/, 'why buy more than it needs'],
+  [
+    /half ?(?:squares?|sq)\.?(?: tri(?:angle)?s?)?|(?<!\d[ -])1\/2 (?:square|sq) tri(?:angle)?s?|triangle squares?/,
+    'hst',
+  ],
+  [
+    /(?<!fat )(?:quarter|qtr) ?(?:squares?|sq)(?: tri(?:angle)?s?)?|(?<!\d[ -])1\/4 (?:square|sq) tri(?:angle)?s?/,
+    'qst',
+  ],
+  [/hour ?glass(?:es)?/, 'qst'],
   [/squares? (?:in|within) (?:a )?squares?|economy blocks?|diamond in a square/, 'squareinsquare'],
   [/flying (?:geese|goose)/, 'geese'],
   [/fat (?:quarter|1\/4|qtr)(s?)/, 'fatquarter$1'],
@@ -71,6 +80,20 @@ export const PHRASES = [
   [/y seams?|set in seams?/, 'yseam'],
   [/wall ?hangings?/, 'wallhanging'],
   [/80 ?[/ ] ?20/, 'blend batting'],
+  [/warm (?:and|&|n) (?:natural|white)/, 'cotton batting'],
+  [/(?:walk|talk) me through/, 'explain'],
+  [/fill(?:s|ing)? in|fill(?= the (?:side|edge|corner|gap))/, 'for'],
+  [/(?:which|what) way up/, 'which side up'],
+  [/tak(?:e|ing) out/, 'remove'],
+  [/(un)?fin/, '$1finished'],
+  [/(\d+) ?ish/, '$1'],
+  [/(by|x) (?:about|approx|approximately|roughly)/, '$1'],
+  [/(4[0-4]) ?(?:-|to|or) ?(4[2-5])/, '$1/$2'],
+  [/(all|the) (?:4|four) (sides|edges|corners)/, '$1 $2'],
+  [/^(?:the |my )?(?:pattern|tutorial|instructions?|teacher) (?:says?|said|calls? for|wants?)/, ''],
+  [/get (?:a )?hold of|get in touch/, 'contact'],
+  [/edging/, 'binding'],
+  [/in yardage/, 'in yards'],
   [/wi fi/, 'wifi'],
   [/e mail/, 'email'],
   [/(?:log|sign) in/, 'login'],
@@ -113,6 +136,7 @@ export const SYNONYM_ROWS = [
   'bigger larger',
   'bind bound',
   'bleed bled',
+  'blur blurry',
   'border boarder',
   'break broke snap',
   'calculator calc',
@@ -125,6 +149,7 @@ export const SYNONYM_ROWS = [
   'cozy cosy',
   'delete erase',
   'dry dried dryer drier',
+  'excess excessive',
   'fabric material cloth',
   'fateighth fe',
   'fatquarter fq fqs',
@@ -154,6 +179,7 @@ export const SYNONYM_ROWS = [
   'sew sewn',
   'sharp crisp pointy',
   'shrink shrank shrunk shrinkage',
+  'similar samey alike',
   'subscription subscribe sub membership',
   'tie tied tying ties',
   'wash launder laundry',
@@ -169,19 +195,14 @@ export const UNSTEMMED_WORDS = createWordSet(`
 /** Words that qualify a subject without naming one, and so count for less in a search. */
 export const QUALIFIER_WORDS = createWordSet(`
   app before between big through difference different easy find first look method never new old problem right same
-  size start time type typically usually work
+  size start time type typically usually work put off turn keep stop leave long worth someone instead together
+  without set try show down
 `);
 
 /** Real words that are one typo from a quilting word, and must not be corrected to it. */
 export const EVERYDAY_WORDS = createWordSet(`
   baking banking bath bathing batter battery beating begging betting bidding boating bonding booking bored bother
-  building cancer car cat flight hit invest lock male meeting metal model noodle passport price quit scandal seat sing
+  building cancer car cat flight hit invest lock male meeting metal model noodle passport price quit scandal seat sick sing
   sitting smart sport spring stack stock trip wedding
-`);
-
-/** Words that are about quilting or the app wherever they appear. */
-export const TOPIC_WORDS = createWordSet(`
-  app applique backing backstitch baste batik binding bobbin calculator cornerstone fabric fateighth fatquarter
-  flannel fmq hst jellyroll longarm minky patchwork perle piecing precut prewash qayg qst quilt quilter quilting
-  rotary sashing seam selvage sew squareinsquare backup billing block camera connection internet contrast loft metric offline photo project refund squint thread trial epp fpp hexie wip lqs qal rst wst lof sitd csv frixion hera stipple piecewise shoppinglist stash stitch subscription paywall scrim scant pantograph wallhanging thimble wadding wideback wof yardage
+  base gain heading master monkey property sample seed shipping spelling states stream tree wrap
 `);

@@ -36,6 +36,7 @@ const REWRITES = [
     (_, numerator = 1, word, unit) => `${numerator}/${DENOMINATORS[word]} ${unit}`,
   ],
   [`(\\d/\\d+|0?\\.\\d+)(?: ths?)? (?:of )?an? (${UNIT})`, '$1 $2'],
+  ['(squares|strips|pieces|rectangles) per (yard|yd|meter|metre)', '$1 from 1 $2'],
   [`an? (${UNIT})(?<![$£€] ?[\\d.]+ an? \\w+)(?<!a foot)`, '1 $1'],
 ];
 

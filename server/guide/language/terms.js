@@ -1,4 +1,4 @@
-import { STOP_WORDS, SYNONYM_ROWS, TOPIC_WORDS, UNSTEMMED_WORDS } from './lexicon.js';
+import { STOP_WORDS, SYNONYM_ROWS, UNSTEMMED_WORDS } from './lexicon.js';
 
 /** After one syllable with one vowel and one final consonant, an "e" matters: "strip" is not "stripe". */
 const isShortSyllable = stem => /^[^aeiou]*[aeiouy][^aeiouwxy]$/.test(stem);
@@ -37,10 +37,6 @@ export function getTerm(word) {
 export function createTermSet(words) {
   return new Set(words.split(/\s+/).filter(Boolean).map(getTerm));
 }
-
-const TOPIC_TERMS = new Set([...TOPIC_WORDS].map(getTerm));
-
-export const isTopicTerm = term => TOPIC_TERMS.has(term);
 
 /** Numbers that name a subject: the quarter-inch seam and narrow binding. */
 const SUBJECT_NUMBERS = ['1/4', '2.25', '2 1/4'];

@@ -8,7 +8,7 @@ const TOKEN_PATTERN = new RegExp(
   [
     String.raw`(?<number>(?:\d+[ -])?\d+/\d+|\d+,\d+(?![\d.,/])|\d*\.\d+|\d+)`,
     '(?<word>[a-z]+)',
-    `["'$£€¢%,.;:?!()@/=+-]`,
+    `["'$£€¢%,.;:?!()@#/=+-]`,
   ].join('|'),
   'g',
 );
@@ -34,6 +34,8 @@ function normalizeCharacters(text) {
     .replace(/(?<=\d) ?\/ ?(?=\d)/g, '/')
     .replace(/(?<=\d)- (?=\d\/)| {2,}/g, ' ');
 }
+
+export const joinTokens = tokens => tokens.map(token => token.text).join(' ');
 
 /** Returns the words of `text` as typed, and the single words that its phrases become. */
 export function listWords(text) {

@@ -3,6 +3,7 @@ import { SEWING_UNIT_OPTIONS } from '../../../src/constants/units.js';
 import { createMeasureContext } from '../../../src/utils/measure/index.js';
 import { createCalculatorLink } from '../links.js';
 import { runCalculator, SUGGESTION_NOTE } from '../runCalculator.js';
+import { listAssumptions } from './assumptions.js';
 import { describeInputs } from './describeInputs.js';
 import { describeResult } from './describeResult.js';
 import { findUnitDoubt } from './readUnits.js';
@@ -18,17 +19,6 @@ const joinParagraphs = paragraphs => paragraphs.filter(Boolean).join('\n\n');
 function formatInputs(leadIn, request, result) {
   const phrases = describeInputs(request, result);
   return phrases.length > 0 && `${leadIn}: ${phrases.join('; ')}.`;
-}
-
-/** A size given only by a bed's name may not be the size of the user's quilt, so it is said first. */
-function describeAssumedSize({ assignments, measure }) {
-  const assignment = assignments.find(
-    ({ slot, mention }) => mention.kind === 'bed' && slot.field.projectProperty,
-  );
-  if (!assignment) return null;
-  const { name, sides } = assignment.mention;
-  const size = measure.formatSize(sides[0].value, sides[1].value);
-  return `I can’t see your quilt, so this is for a standard ${name}, ${size}. Tell me if yours differs.`;
 }
 
 function createLink({ calculator, inputs, measure }, settings) {
@@ -98,8 +88,8 @@ async function answerRequest(request, settings) {
 
   const [lines, probeLines = lines] = results.map(candidate => describeResult(candidate, request, settings));
   return {
+    assumptions: listAssumptions(request),
     text: joinParagraphs([
-      describeAssumedSize(request),
       lines.filter(line => probeLines.includes(line)).join('\n'),
       formatInputs('This is a suggestion, based on', request, result) || SUGGESTION_NOTE,
       request.measure.usableWidthIn > settings.usableWidthIn && SELVAGE_NOTE,
@@ -142,9 +132,10 @@ export async function answerMath({ requests, unassigned, quiltValues }, settings
   // A paragraph that several replies share is said once, at its last position.
   const paragraphs = replies.flatMap(reply => reply.text.split('\n\n'));
   return {
-    text: joinParagraphs(
-      paragraphs.filter((paragraph, index) => paragraphs.lastIndexOf(paragraph) === index),
-    ),
+    text: joinParagraphs([
+      ...new Set(replies.flatMap(reply => reply.assumptions ?? [])),
+      ...paragraphs.filter((paragraph, index) => paragraphs.lastIndexOf(paragraph) === index),
+    ]),
     link: replies[0].link,
   };
 }

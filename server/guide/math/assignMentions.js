@@ -10,7 +10,7 @@ const SENTENCE_CUE_SCORE = 6;
 const TYPICAL_SCORE = 3;
 const MISSING_SCORE = 1.5;
 const REQUIRED_SCORE = 0.5;
-/** Once the quilt's size is known, "108 wide" is more likely about the fabric. */
+/** A lone number is rarely a side of the quilt, nor is "108 wide" once the quilt's size is known. */
 const ONE_SIDE_PENALTY = 1;
 /** How much a cue weakens with each word between it and the number. */
 const CUE_DECAY = 0.4;
@@ -31,7 +31,7 @@ function scoreCues(terms, slot, nearestScore) {
 
 /** Whether the words after `mention` say that it is something else, as "3 in borders" is not a strip width. */
 function namesAnotherThing(mention, slot, isCued) {
-  const nouns = mention.termsAfter.filter(term => !DESCRIPTIVE_TERMS.has(term));
+  const nouns = mention.termsAfter.filter(term => /^[a-z]/.test(term) && !DESCRIPTIVE_TERMS.has(term));
   if (nouns.some(term => slot.otherNouns.has(term))) return true;
   const followsQuilt =
     mention.kind === 'size' && /^(is |measur )?(quilt|top)\b/.test(mention.termsBefore.join(' '));
@@ -68,30 +68,36 @@ function createCandidate(mention, slot, context) {
       ? SENTENCE_CUE_SCORE
       : 0);
   const isCued = cueScore > 0;
-  const isUsual = isTypical(values, slot);
+  const isUsual = isTypical(values, slot) || (mention.kind === 'precut' && slot.isFabric && isCued);
   // After "3 in HSTs", a bare "24" is the count that Perle asked for, but "what about 4?" is another size.
   const isAsked = slot.need === 'required' || (slot.need === 'deferred' && !context.continuesEarlier);
-  const isMissing = isAsked && Object.keys(values).some(path => context.knownValues[path] === undefined);
+  const askedPaths = slot.hasOptionalLength ? [slot.path] : Object.keys(values);
+  const isMissing = isAsked && askedPaths.some(path => context.knownValues[path] === undefined);
   // A size of 0 or past the limit is still the quilt's, and gets the calculator's own message.
   const isQuiltSize =
     mention.kind === 'size' &&
     slot.field.projectProperty &&
     Math.max(...Object.values(values)) >= slot.typical[0];
+  // Unless it is named as the block's size, "4 x 5" is the grid.
+  const isRectangularBlock = slot.lengthField?.optional && slot.lengthPath in values;
 
-  if (!isCued && (slot.need === 'cued' || slot.isCueRequired)) return null;
+  if (!isCued && (slot.need === 'cued' || slot.isCueRequired || isRectangularBlock)) return null;
   if (!isUsual && (slot.isTypicalRequired || mention.kind === 'precut' || (!isCued && !isQuiltSize))) {
     return null;
   }
   if (!context.calculator.hasOwnUnits && namesAnotherThing(mention, slot, isCued)) return null;
-  const replacesOneSide = slot.field.projectProperty && !isMissing && Object.keys(values).length === 1;
+  const givesOneSide =
+    slot.field.projectProperty && !(isMissing && mention.axis) && Object.keys(values).length === 1;
   const score =
     cueScore +
     (isUsual ? TYPICAL_SCORE : 0) +
     (isMissing ? MISSING_SCORE : 0) +
     (slot.need === 'required' ? REQUIRED_SCORE : 0) -
-    (replacesOneSide ? ONE_SIDE_PENALTY : 0);
+    (givesOneSide ? ONE_SIDE_PENALTY : 0);
   return { mention, slot, values, score };
 }
+
+const hasCandidates = candidates => candidates.length > 0;
 
 /** How much is lost if a mention does not get its best slot. A bed's name goes last: "a 50 x 65 throw". */
 function getPriority([best, runnerUp]) {
@@ -111,12 +117,10 @@ export function assignMentions(mentions, context) {
       .sort((first, second) => second.score - first.score),
   );
   const assignments = [];
-  for (;;) {
-    candidateLists = candidateLists.filter(candidates => candidates.length > 0);
-    if (candidateLists.length === 0) break;
-    const [chosen] = candidateLists.reduce((best, other) =>
-      getPriority(other) > getPriority(best) ? other : best,
-    );
+  while (candidateLists.some(hasCandidates)) {
+    const [chosen] = candidateLists
+      .filter(hasCandidates)
+      .reduce((best, other) => (getPriority(other) > getPriority(best) ? other : best));
     assignments.push(chosen);
     candidateLists = candidateLists.map(candidates =>
       candidates.filter(

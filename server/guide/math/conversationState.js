@@ -66,3 +66,12 @@ export function getNextState(state, turn) {
     isInterrupted: false,
   };
 }
+
+/** Returns the state after a `turn` that was answered with advice, so that "mine is 50 x 60" can follow it. */
+export function getStateAfterAdvice(state, turn) {
+  const requests = turn.requests.map(({ calculator }) => ({
+    calculator,
+    values: getKnownValues(state, calculator),
+  }));
+  return { requests, sharedValues: state.sharedValues, awaitsReply: false, isInterrupted: false };
+}

@@ -6,6 +6,9 @@ import { isNamedSize, isYardage } from '../mentions/readMentions.js';
 /** A rate per square inch below this is in dollars, whatever it is called: ".025 cents" is 2.5 cents. */
 const MIN_RATE_CENTS = 0.25;
 
+/** A "42 in strip" is that long, and a "6 in strip" that wide. */
+const MIN_STRIP_LENGTH_IN = 20;
+
 const convertToInches = ({ value, unit }, settings) =>
   value * INCHES_PER_UNIT[unit ?? SEWING_UNIT[settings.units]];
 
@@ -48,8 +51,10 @@ function convertOneSide(inches, mention, slot, knownValues) {
   if (slot.isSquareByDefault || /^(squares?|sq)\b/.test(mention.textAfter)) {
     return { [slot.path]: inches, [slot.lengthPath]: inches };
   }
-  // A length of fabric is as wide as the bolt.
   if (slot.isFabric) {
+    if (inches >= MIN_STRIP_LENGTH_IN && /^(strip|wof)\b/.test(mention.textAfter))
+      return { [slot.path]: inches };
+    // A length of fabric is as wide as the bolt.
     return mention.axis === 'width' ? null : { [slot.lengthPath]: inches, [slot.path]: undefined };
   }
   const lacksOnlyLength = knownValues[slot.path] !== undefined && knownValues[slot.lengthPath] === undefined;
@@ -101,6 +106,7 @@ function convertCount(mention, slot) {
 function convertNumber(mention, slot) {
   if (slot.field.suffix === '%') return mention.kind === 'percent' ? { [slot.path]: mention.value } : null;
   if (mention.kind !== 'money' && (mention.kind !== 'number' || mention.isCount || mention.axis)) return null;
+  if (/^(per|an?|\/) (linear|running)\b/.test(mention.textAfter)) return null;
   const cents = mention.value < MIN_RATE_CENTS ? mention.value * CENTS_PER_UNIT : mention.value;
   return cents <= slot.field.max ? { [slot.path]: Number(cents.toFixed(4)) } : null;
 }

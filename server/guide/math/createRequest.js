@@ -2,11 +2,14 @@ import { createMeasureContext } from '../../../src/utils/measure/index.js';
 import { getUnit } from '../mentions/quantities.js';
 import { assignMentions } from './assignMentions.js';
 import { getDerivedValues } from './extras.js';
+import { isIncidental, isRedundant } from './incidentalMentions.js';
 import { createInputs, findMissingSlots, findMode, isVisible } from './inputs.js';
 import { readOptions } from './readOptions.js';
 
 /** The unit of the converter that stands in for each unit that it lacks. */
 const CONVERTER_UNITS = { ft: 'in', mm: 'cm' };
+
+const NO_GRID = { across: undefined, down: undefined, blockCount: undefined };
 
 export const hasRequiredInputs = request => request.missingSlots.every(slot => slot.need !== 'required');
 
@@ -37,14 +40,9 @@ function readSquareReply(tokens, mentions, { widthIn, lengthIn }) {
   return isReply ? [{ name: 'lengthIn', value: widthIn, start, end: start + 1 }] : [];
 }
 
-/** A bed's name only describes a quilt of a given size, and "20 blocks" or "two borders" may only repeat the inputs. */
-function isRedundant(mention, values) {
-  const impliedCounts = [values.across * values.down, values['borders.widthIn']?.length];
-  return mention.kind === 'bed' || (mention.isCount && impliedCounts.includes(mention.value));
-}
-
 /**
- * Reads one message as inputs of `calculator`, on top of the `knownValues` of earlier messages. Returns:
+ * Reads one message as inputs of `calculator`, on top of any `earlierValues` from the conversation and the
+ * `messageValues` that its topic and units give. Returns:
  *   values        what the quilter has given, by field path, with any settings
  *   inputs        the calculator's inputs, with the examples of its form wherever `values` has none
  *   measure       the settings to calculate with
@@ -53,13 +51,16 @@ function isRedundant(mention, values) {
  *   targetUnit    the unit that the message asks for, if any
  *   hasCertainUnits  whether the quilter has confirmed the unit
  *   missingSlots  what must still be asked for
- *   unassigned    the typed numbers that fit no input
+ *   ignored       the mentions that fit no input and do not affect the result
+ *   unassigned    the other mentions that fit no input
  */
 export function createRequest(
   calculator,
   { tokens, mentions, outlineTerms, continuesEarlier, confirmedUnits },
-  { knownValues, settings },
+  { earlierValues, messageValues, settings },
 ) {
+  // On Node 20, merging by spread creates hidden classes on every call, which raises the server's peak memory.
+  const knownValues = Object.assign({}, earlierValues, messageValues);
   const options = [...readOptions(calculator, tokens), ...readSquareReply(tokens, mentions, knownValues)];
   const freeMentions = mentions.filter(
     mention =>
@@ -72,25 +73,23 @@ export function createRequest(
       tokens,
       continuesEarlier,
       knownValues,
-      settings: { ...settings, ...knownValues, ...overrides },
+      settings: Object.assign({}, settings, knownValues, overrides),
     });
   let assignments = assign();
   const { seamAllowanceIn } = collectValues(assignments, calculator);
   // A seam allowance in the message changes how its unfinished sizes convert.
   if (seamAllowanceIn) assignments = assign({ seamAllowanceIn });
 
-  const values = {
-    ...knownValues,
-    ...Object.fromEntries(options.map(({ name, value }) => [name, value])),
-    ...collectValues(assignments, calculator),
-  };
+  const values = Object.assign(
+    {},
+    knownValues,
+    Object.fromEntries(options.map(({ name, value }) => [name, value])),
+    collectValues(assignments, calculator),
+  );
   // A new quilt size replaces any earlier grid of blocks.
   const givesQuiltSize = assignments.some(({ slot }) => slot.namedSize === 'bed');
-  Object.assign(
-    values,
-    givesQuiltSize ? { across: undefined, down: undefined } : getDerivedValues(calculator, values, tokens),
-  );
-  const measure = createMeasureContext({ ...settings, ...values });
+  Object.assign(values, givesQuiltSize ? NO_GRID : getDerivedValues(calculator, values, tokens));
+  const measure = createMeasureContext(Object.assign({}, settings, values));
   const inputs = createInputs(calculator, { values, measure, settings });
   const mode = findMode(calculator, { values, inputs, measure, assignments });
   Object.assign(values, mode);
@@ -99,14 +98,21 @@ export function createRequest(
   const usedAssignments = assignments.filter(
     assignment => isVisible(assignment.slot.field, inputs, measure) && isKept(assignment, values),
   );
-  const request = { calculator, values, inputs, measure, options, assignments: usedAssignments };
+  const unusedMentions = freeMentions.filter(
+    mention => !isRedundant(mention, values) && !usedAssignments.some(used => used.mention === mention),
+  );
   return {
+    calculator,
+    values,
+    inputs,
+    measure,
+    options,
+    assignments: usedAssignments,
+    usesEarlierValues: Boolean(earlierValues),
     targetUnit: outlineTerms.map(getUnit).find(Boolean),
     hasCertainUnits: Boolean(confirmedUnits),
-    missingSlots: findMissingSlots(request),
-    unassigned: freeMentions.filter(
-      mention => !isRedundant(mention, values) && !usedAssignments.some(used => used.mention === mention),
-    ),
-    ...request,
+    missingSlots: findMissingSlots({ calculator, values, inputs, measure }),
+    ignored: unusedMentions.filter(mention => isIncidental(mention, calculator, values)),
+    unassigned: unusedMentions.filter(mention => !isIncidental(mention, calculator, values)),
   };
 }

@@ -17,11 +17,11 @@ function formatValue(field, [value, lengthValue], { inputs, measure }) {
 function describeSlot(slot, request) {
   const { values, inputs, assignments } = request;
   const { field, lengthField, path, lengthPath } = slot;
-  const source = { ...values, ...inputs };
+  const getValue = name => inputs[name] ?? values[name];
   const isUsed = values[path] !== undefined || Boolean(inputs[path]);
   if (!isUsed || field.type === 'choice' || slot.listName) return [];
   const hasLength = lengthField && isVisible(lengthField, inputs, request.measure);
-  const text = `${slot.label} ${formatValue(field, [source[path], hasLength && source[lengthPath]], request)}`;
+  const text = `${slot.label} ${formatValue(field, [getValue(path), hasLength && getValue(lengthPath)], request)}`;
   const mention = assignments.find(assignment => assignment.slot === slot)?.mention;
   if (!mention && request.usesEarlierValues && slot.need === 'required') return `${text} (from earlier)`;
   return mention?.name ? `${text} (${mention.name})` : text;

@@ -27,9 +27,12 @@ const OWNED_FIELD = {
   keywords: ['have', 'got', 'bought', 'enough'],
 };
 
+const BLOCK_TOTAL_FIELD = defineCount('blockCount', 'Blocks', ['blocks', 'squares', 'charms']);
+
 const EXTRA_FIELDS = {
   cut_list: CUT_LIST_FIELDS,
-  quilt_size: BLOCK_COUNT_FIELDS,
+  quilt_size: [...BLOCK_COUNT_FIELDS, BLOCK_TOTAL_FIELD],
+  sashing: [BLOCK_TOTAL_FIELD],
   ...Object.fromEntries(
     ['backing', 'binding_straight', 'binding_bias', 'yardage'].map(key => [key, [OWNED_FIELD]]),
   ),
@@ -40,12 +43,28 @@ export function getExtraFields(calculator) {
   return EXTRA_FIELDS[calculator.key] ?? [];
 }
 
-function deriveGridSize({ across, down, blockIn, sashingIn = 0, borderIn = 0 }) {
-  if (!across || !down || !blockIn) return {};
+/** "20 blocks" are set in the squarest full grid, 4 × 5, unless that is over twice as long as it is wide. */
+function findGrid(blockCount) {
+  let across = Math.floor(Math.sqrt(Math.min(blockCount, MAX_PIECE_COUNT)));
+  while (blockCount % across !== 0) across -= 1;
+  const down = blockCount / across;
+  return down <= 2 * across ? { across, down } : {};
+}
+
+/** Replaces `blockCount` by a grid, so that it cannot outlive a later change to that grid. */
+function deriveGrid({ blockCount, across, down }) {
+  if (!blockCount) return {};
+  return { blockCount: undefined, ...(across * down === blockCount ? {} : findGrid(blockCount)) };
+}
+
+function deriveGridSize(values) {
+  const grid = deriveGrid(values);
+  const { across, down, blockIn, sashingIn = 0, borderIn = 0 } = { ...values, ...grid };
+  if (!across || !down || !blockIn) return grid;
   const [widthIn, lengthIn] = [across, down].map(
     count => count * blockIn + (count - 1) * sashingIn + 2 * borderIn,
   );
-  return { mode: 'target', widthIn, lengthIn };
+  return { mode: 'target', widthIn, lengthIn, ...grid };
 }
 
 /** "How many from a strip?" means a strip as wide as the piece. */
@@ -54,7 +73,7 @@ function deriveStripSize({ fabricLengthIn, pieceLengthIn }, tokens) {
   return isFromStrip && !fabricLengthIn ? { fabricLengthIn: pieceLengthIn } : {};
 }
 
-const DERIVATIONS = { quilt_size: deriveGridSize, cut_list: deriveStripSize };
+const DERIVATIONS = { quilt_size: deriveGridSize, sashing: deriveGrid, cut_list: deriveStripSize };
 
 /** Returns the declared inputs that follow from `values` and `tokens` without being stated. */
 export function getDerivedValues(calculator, values, tokens) {

@@ -1,6 +1,6 @@
 import { MAX_QUESTION_LENGTH } from '../../../src/constants/chat.js';
 import { readMessage } from '../readMessage.js';
-import { getNextState, INITIAL_STATE } from './conversationState.js';
+import { getNextState, getStateAfterAdvice, INITIAL_STATE } from './conversationState.js';
 import { isComplete, mayBeFollowUp, readTurn } from './readTurn.js';
 import { findUnitDoubt, readUnits } from './readUnits.js';
 
@@ -13,7 +13,7 @@ function selectContext(texts) {
   return recentTexts.filter((_, index) => recentTexts.slice(index).join('').length <= MAX_CONTEXT_LENGTH);
 }
 
-/** "Which batting for a baby quilt?" names a calculator and a size, but gives neither to later questions. */
+/** "Which batting for a baby quilt?" gives later questions its calculator, but not its size. */
 const isAdviceOnly = message => message.asksForAdvice && !message.hasNumbers;
 
 function replayMessages(messages, settings) {
@@ -26,7 +26,12 @@ function replayMessages(messages, settings) {
     if (confirmedUnits?.units) {
       turn = readTurn({ ...previousMessage, confirmedUnits }, { state, settings });
     } else {
-      if (previousMessage) state = getNextState(state, isAdviceOnly(previousMessage) ? null : turn);
+      if (previousMessage) {
+        state =
+          turn && isAdviceOnly(previousMessage)
+            ? getStateAfterAdvice(state, turn)
+            : getNextState(state, turn);
+      }
       turn = readTurn(message, { state, settings });
     }
   }

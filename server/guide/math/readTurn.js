@@ -16,14 +16,14 @@ export const isComplete = turn =>
 function readTopic(topic, message, { state, settings }) {
   const messageValues = { ...topic.values, ...readUnits(message), ...message.confirmedUnits };
   const readRequest = calculator => {
-    const read = knownValues =>
-      createRequest(calculator, message, { knownValues: { ...knownValues, ...messageValues }, settings });
-    if (state === INITIAL_STATE) return read({});
+    const read = earlierValues =>
+      createRequest(calculator, message, { earlierValues, messageValues, settings });
+    if (state === INITIAL_STATE) return read();
     // A question that stands on its own is about a new quilt, and inherits nothing.
-    const standalone = topic.isFollowUp || message.continuesEarlier ? null : read({});
+    const standalone = topic.isFollowUp || message.continuesEarlier ? null : read();
     const givesQuiltSize = standalone?.assignments.some(({ slot }) => slot.field.projectProperty);
     if (standalone && (givesQuiltSize || hasRequiredInputs(standalone))) return standalone;
-    return { ...read(getKnownValues(state, calculator)), usesEarlierValues: true };
+    return read(getKnownValues(state, calculator));
   };
 
   let firstRequest;

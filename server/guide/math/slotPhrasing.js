@@ -1,5 +1,5 @@
 const UNIT_NOUNS = 'hst qst geese squareinsquare unit block triangle';
-const BLOCK_NAMES = 'pinwheel star sawtooth ohio churn bear basket ninepatch';
+const BLOCK_NAMES = 'pinwheel star sawtooth ohio churn bear basket ninepatch fourpatch';
 const PIECE_NOUNS = 'square rectangle piece block patch brick charm';
 const FABRIC_NOUNS = 'fabric wof bolt backing back minky fleece flannel cotton cuddle';
 
@@ -69,6 +69,7 @@ export const SLOT_PHRASING = {
     cues: 'block set setting layout grid laid arranged',
     typical: [1, 20],
   },
+  blockCount: { need: 'cued' },
   'quilt_size:across': { need: 'optional' },
   'on_point:across': { need: 'deferred' },
   sashingIn: { question: 'How wide is the finished sashing?', cues: 'strip wide between', typical: [0.5, 5] },

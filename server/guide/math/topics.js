@@ -1,6 +1,6 @@
 import { calculators, findCalculator } from '../../../src/utils/calculators/index.js';
 import { getTerm } from '../language/terms.js';
-import { tokenize } from '../language/tokenize.js';
+import { joinTokens, tokenize } from '../language/tokenize.js';
 
 // Patterns are regular expressions over a message's outline (see readMessage). Lowercase words are stemmed
 // before matching, capitals are kinds of mention, and " ~" stands for up to three other words.
@@ -10,7 +10,7 @@ const AMOUNT = '(LENGTH|YARDAGE|SIZE|NUMBER)';
 const PIECE = '(square|rectangle|piece|patch|brick|block|charm)';
 const NOT_FROM_FABRIC = '(?!.* (from|out of) )';
 const QUILTER = 'longarm|quilter|quilting|pantograph|squareinch';
-const FINISH_A_TOP = 'to finish (a|my) (SIZE|BED)';
+const FINISH_A_TOP = 'to finish (a|my) (SIZE|BED)|(SIZE|BED).* to finish it';
 const ONE_BLOCK = { across: 1, down: 1 };
 
 /**
@@ -26,12 +26,20 @@ const TOPICS = [
       'cost|price|charge|pay|estimate|quote|bill|owe|fee|rate|(per|many) squareinch|much to',
     ],
   },
+  { keys: ['shrinkage'], all: ['shrink', 'PERCENT'] },
+  { keys: ['longarm_cost'], all: ['NUMBER ~ squareinch', 'SIZE|BED'] },
   {
     keys: ['backing'],
     group: 'finishing',
     all: [
       `${FINISH_A_TOP}|backing|wideback|underside|reverse|lining( fabric)? for|(?<!(come|came|get|got|go|money) )back`,
     ],
+  },
+  {
+    keys: ['strips'],
+    all: ['(for|need|cut) NUMBER bind strip'],
+    none: 'SIZE|BED',
+    values: { stripWidthIn: 2.5 },
   },
   { keys: ['binding_bias'], group: 'finishing', all: ['bias(?! edge)'] },
   {
@@ -44,12 +52,14 @@ const TOPICS = [
   {
     keys: ['setting_triangles', 'on_point'],
     group: 'edges',
-    all: ['(setting|side|edge)(?<!corner setting)( and corner)? triangle'],
+    all: ['(setting|side|edge)(?<!corner setting)( and corner)? triangle|triangle ~ the (side|edge)'],
   },
   {
     keys: ['corner_triangles', 'on_point'],
     group: 'edges',
-    all: ['corner( and)?( setting| side)? triangle|triangle.* corner|^(and|(what|how) about) (the )?corner$'],
+    all: [
+      'corner( and)?( setting| side)? triangle|triangle.* corner|^(and|(what|how) about) (the )?corner$|the corner .*onpoint|onpoint.* the corner',
+    ],
     none: 'squareinsquare',
   },
   { keys: ['on_point'], values: ONE_BLOCK, all: ['diagonal (of|measure|size|on|for)|corner to corner'] },
@@ -79,8 +89,14 @@ const TOPICS = [
   { keys: ['sashing'], all: ['cornerstone'] },
   {
     keys: ['quilt_size'],
+    all: ['NUMBER ~ (block|square|PRECUT)', '(what size|how big|how large) ~ (quilt|top)'],
+    none: 'SIZE',
+  },
+  {
+    keys: ['quilt_size'],
     all: [`many ~ (square|PRECUT)\\b${NOT_FROM_FABRIC}.* (BED|(for|make)( a)? SIZE|SIZE ~ (quilt|top))`],
   },
+  { keys: ['strips'], all: ['many PRECUT strip'] },
   {
     keys: ['cut_list'],
     all: [`many( \\w+){0,2} (${PIECE}|SIZE)|many PRECUT.* (${PIECE}|SIZE|PRECUT|YARDAGE)`],
@@ -138,11 +154,7 @@ const TOPICS = [
   { keys: ['unit_converter'], all: ['LENGTH|YARDAGE', UNIT] },
   ...calculators.map(({ key, title }) => ({
     keys: [key],
-    all: [
-      tokenize(title)
-        .map(token => token.text)
-        .join(' '),
-    ],
+    all: [joinTokens(tokenize(title))],
   })),
 ].map(({ keys, all, none, ...topic }) => ({
   ...topic,

@@ -2,6 +2,7 @@ import { INCHES_PER_UNIT } from '../../../src/constants/units.js';
 import { CENTS_PER_UNIT } from '../../../src/utils/fields/money.js';
 import { parseNumber } from '../../../src/utils/measure/index.js';
 import { createTermSet, getTerm } from '../language/terms.js';
+import { joinTokens } from '../language/tokenize.js';
 
 const UNIT_BY_TERM = new Map(
   Object.entries({
@@ -26,6 +27,10 @@ const PERCENT_TERMS = createTermSet('% percent');
 const PREPOSITION_OBJECTS = createTermSet('a an the my each total all');
 /** Numbers that cannot be an input: ordinals, ages, dates, thread weights and fiber contents. */
 const IRRELEVANT_SUFFIXES = createTermSet('st nd rd th year yr month week day hour wt weight ply oz');
+/** The same, by the words before them: "I'm 72", "who is 8", "#2", "Dec 20". */
+const IRRELEVANT_PREFIX_PATTERN =
+  /(^| )(im|i am|who is|whos|shes|hes|aged?|turning|#|jan|feb|apr|aug|sept?|oct|nov|dec|\w+uary|march|april|june|july|august|(sept|nov|dec)ember|october)$/;
+const YEAR_PATTERN = /^(19|20)\d\d$/;
 const FIBER_TERMS = createTermSet('cotton wool polyester bamboo linen');
 
 export const getUnit = term => UNIT_BY_TERM.get(term);
@@ -55,6 +60,12 @@ function addInches(feet, tokens) {
   return { ...feet, value: feet.value + inches / INCHES_PER_FOOT, end };
 }
 
+function isAgeOrDate(tokens, index) {
+  const textBefore = joinTokens(tokens.slice(Math.max(0, index - 2), index));
+  const isYear = YEAR_PATTERN.test(tokens[index].text) && /(^| )(in|since|from|the)$/.test(textBefore);
+  return isYear || IRRELEVANT_PREFIX_PATTERN.test(textBefore);
+}
+
 /** Returns how the number at `index` differs from a bare one, or null when it cannot be an input. */
 function readKind(tokens, index, value) {
   const nextTerm = tokens[index + 1]?.term;
@@ -69,6 +80,7 @@ function readKind(tokens, index, value) {
   if (IRRELEVANT_SUFFIXES.has(nextTerm)) return null;
   const unit = readUnit(tokens, index + 1);
   if (unit) return { kind: 'length', unit, end };
+  if (isAgeOrDate(tokens, index)) return null;
   // Only inches are written as fractions.
   return tokens[index].text.includes('/') ? { kind: 'length', unit: 'in', isUnitImplied: true } : {};
 }

@@ -1,6 +1,8 @@
 import { createTermSet } from '../language/terms.js';
+import { joinTokens } from '../language/tokenize.js';
 import { readNamedSizes } from './namedSizes.js';
 import { readQuantities } from './quantities.js';
+import { readSeamState } from './seamState.js';
 import { joinSizes } from './sizes.js';
 
 const MAX_CONTEXT_TOKENS = 5;
@@ -18,30 +20,7 @@ function takeTerms(tokens, isBoundary) {
   return boundaryIndex === -1 ? terms : terms.slice(0, boundaryIndex);
 }
 
-/** Returns 'finished' or 'cut' when the words around a size say whether it includes seams. */
-function readSeamState(textBefore, textAfter) {
-  if (
-    /^(square|strip|piece|rectangle|block)s? (will )?(finish(es)?|end up|be (once|after|when))\b/.test(
-      textAfter,
-    )
-  ) {
-    return 'cut';
-  }
-  if (/^(when|once|after) (its |they are )?(sewn|sewing|finished|done)\b/.test(textAfter)) return 'finished';
-  if (/^(\w+ )?(\( )?finished\b(?! (at|size is))/.test(textAfter)) return 'finished';
-  if (
-    /^(\w+ )?(\( |, )?(unfinished|raw|(including|with) (the )?seams?|before sewing)\b|^cut\b/.test(textAfter)
-  ) {
-    return 'cut';
-  }
-  if (/\bfinish(ed|es|ing)?( (at|to|size|width|of|is|as|:))*$/.test(textBefore)) return 'finished';
-  const isCut =
-    /\b(unfinished( \w+){0,2}|(trim\w*|squareup)( \w+){0,2} to|cut (at|size( is| of)?)|(sashing|borders?|squares?|blocks?)( is| are)? cut)$/;
-  return isCut.test(textBefore) ? 'cut' : undefined;
-}
-
 function readContext(mention, { tokens, previous, next }) {
-  const joinText = someTokens => someTokens.map(token => token.text).join(' ');
   const tokensBefore = tokens.slice(previous?.end ?? 0, mention.start).slice(-MAX_CONTEXT_TOKENS);
   const tokensAfter = tokens.slice(mention.end, next?.start).slice(0, MAX_CONTEXT_TOKENS + 1);
   // The period of an abbreviated unit, and the "for" of "$20 for batting", do not end the phrase.
@@ -51,14 +30,15 @@ function readContext(mention, { tokens, previous, next }) {
     phraseTokens,
     term => AFTER_BOUNDARIES.has(term) || (term === 'per' && mention.unit),
   );
-  const [textBefore, textAfter] = [tokensBefore, tokensAfter].map(joinText);
+  const [textBefore, textAfter] = [tokensBefore, tokensAfter].map(joinTokens);
 
   const isInteger = mention.kind === 'number' && Number.isInteger(mention.value);
   // In "20 5 in squares", the noun after the size is also what the first number counts.
-  const countsNext = isInteger && Boolean(next) && /^(|x|-|\(|\)|of|of the|finished)$/.test(textAfter);
-  const precedesPlural = /^([a-z]+s|geese|hst|qst)$/.test(tokensAfter[0]?.text) && termsAfter.length > 0;
+  const countsNext = isInteger && Boolean(next) && /^(|x|-|\(|\)|of|of the|finished|at|@)$/.test(textAfter);
+  const precedesPlural =
+    /^([a-z]+s|geese|hst|qst|(wof|binding) strips)\b/.test(textAfter) && termsAfter.length > 0;
   return {
-    text: joinText([
+    text: joinTokens([
       ...tokens.slice(mention.start, mention.end),
       ...phraseTokens.slice(0, termsAfter.length),
     ]).replace(/ (?=["'%¢])|(?<=[$£€]) /g, ''),

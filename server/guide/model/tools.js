@@ -1,3 +1,5 @@
+import { z } from 'zod';
+import { MAX_QUESTION_LENGTH } from '../../../src/constants/chat.js';
 import { SETTING_FIELDS } from '../../../src/constants/settings.js';
 import { calculators, findCalculator } from '../../../src/utils/calculators/index.js';
 import { applyFieldDefaults, getInputFields } from '../../../src/utils/fields/validateFields.js';
@@ -5,8 +7,6 @@ import { createCalculatorLink } from '../links.js';
 import { readMessage } from '../readMessage.js';
 import { runCalculator } from '../runCalculator.js';
 import { searchAnswers } from '../searchAnswers.js';
-import { MAX_QUESTION_LENGTH } from '../../../src/constants/chat.js';
-import { z } from 'zod';
 
 const SEARCH_TOOL_NAME = 'search_answers';
 const SEARCH_RESULT_COUNT = 3;

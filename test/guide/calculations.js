@@ -1122,4 +1122,8 @@ export const CALCULATION_QUESTIONS = [
   ],
   ["what's a good size for a baby quilt", expectCalculation('standard_sizes', { size: 'us_baby' })],
   ["what's 54 inches in yardage", expectText(/54 in is 1½ yd/)],
+  [
+    'The shop only has 112 cm wide fabric, how many metres for the back of a 40 x 52 inch quilt?',
+    expectText(/quilt 40 × 52 in/, /Buy 2\.6 m/),
+  ],
 ];

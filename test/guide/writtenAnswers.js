@@ -676,7 +676,7 @@ export const WRITTEN_ANSWER_QUESTIONS = [
   ['is my basic Singer good enough for quilting', expectAnswer('sewing-machine')],
   ['thinking of buying a Janome or Bernina, what should I look for', expectAnswer('sewing-machine')],
   ['will it get smaller after washing', expectAnswer('shrinkage-amount')],
-  ['one side of my quilt is longer than the other', expectAnswer('squaring-quilt')],
+  ['one side of my quilt is longer than the other', expectAnswer('squareness')],
   ['when do I trim the extra batting and backing off', expectAnswer('squaring-quilt')],
   ["what's the blurry button", expectAnswer('squint')],
   ['pricked my finger and got blood on it', expectAnswer('stains')],
@@ -698,4 +698,6 @@ export const WRITTEN_ANSWER_QUESTIONS = [
   ['hot or cold wash', expectAnswer('washing')],
   ['edges look like lasagna', expectAnswer('wavy-borders')],
   ['my longarmer says my borders are too full', expectAnswer('wavy-borders')],
+  ['My top measures 92 at the top and 93 at the bottom, is that ok?', expectAnswer('squareness')],
+  ['what happens if I tap mark used', expectAnswer('reserved-fabric')],
 ];

@@ -98,10 +98,9 @@ export const FINISHING_ANSWERS = [
       'How do I trim a quilt before binding?',
       'My quilt is not square',
       'When do I trim the extra batting and backing?',
-      'One side of my quilt is longer',
     ],
-    keywords: 'top crooked wonky excess after quilting extra batting backing side longer',
-    text: 'Measure the width and the length in three places each; within about ½ in is square enough. After quilting, lay a large square ruler on each corner and trim, then join the corners with a long ruler. A slightly skewed quilt can be dampened, pinned square and left to dry.',
+    keywords: 'top crooked wonky excess after quilting extra batting backing',
+    text: 'Measure the width and the length in three places each, to see how far out it is. After quilting, lay a large square ruler on each corner and trim, then join the corners with a long ruler. A slightly skewed quilt can be dampened, pinned square and left to dry.',
     link: LINKS.checklist,
   },
   {
@@ -274,5 +273,16 @@ export const FINISHING_ANSWERS = [
     keywords: 'myself own order direction first done',
     text: 'Baste the top, batting and backing together first. Then start quilting near the middle and work outward, so that any fullness moves to the edges. Straight lines with a walking foot are the easiest beginning. Trim the quilt square afterward, and bind it.',
     link: LINKS.finishPlanner,
+  },
+  {
+    id: 'squareness',
+    questions: [
+      'Is my top square enough?',
+      'My top measures more at the bottom than at the top',
+      'One side of my quilt is longer',
+    ],
+    keywords: 'wider different widths lengths sides tolerance',
+    text: 'Measure the width and the length in three places each. A difference of up to ¼ in is square, and up to 1 in is nearly square, which quilting can usually ease in. For more, look at the borders and seam allowances. Enter all six under “Is the top square?” in the Finish Planner’s checklist tab for a verdict.',
+    link: LINKS.checklist,
   },
 ];

@@ -221,7 +221,7 @@ export const SCREEN_ANSWERS = [
       'How do I link a fabric to a project?',
     ],
     keywords: 'edit remove used amount quantity change',
-    text: 'Tap the fabric in Stash. There you can change its details, link it to a project, record a piece as used, or delete it. Any shopping items that it covered are checked again, and go back to To buy if there’s no longer enough.',
+    text: 'Tap the fabric in Stash. There you can change its details, link it to a project, subtract some with Record use, or delete it. Any shopping items that it covered are checked again, and go back to To buy if there’s no longer enough.',
     link: LINKS.stash,
   },
   {
@@ -458,5 +458,28 @@ export const SCREEN_ANSWERS = [
     keywords: 'tablet desktop web mac pc laptop windows chromebook',
     text: 'Piecewise is an app for iPhone and Android; there’s no computer version. A subscription belongs to the store account that bought it, so it doesn’t cross between Apple and Google. Your work can move anywhere in a backup file.',
     link: LINKS.backup,
+  },
+  {
+    id: 'reserved-fabric',
+    questions: [
+      'What does Mark used do?',
+      'What does Free for other quilts do?',
+      'Why is my fabric reserved?',
+    ],
+    keywords: 'reservation release unreserve button stash',
+    text: 'A fabric’s page lists the shopping items that it’s reserved for. Mark used takes the reserved amount out of your stash and the item off the list, and keeps the rest of a precut as a scrap. Free for other quilts ends a reservation and leaves the fabric as it is.',
+    link: LINKS.stash,
+  },
+  {
+    id: 'plan-tools',
+    questions: [
+      'What does Fit a bed do?',
+      'What does Mix several fabrics do?',
+      'What does Turn one block do?',
+      'How do I rotate a block in my plan?',
+    ],
+    keywords: 'scrappy arrangement alternate button',
+    text: 'In a quilt plan, Fit a bed, under Size, sets the rows and columns for you. Tap a block in the picture to turn it, or use Turn one block, under Layout. Under Fabrics, Mix several fabrics lets the blocks take turns with them, for a scrappy look.',
+    link: LINKS.projects,
   },
 ];

@@ -7,7 +7,9 @@ const getUnitSystem = unit => (['mm', 'cm', 'm'].includes(unit) ? 'metric' : 'im
 /** Returns the `units` and `buyingUnits` that a message is written in or asks for, where it shows them. */
 export function readUnits({ mentions, outline }) {
   const units = {};
-  const size = mentions.find(mention => mention.unit && !isYardage(mention));
+  const measurements = mentions.filter(mention => mention.unit && !isYardage(mention));
+  // A 40 x 52 in quilt on 112 cm fabric is sewn in inches.
+  const size = measurements.find(({ kind }) => kind === 'size') ?? measurements[0];
   const yardage = mentions.find(isYardage);
   if (size) units.units = getUnitSystem(size.unit);
   // Many sew in inches and buy in meters, but nobody does the reverse.

@@ -71,4 +71,8 @@ export const isKnownTerm = term => INDEX.has(term);
 export const getTermWeight = term => INDEX.get(term)?.weight ?? UNKNOWN_TERM_WEIGHT;
 
 /** Returns `{ answer, questions, subjectTerms, relevanceByTerm }` for each answer about one of `terms`. */
-export const findCandidates = terms => [...new Set(terms.flatMap(term => INDEX.get(term)?.candidates ?? []))];
+export function findCandidates(terms) {
+  const documents = new Set();
+  for (const term of terms) INDEX.get(term)?.candidates.forEach(document => documents.add(document));
+  return [...documents];
+}

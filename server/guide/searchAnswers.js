@@ -12,12 +12,17 @@ const MIN_ONE_TERM_COVERAGE = 0.4;
 const MIN_ONE_TERM_SCORE = 0.55;
 const MIN_SUBJECT_WEIGHT = 3;
 
-const sumWeights = (terms, getFactor = () => 1) =>
-  terms.reduce((sum, term) => sum + getTermWeight(term) * getFactor(term), 0);
-
 /** Returns the mean of `getValue` over `terms`, weighted by each term's rarity. */
-const getWeightedMean = (terms, getValue) =>
-  terms.length === 0 ? 0 : sumWeights(terms, getValue) / sumWeights(terms);
+function getWeightedMean(terms, getValue) {
+  let weightedSum = 0;
+  let weightSum = 0;
+  for (const term of terms) {
+    const weight = getTermWeight(term);
+    weightedSum += weight * getValue(term);
+    weightSum += weight;
+  }
+  return weightSum === 0 ? 0 : weightedSum / weightSum;
+}
 
 const getMessageCoverage = ({ relevanceByTerm }, { terms }) =>
   getWeightedMean(terms, term => relevanceByTerm.get(term) ?? 0);
@@ -35,7 +40,8 @@ function isConfident({ score, questionCoverage, subjectTerms }, { terms, hasTopi
     return isMostlyMatched && (subjectTerms.length > 1 || isEnoughAlone);
   }
   // An unknown word may be the real subject, so beside one a match on common words alone is no answer.
-  return unknownCount === 0 || sumWeights(subjectTerms) >= MIN_SUBJECT_WEIGHT;
+  const subjectWeight = subjectTerms.reduce((sum, term) => sum + getTermWeight(term), 0);
+  return unknownCount === 0 || subjectWeight >= MIN_SUBJECT_WEIGHT;
 }
 
 function createMatch({ document, messageCoverage }, message) {

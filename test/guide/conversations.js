@@ -237,4 +237,5 @@ export const CONVERSATIONS = [
     ['20 10" blocks with 2 inch sashing', 'what about 42 blocks'],
     expectCalculation('sashing', { across: 6, down: 7 }),
   ],
+  [['qst 4"', 'make that 7'], expectCalculation('qst', { finishedIn: 7 })],
 ];

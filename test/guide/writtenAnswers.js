@@ -700,4 +700,6 @@ export const WRITTEN_ANSWER_QUESTIONS = [
   ['my longarmer says my borders are too full', expectAnswer('wavy-borders')],
   ['My top measures 92 at the top and 93 at the bottom, is that ok?', expectAnswer('squareness')],
   ['what happens if I tap mark used', expectAnswer('reserved-fabric')],
+  ['my 12.5 block only measures 12 1/4', expectAnswer('small-blocks')],
+  ['is polycotton ok for patchwork', expectAnswer('fabric-choice')],
 ];

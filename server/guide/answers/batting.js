@@ -120,7 +120,7 @@ export const BATTING_ANSWERS = [
       'Do I have to wash batting first?',
     ],
     keywords: 'wrinkles wash first',
-    text: 'Most batting needs no prewashing, and some falls apart if you try. Cotton will shrink about 3 to 5% in the finished quilt; for a flat look, follow the label to soak it without agitation. To relax creases, lay it out overnight or tumble it briefly on low.',
+    text: 'Most batting needs no prewashing, and some falls apart if you try. Cotton will shrink about 3 to 5% in the finished quilt; for a flat look, follow the label to soak it without agitation. To relax creases, lay it out overnight or tumble it briefly in the dryer on low.',
   },
   {
     id: 'batting-packs',

@@ -49,7 +49,7 @@ export const FABRIC_ANSWERS = [
     ],
     keywords:
       'quality cotton linen polycotton lawn silk cheap walmart chain store brand polyester satin velvet voile liberty expensive upholstery curtain canvas corduroy rayon dearer sheeting broadcloth poplin',
-    text: 'Medium-weight 100% cotton, sold as quilting cotton, is the easiest: it presses crisply and frays little. Good cloth feels smooth, and you can’t see much through it. Linen, lawn and blends can be mixed in if you prewash everything, since they shrink differently.',
+    text: 'Medium-weight 100% cotton, sold as quilting cotton, is the easiest: it presses crisply and frays little. Good cloth feels smooth, and you can’t see much through it. Linen, lawn and polycotton can be mixed in if you prewash everything, since they shrink differently.',
   },
   {
     id: 'flannel',

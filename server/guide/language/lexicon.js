@@ -94,6 +94,8 @@ export const PHRASES = [
   [/get (?:a )?hold of|get in touch/, 'contact'],
   [/edging/, 'binding'],
   [/in yardage/, 'in yards'],
+  [/make that(?= \d)/, 'what about'],
+  [/are you (?:a )?(?:real(?: person)?|human|person)/, 'are you a robot'],
   [/wi fi/, 'wifi'],
   [/e mail/, 'email'],
   [/(?:log|sign) in/, 'login'],
@@ -196,7 +198,7 @@ export const UNSTEMMED_WORDS = createWordSet(`
 export const QUALIFIER_WORDS = createWordSet(`
   app before between big through difference different easy find first look method never new old problem right same
   size start time type typically usually work put off turn keep stop leave long worth someone instead together
-  without set try show down
+  without patchwork set try show down
 `);
 
 /** Real words that are one typo from a quilting word, and must not be corrected to it. */

@@ -4,27 +4,30 @@ import { PHRASES } from './lexicon.js';
 import { replaceNumberWords } from './numberWords.js';
 import { getTerm } from './terms.js';
 
-const TOKEN_PATTERN = new RegExp(
-  [
-    String.raw`(?<number>(?:\d+[ -])?\d+/\d+|\d+,\d+(?![\d.,/])|\d*\.\d+|\d+)`,
-    '(?<word>[a-z]+)',
-    `["'$£€¢%,.;:?!()@#/=+-]`,
-  ].join('|'),
-  'g',
-);
+const NUMBER_PATTERN = /(?:\d+[ -])?\d+\/\d+|\d+,\d+(?![\d.,/])|\d*\.\d+|\d+/;
+const TOKEN_PATTERN = new RegExp(`${NUMBER_PATTERN.source}|[a-z]+|["'$£€¢%,.;:?!()@#/=+-]`, 'g');
 
 const joinPhrases = createRewriter(PHRASES.map(([pattern, replacement]) => [pattern.source, replacement]));
 
-/** Rewrites `text` in lowercase ASCII, with a space between numbers and words. */
-function normalizeCharacters(text) {
-  const asciiText = text
+/** Replaces typographic fractions, quotes, dashes and multiplication signs by their ASCII forms. */
+function replaceTypography(text) {
+  if (/^\p{ASCII}*$/u.test(text)) return text;
+  return text
     .replace(/[¼-¾⅐-⅞]/g, ' $&')
-    .replace(/[‘’′´`]/g, "'")
-    .replace(/[“”″]|''/g, '"')
+    .replace(/[‘’′´]/g, "'")
+    .replace(/[“”″]/g, '"')
     .normalize('NFKC')
     .replace(/⁄/g, '/')
     .replace(/[‐-―−]/g, '-')
-    .replace(/[×✕*]/g, ' x ')
+    .replace(/[×✕]/g, '*');
+}
+
+/** Rewrites `text` in lowercase ASCII, with a space between numbers and words. */
+function normalizeCharacters(text) {
+  const asciiText = replaceTypography(text)
+    .replaceAll('`', "'")
+    .replaceAll("''", '"')
+    .replaceAll('*', ' x ')
     .replace(/\n|\.{2,}|(?<=[a-z]{2})\.(?=\d)/gi, ', ');
   return normalizeText(asciiText)
     .replace(/(?<=[a-z])'(?=[a-z])/g, '')
@@ -33,6 +36,11 @@ function normalizeCharacters(text) {
     .replace(/\b(in|cm|ft)x\b/g, '$1 x')
     .replace(/(?<=\d) ?\/ ?(?=\d)/g, '/')
     .replace(/(?<=\d)- (?=\d\/)| {2,}/g, ' ');
+}
+
+function createToken(text) {
+  if (/^[a-z]/.test(text)) return { type: 'word', text, term: getTerm(text) };
+  return { type: /\d/.test(text) ? 'number' : 'symbol', text, term: text };
 }
 
 export const joinTokens = tokens => tokens.map(token => token.text).join(' ');
@@ -50,8 +58,5 @@ export function listWords(text) {
 export function tokenize(text, correctWord = word => word) {
   const correctedText = normalizeCharacters(text).replace(/[a-z]+/g, correctWord);
   const joinedText = joinPhrases(correctedText);
-  return Array.from(replaceNumberWords(joinedText).matchAll(TOKEN_PATTERN), ({ 0: token, groups }) => {
-    if (groups.word) return { type: 'word', text: token, term: getTerm(token) };
-    return { type: groups.number ? 'number' : 'symbol', text: token, term: token };
-  });
+  return (replaceNumberWords(joinedText).match(TOKEN_PATTERN) ?? []).map(createToken);
 }

@@ -83,7 +83,7 @@ export const SLOT_PHRASING = {
     question: 'What finished size do you want?',
     cues: `finish ${UNIT_NOUNS}`,
     otherNouns: BLOCK_NAMES,
-    typical: [0.5, 24],
+    typical: [0.5, 16],
   },
   'seam_allowance:finishedIn': {
     cues: `finish want for get end ${UNIT_NOUNS} ${PIECE_NOUNS} strip`,

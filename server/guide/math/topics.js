@@ -137,6 +137,7 @@ const TOPICS = [
   {
     keys: ['yardage'],
     all: [`NUMBER( x| of)? (LENGTH|SIZE|NUMBER) ${PIECE}|NUMBER ${PIECE} ~ (LENGTH|SIZE)`],
+    none: 'only|(come|came) out',
   },
   {
     keys: ['standard_sizes'],

@@ -64,7 +64,7 @@ export function createRecordStore({ storage, clock, files }) {
     state.setState({ status: 'loading' });
     try {
       await repository.openStorage();
-      if (files && repository.isPristine()) await recoverFromSnapshot();
+      if (files && repository.needsRecovery()) await recoverFromSnapshot();
       await Promise.all(COLLECTION_NAMES.filter(name => !COLLECTIONS[name].isDeferred).map(loadCollection));
       state.setState({ status: 'ready' });
       await Promise.all(COLLECTION_NAMES.filter(name => COLLECTIONS[name].isDeferred).map(loadCollection));
@@ -115,7 +115,7 @@ export function createRecordStore({ storage, clock, files }) {
   async function saveSnapshot() {
     const { status, revision } = state.getState();
     if (!files || status !== 'ready' || revision === snapshotRevision) return;
-    await writeSnapshot(files, await repository.exportEntries());
+    await writeSnapshot(files, await repository.exportEntries(listRecords));
     snapshotRevision = revision;
   }
 

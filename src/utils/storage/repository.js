@@ -31,12 +31,22 @@ function deserializeRecord(collection, key, json) {
   return record;
 }
 
+/** Returns undefined when `json` is unreadable. */
+function readVersion(json) {
+  try {
+    return JSON.parse(json).version;
+  } catch {
+    return undefined;
+  }
+}
+
 /**
  * Stores one record a key in `storage`, which has AsyncStorage's interface.
  * Calls must not overlap; the record store serializes them.
  */
 export function createRepository(storage) {
   let storedKeys = [];
+  let storedVersion = 0;
   const quarantineKeys = new Set();
   const tombstoneKeys = new Set();
   // Copies of unreadable values. They join every write until one succeeds, so no write can replace
@@ -68,8 +78,12 @@ export function createRepository(storage) {
     const entries = { ...pendingEntries };
     for (const { collection, id, record } of changes)
       entries[getStorageKey(collection, id)] = serializeRecord(record);
-    if (Object.keys(entries).length > 0)
-      await storage.setMany({ ...entries, [VERSION_KEY]: String(FORMAT_VERSION) });
+    if (Object.keys(entries).length > 0) {
+      // Written only when it changes, so a storage that is emptied under the running app still needs recovery.
+      if (storedVersion !== FORMAT_VERSION) entries[VERSION_KEY] = String(FORMAT_VERSION);
+      await storage.setMany(entries);
+      storedVersion = FORMAT_VERSION;
+    }
     pendingEntries = {};
     for (const [key, json] of Object.entries(entries)) {
       if (json === TOMBSTONE) tombstoneKeys.add(key);
@@ -83,8 +97,8 @@ export function createRepository(storage) {
 
     /** Reads the key index. Rejects with NewerFormatError if a later release wrote the data. */
     async openStorage() {
-      const version = Number(await storage.getItem(VERSION_KEY));
-      if (version > FORMAT_VERSION) throw new NewerFormatError(version);
+      storedVersion = Number(await storage.getItem(VERSION_KEY));
+      if (storedVersion > FORMAT_VERSION) throw new NewerFormatError(storedVersion);
       storedKeys = await storage.getAllKeys();
       pendingEntries = {};
       quarantineKeys.clear();
@@ -117,23 +131,39 @@ export function createRepository(storage) {
       await removeKeys(quarantineKeys);
     },
 
-    /** Whether no record had ever been written when the storage was opened. Deletions leave the version key. */
-    isPristine: () => !storedKeys.some(key => key === VERSION_KEY || isPortableKey(key)),
+    /** Whether the storage is new, or was emptied by the system. Deleting records leaves the version key. */
+    needsRecovery: () => !storedKeys.includes(VERSION_KEY),
 
-    /** Resolves to the `[key, value]` of every portable record and quarantined value. */
-    async exportEntries() {
-      const keys = (await storage.getAllKeys()).filter(isPortableKey);
-      const entries = [];
-      for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_QUERY))
-        entries.push(...Object.entries(await storage.getMany(batch)));
-      return entries.filter(([, json]) => json !== TOMBSTONE);
+    /** Resolves to the `[key, value]` of every portable record of `listRecords` and every quarantined value. */
+    async exportEntries(listRecords) {
+      const entries = PORTABLE_COLLECTION_NAMES.flatMap(collection =>
+        listRecords(collection).map(record => [
+          getStorageKey(collection, record.id),
+          serializeRecord(record),
+        ]),
+      );
+      for (const key of quarantineKeys) {
+        const json = pendingEntries[key] ?? (await storage.getItem(key));
+        if (json !== null) entries.push([key, json]);
+      }
+      return entries;
     },
 
-    /** Writes a snapshot in one atomic batch, with its damaged parts quarantined. Reopen the storage afterwards. */
+    /**
+     * Writes the entries of a snapshot that the storage lacks in one atomic batch, with the damaged ones
+     * quarantined. Reopen the storage afterwards. Rejects with NewerFormatError if a later release wrote it.
+     */
     async importSnapshot({ entries, damagedLines }) {
+      const newerVersion = entries
+        .filter(([key]) => !key.startsWith(QUARANTINE_PREFIX))
+        .map(([, json]) => readVersion(json))
+        .find(version => version > FORMAT_VERSION);
+      if (newerVersion) throw new NewerFormatError(newerVersion);
+      const presentKeys = new Set(storedKeys);
+      const missingEntries = entries.filter(([key]) => !presentKeys.has(key));
       await storage.setMany(
         Object.fromEntries([
-          ...entries.map(([key, json]) => [isPortableKey(key) ? key : createQuarantineKey(key), json]),
+          ...missingEntries.map(([key, json]) => [isPortableKey(key) ? key : createQuarantineKey(key), json]),
           ...damagedLines.map(line => [createQuarantineKey('snapshot'), line]),
           [VERSION_KEY, String(FORMAT_VERSION)],
         ]),

@@ -1,4 +1,4 @@
-// A snapshot is a copy of the storage's entries in Documents, which iCloud backs up; it skips the storage.
+// A snapshot is a copy of the records in Documents, which iCloud backs up; it skips the storage.
 // Each line is one JSON `[key, value]`, so damage to a line costs one record.
 
 const SNAPSHOT_DIRECTORY = 'snapshots';

@@ -1,7 +1,7 @@
 import { createMemoryStorage } from '../../../dev/standIns/memoryStorage.js';
 import { addFabrics, launchApp, readAppData } from '../../../test/support/backupApp.js';
 import { failEachWrite, injectWriteFailure } from '../../../test/support/injectWriteFailure.js';
-import { deleteRecord } from './changes.js';
+import { deleteRecord, putRecord } from './changes.js';
 import { createRecordStore } from './recordStore.js';
 
 const SNAPSHOT_PATH = 'snapshots/1.jsonl';
@@ -95,7 +95,41 @@ test('quarantines a truncated line and recovers the others', async () => {
   expect(recovered.recordStore.state.getState().quarantinedCount).toBe(1);
 });
 
-test('refuses a snapshot from a newer format', async () => {
-  await editSnapshot(text => text.replace(/version\\":\d+/g, 'version\\":999'));
-  expect((await launchApp({ files })).recordStore.state.getState().status).toBe('newerFormat');
+test('keeps a quarantined value in the snapshot', async () => {
+  app.services.storage.entries.set('projects:corrupt', '{"version":1,"da');
+  await (await launchApp(app.services)).recordStore.saveSnapshot();
+  const recovered = await launchApp({ files });
+  expect([...recovered.services.storage.entries.values()]).toContain('{"version":1,"da');
+});
+
+describe('a snapshot from a newer format', () => {
+  beforeEach(() => editSnapshot(text => text.replace(/version\\":\d+/g, 'version\\":999')));
+
+  test('is refused', async () => {
+    expect((await launchApp({ files })).recordStore.state.getState().status).toBe('newerFormat');
+  });
+
+  test('is not imported, so that a later release recovers all of it', async () => {
+    expect(await (await launchApp({ files })).services.storage.getAllKeys()).toEqual([]);
+  });
+});
+
+describe('when the storage is emptied while the app runs', () => {
+  beforeEach(() => app.services.storage.entries.clear());
+
+  const renameFirstFabric = () =>
+    app.recordStore.runTransaction(({ getRecord }) => [
+      putRecord('fabrics', { ...getRecord('fabrics', 'fabric-0'), name: 'Renamed' }),
+    ]);
+
+  test('the next snapshot still holds every record', async () => {
+    await renameFirstFabric();
+    await app.recordStore.saveSnapshot();
+    expect(await readAppData(await launchApp({ files }))).toEqual(await readAppData(app));
+  });
+
+  test('the next launch recovers the snapshot and keeps a later change', async () => {
+    await renameFirstFabric();
+    expect(await readAppData(await launchApp(app.services))).toEqual(await readAppData(app));
+  });
 });

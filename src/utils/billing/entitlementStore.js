@@ -16,21 +16,32 @@ export const STORE_TIMEOUT_MS = 10_000;
 export function createEntitlementStore({ billing, storage, clock }) {
   const state = createStore(() => ({ status: 'checking', entitlement: NO_ENTITLEMENT }));
   let cache = null;
-  // Incremented by each store answer, so that a slow check cannot override a later purchase.
-  let answerCount = 0;
+  // Orders the store's answers, so that a slow check cannot override a later check or a purchase.
+  let lastSequenceNumber = 0;
+  let acceptedSequenceNumber = 0;
 
-  async function acceptEntitlement(entitlement) {
-    answerCount += 1;
+  function createSequenceNumber() {
+    lastSequenceNumber += 1;
+    return lastSequenceNumber;
+  }
+
+  async function loadCache() {
+    const storedCache = await readCache(storage);
+    cache ??= storedCache;
+    if (cache) cache = advanceCache(cache, clock.getTime());
+  }
+
+  async function acceptEntitlement(entitlement, sequenceNumber = createSequenceNumber()) {
+    acceptedSequenceNumber = sequenceNumber;
     cache = createCache(entitlement, clock.getTime());
     await writeCache(storage, cache);
     state.setState({ status: entitlement.active ? 'active' : 'inactive', entitlement });
   }
 
-  async function fallBackToCache() {
-    if (cache) {
-      cache = advanceCache(cache, clock.getTime());
-      await writeCache(storage, cache);
-    }
+  async function fallBackToCache(sequenceNumber) {
+    await loadCache();
+    if (cache) await writeCache(storage, cache);
+    if (sequenceNumber < acceptedSequenceNumber) return;
     state.setState(
       isCacheActive(cache)
         ? { status: 'active', entitlement: cache }
@@ -39,14 +50,14 @@ export function createEntitlementStore({ billing, storage, clock }) {
   }
 
   async function refreshEntitlement() {
-    const answerCountAtStart = answerCount;
+    const sequenceNumber = createSequenceNumber();
     try {
       const entitlement = await applyTimeout(billing.getEntitlement(), STORE_TIMEOUT_MS);
-      if (answerCount === answerCountAtStart) await acceptEntitlement(entitlement);
+      if (sequenceNumber > acceptedSequenceNumber) await acceptEntitlement(entitlement, sequenceNumber);
     } catch (error) {
       if (error.code === 'unavailable')
         state.setState({ status: 'unavailable', entitlement: NO_ENTITLEMENT });
-      else if (answerCount === answerCountAtStart) await fallBackToCache();
+      else await fallBackToCache(sequenceNumber);
     }
   }
 
@@ -56,8 +67,7 @@ export function createEntitlementStore({ billing, storage, clock }) {
 
     /** Unlocks from an unexpired cache first, so that a slow store does not delay the launch. */
     async loadEntitlement() {
-      const storedCache = await readCache(storage);
-      cache = storedCache && advanceCache(storedCache, clock.getTime());
+      await loadCache();
       if (isCacheActive(cache) && Date.parse(cache.expiresAt) > clock.getTime()) {
         state.setState({ status: 'active', entitlement: cache });
       }

@@ -40,6 +40,17 @@ test('ignores a slow check that started before a purchase', async () => {
   expect(store.state.getState().status).toBe('active');
 });
 
+test('takes the answer of the later of two overlapping checks', async () => {
+  const resolvers = [];
+  services.billing.getEntitlement = () => new Promise(resolve => resolvers.push(resolve));
+  const store = createEntitlementStore(services);
+  const refreshes = [store.refreshEntitlement(), store.refreshEntitlement()];
+  resolvers[0](NO_ENTITLEMENT);
+  resolvers[1]({ active: true, plan: 'yearly', expiresAt: null });
+  await Promise.all(refreshes);
+  expect(store.state.getState().status).toBe('active');
+});
+
 describe('with a cached subscription and an unreachable store', () => {
   beforeEach(async () => {
     await services.billing.purchase('yearly');
@@ -60,6 +71,12 @@ describe('with a cached subscription and an unreachable store', () => {
     await getStatusAfterLaunch();
     services.clock.advanceHours(-60);
     expect(await getStatusAfterLaunch()).toBe('unreachable');
+  });
+
+  test('a foreground check that fails before the launch has read the cache does not lock', async () => {
+    const store = createEntitlementStore(services);
+    await store.refreshEntitlement();
+    expect(store.state.getState().status).toBe('active');
   });
 
   test('a build without billing stays locked', async () => {

@@ -1,5 +1,5 @@
 import { strFromU8, strToU8 } from 'fflate';
-import { concatBytes } from '../../src/utils/backup/concatBytes.js';
+import { concatBytes } from '../../src/utils/image/concatBytes.js';
 import { listChildNames, selectSubtree } from './filePaths.js';
 
 const CACHE_URI = 'memory://cache';
@@ -13,20 +13,22 @@ export function createMemoryFiles({ readFont } = {}) {
   const chunksByUri = new Map();
   let cacheFileCount = 0;
 
-  function readBytes(uri) {
+  function readBytes(uri, range) {
     const chunks = chunksByUri.get(uri);
     if (!chunks) throw new Error(`ENOENT: no such file ${uri}`);
     if (chunks.length > 1) chunksByUri.set(uri, [concatBytes(chunks)]);
-    return chunksByUri.get(uri)[0];
+    const [bytes] = chunksByUri.get(uri);
+    return range ? bytes.subarray(range.offset, range.offset + range.length) : bytes;
   }
 
   function writeBytes(uri, bytes) {
     chunksByUri.set(uri, [concatBytes([bytes])]);
   }
 
-  async function readUri(uri, range) {
-    const bytes = readBytes(uri);
-    return concatBytes([range ? bytes.subarray(range.offset, range.offset + range.length) : bytes]);
+  const readUri = async (uri, range) => concatBytes([readBytes(uri, range)]);
+
+  async function appendToCacheFile(uri, bytes) {
+    chunksByUri.get(uri).push(concatBytes([bytes]));
   }
 
   async function deleteUri(uri) {
@@ -45,16 +47,15 @@ export function createMemoryFiles({ readFont } = {}) {
     getFileSize: async path => readBytes(getUri(path)).length,
     deleteFile: path => deleteUri(getUri(path)),
     listFiles: async directory => listChildNames(chunksByUri.keys(), getUri(directory)),
-    importFile: async (uri, path) => writeBytes(getUri(path), readBytes(uri)),
+    importFile: async (uri, path, range) => writeBytes(getUri(path), readBytes(uri, range)),
     async writeCacheFile(name, bytes) {
       cacheFileCount += 1;
       const uri = `${CACHE_URI}/${cacheFileCount}/${name}`;
       writeBytes(uri, bytes);
       return uri;
     },
-    async appendToCacheFile(uri, bytes) {
-      chunksByUri.get(uri).push(concatBytes([bytes]));
-    },
+    appendToCacheFile,
+    appendDocument: async (uri, path) => appendToCacheFile(uri, readBytes(getUri(path))),
     clearCache: () => deleteUri(CACHE_URI),
     readFont: async fontName => readFont(fontName),
   };

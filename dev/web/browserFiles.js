@@ -21,7 +21,10 @@ export async function createBrowserFiles({ database, getFontUrl }) {
     return blobsByPath.get(path);
   }
 
-  const fetchBlob = async uri => cacheBlobsByUri.get(uri) ?? (await fetch(uri)).blob();
+  async function fetchBlob(uri, range) {
+    const blob = cacheBlobsByUri.get(uri) ?? (await (await fetch(uri)).blob());
+    return range ? blob.slice(range.offset, range.offset + range.length) : blob;
+  }
 
   function revokeObjectUrl(path) {
     if (objectUrlsByPath.has(path)) URL.revokeObjectURL(objectUrlsByPath.get(path));
@@ -35,9 +38,10 @@ export async function createBrowserFiles({ database, getFontUrl }) {
     revokeObjectUrl(path);
   }
 
-  async function readUri(uri, range) {
-    const blob = await fetchBlob(uri);
-    return readBlob(range ? blob.slice(range.offset, range.offset + range.length) : blob);
+  const readUri = async (uri, range) => readBlob(await fetchBlob(uri, range));
+
+  async function appendToCacheFile(uri, content) {
+    cacheBlobsByUri.set(uri, new Blob([cacheBlobsByUri.get(uri), content]));
   }
 
   return {
@@ -59,7 +63,7 @@ export async function createBrowserFiles({ database, getFontUrl }) {
       }
     },
     listFiles: async directory => listChildNames(blobsByPath.keys(), directory),
-    importFile: async (uri, path) => writeFile(path, await fetchBlob(uri)),
+    importFile: async (uri, path, range) => writeFile(path, await readUri(uri, range)),
     readUri,
     async deleteUri(uri) {
       cacheBlobsByUri.delete(uri);
@@ -71,9 +75,8 @@ export async function createBrowserFiles({ database, getFontUrl }) {
       cacheBlobsByUri.set(uri, new Blob([content]));
       return uri;
     },
-    async appendToCacheFile(uri, bytes) {
-      cacheBlobsByUri.set(uri, new Blob([cacheBlobsByUri.get(uri), bytes]));
-    },
+    appendToCacheFile,
+    appendDocument: async (uri, path) => appendToCacheFile(uri, await readBlob(getBlob(path))),
     clearCache: async () => cacheBlobsByUri.clear(),
     readFont: fontName => readUri(getFontUrl(fontName)),
   };

@@ -1,6 +1,10 @@
 import { FONTS } from '../../src/constants/theme.js';
 
 const BYTES = Uint8Array.from({ length: 256 }, (_, index) => index);
+const RANGES = [
+  [{ offset: 10, length: 3 }, [10, 11, 12]],
+  [{ offset: 10, length: 0 }, []],
+];
 const TRUETYPE_SIGNATURE = [0, 1, 0, 0];
 
 // Arrays, because a Uint8Array from Node's realm does not equal one from Jest's.
@@ -59,11 +63,20 @@ export function describeFilesContract(name, createFiles) {
       await expectBytes(files.readUri(files.getUri('photos/a.jpg')), BYTES);
     });
 
-    test.each([
-      [{ offset: 10, length: 3 }, [10, 11, 12]],
-      [{ offset: 10, length: 0 }, []],
-    ])('reads the range %j', async (range, expected) => {
+    test.each(RANGES)('reads the range %j', async (range, expected) => {
       await expectBytes(files.readUri(await files.writeCacheFile('a.zip', BYTES), range), expected);
+    });
+
+    test.each(RANGES)('imports the range %j', async (range, expected) => {
+      await files.importFile(await files.writeCacheFile('a.zip', BYTES), 'photos/a.jpg', range);
+      await expectBytes(files.readFile('photos/a.jpg'), expected);
+    });
+
+    test('appends a document to a cache file', async () => {
+      await files.writeFile('photos/a.jpg', BYTES);
+      const uri = await files.writeCacheFile('a.zip', Uint8Array.of(1));
+      await files.appendDocument(uri, 'photos/a.jpg');
+      await expectBytes(files.readUri(uri), [1, ...BYTES]);
     });
 
     test('appends to a cache file whose name has reserved characters', async () => {

@@ -6,6 +6,7 @@ const WRITE_METHODS = {
     'importFile',
     'writeCacheFile',
     'appendToCacheFile',
+    'appendDocument',
     'deleteFile',
     'deleteUri',
     'clearCache',

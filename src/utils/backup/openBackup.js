@@ -1,5 +1,6 @@
 import { strFromU8 } from 'fflate';
 import { MAX_BACKUP_BYTES } from '../../constants/transferLimits.js';
+import { getPhotoPath } from '../photos/photoFiles.js';
 import { migrateRecord, PORTABLE_COLLECTION_NAMES } from '../storage/recordFormat.js';
 import { BackupError } from './BackupError.js';
 import {
@@ -21,15 +22,15 @@ function findEntryPrefix(entryNames) {
 
 /**
  * Verifies every record and photo of `file`, a `{ uri, byteCount }`, and writes nothing. `monitor` is the options
- * of `runSteps`. Resolves to `{ createdAt, photoNames, listRecords(collection), readPhoto(name) }`, or rejects with
- * a BackupError when the file is at fault.
+ * of `runSteps`. Resolves to `{ createdAt, photoNames, listRecords(collection), extractPhoto(name) }`, or rejects
+ * with a BackupError when the file is at fault.
  */
 export async function openBackup(files, file, monitor) {
   if (file.byteCount > MAX_BACKUP_BYTES)
     throw new BackupError('tooLarge', `File has ${file.byteCount} bytes`);
-  const { entryNames, readEntry } = await openZip(files, file);
+  const { entryNames, readEntry, extractEntry } = await openZip(files, file);
   const prefix = findEntryPrefix(entryNames);
-  const readPhoto = photoName => readEntry(prefix + getPhotoEntry(photoName));
+  const verifyPhoto = photoName => readEntry(prefix + getPhotoEntry(photoName));
 
   async function readJson(entryName, convertValue) {
     const bytes = await readEntry(prefix + entryName);
@@ -61,7 +62,7 @@ export async function openBackup(files, file, monitor) {
       (_, batchIndex) => () => readBatch(collection, batchIndex),
     ),
   );
-  await runSteps([...recordSteps, ...photoNames.map(photoName => () => readPhoto(photoName))], monitor);
+  await runSteps([...recordSteps, ...photoNames.map(photoName => () => verifyPhoto(photoName))], monitor);
 
   for (const [collection, expectedCount] of Object.entries(recordCounts)) {
     const { size } = recordsByCollection[collection];
@@ -71,7 +72,7 @@ export async function openBackup(files, file, monitor) {
   return {
     createdAt,
     photoNames,
-    readPhoto,
+    extractPhoto: photoName => extractEntry(prefix + getPhotoEntry(photoName), getPhotoPath(photoName)),
     listRecords: collection => [...recordsByCollection[collection].values()],
   };
 }

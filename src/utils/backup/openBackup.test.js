@@ -7,6 +7,7 @@ import {
   openBackupBytes,
 } from '../../../test/support/backupApp.js';
 import { MAX_BACKUP_BYTES, MAX_BACKUP_RECORDS } from '../../constants/transferLimits.js';
+import { getPhotoPath } from '../photos/photoFiles.js';
 import { FORMAT_VERSION } from '../storage/recordFormat.js';
 import { MANIFEST_ENTRY } from './backupFormat.js';
 import { openBackup } from './openBackup.js';
@@ -22,8 +23,11 @@ beforeAll(async () => {
 });
 
 async function readContents(bytes) {
-  const { listRecords, photoNames, readPhoto } = await openBackupBytes(app, bytes);
-  return { fabrics: listRecords('fabrics'), photos: await Promise.all(photoNames.map(readPhoto)) };
+  const target = await launchApp();
+  const { listRecords, photoNames, extractPhoto } = await openBackupBytes(target, bytes);
+  await Promise.all(photoNames.map(extractPhoto));
+  const photos = await Promise.all(photoNames.map(getPhotoPath).map(target.services.files.readFile));
+  return { fabrics: listRecords('fabrics'), photos };
 }
 
 function editJsonEntry(name, editValue) {

@@ -37,8 +37,6 @@ export function restoreBackup(app, backup, { onProgress, signal } = {}) {
     signal,
     onProgress: fraction => onProgress?.((halfIndex + fraction) / 2),
   });
-  const copyPhoto = async photoName =>
-    files.writeFile(getPhotoPath(photoName), await backup.readPhoto(photoName));
 
   async function replaceData(commitTransaction) {
     const undoCopyPath = createUndoCopyPath(clock);
@@ -48,7 +46,7 @@ export function restoreBackup(app, backup, { onProgress, signal } = {}) {
     try {
       await writeUndoCopy(app, undoCopyPath, createPhaseMonitor(0));
       await runSteps(
-        newNames.map(photoName => () => copyPhoto(photoName)),
+        newNames.map(photoName => () => backup.extractPhoto(photoName)),
         createPhaseMonitor(1),
       );
       await commitTransaction(transaction => listReplacementChanges(transaction, backup));

@@ -15,7 +15,7 @@ import { createZipWriter } from './zipWriter.js';
 
 /**
  * Writes `records` (anything with `listRecords`, unchanging meanwhile) and their photos to a cache file.
- * `monitor` is the options of `runSteps`. Resolves to `{ uri, name, missingPhotoCount }`.
+ * The caller holds the photo lock. `monitor` is the options of `runSteps`. Resolves to `{ uri, name, missingPhotoCount }`.
  */
 export async function writeBackup({ files, clock }, records, monitor) {
   const storedNames = new Set(await files.listFiles(PHOTO_DIRECTORY));
@@ -30,10 +30,9 @@ export async function writeBackup({ files, clock }, records, monitor) {
 
   const name = createExportName('backup', clock, 'zip');
   const uri = await files.writeCacheFile(name, new Uint8Array(0));
-  const { addEntry, finishArchive } = createZipWriter(files, uri);
+  const { addEntry, addDocument, finishArchive } = createZipWriter(files, uri);
   const addJson = (entryName, value) => addEntry(entryName, strToU8(JSON.stringify(value)));
-  const addPhoto = async photoName =>
-    addEntry(getPhotoEntry(photoName), await files.readFile(getPhotoPath(photoName)));
+  const addPhoto = photoName => addDocument(getPhotoEntry(photoName), getPhotoPath(photoName));
   const steps = [
     () => addJson(MANIFEST_ENTRY, manifest),
     ...PORTABLE_COLLECTION_NAMES.flatMap(collection =>

@@ -1,6 +1,7 @@
 // fflate's unzipSync needs the whole archive in memory. Its streaming Unzip checks no CRC, and finds the end of a
 // streamed entry by searching for a signature that a photo can contain. This reader uses the central directory.
 import { inflateSync, strFromU8, ZipPassThrough } from 'fflate';
+import { MAX_BACKUP_ENTRY_BYTES } from '../../constants/transferLimits.js';
 import { BackupError } from './BackupError.js';
 
 // Signatures, fixed sizes and field offsets of the ZIP format's records.
@@ -21,8 +22,6 @@ const END_RECORD = { signature: 0x06054b50, size: 22, directorySize: 12, directo
 
 const METHOD_STORED = 0;
 const MAX_COMMENT_BYTES = 0xffff;
-// Bounds the memory that a corrupt size field can claim.
-const MAX_ENTRY_BYTES = 16 * 2 ** 20;
 
 const readUint16 = (bytes, offset) => bytes[offset] | (bytes[offset + 1] << 8);
 const readUint32 = (bytes, offset) => readUint16(bytes, offset) + readUint16(bytes, offset + 2) * 0x10000;
@@ -66,7 +65,7 @@ function parseDirectory(directory) {
 }
 
 function inflateEntry(name, storedBytes, originalSize) {
-  if (originalSize > MAX_ENTRY_BYTES)
+  if (originalSize > MAX_BACKUP_ENTRY_BYTES)
     throw new BackupError('damaged', `${name} claims ${originalSize} bytes`);
   try {
     return inflateSync(storedBytes, { out: new Uint8Array(originalSize) });
@@ -75,10 +74,10 @@ function inflateEntry(name, storedBytes, originalSize) {
   }
 }
 
-/** Opens the ZIP archive at `uri`. Resolves to `{ entryNames, readEntry(name) }`; each read verifies the CRC. */
+/** Opens the ZIP archive at `uri`. Resolves to `{ entryNames, readEntry(name), extractEntry(name, path) }`. */
 export async function openZip(files, { uri, byteCount }) {
   async function readRange(offset, length) {
-    if (length > MAX_ENTRY_BYTES || offset + length > byteCount)
+    if (length > MAX_BACKUP_ENTRY_BYTES || offset + length > byteCount)
       throw new BackupError('damaged', `Invalid range of ${length} bytes at ${offset} in ${byteCount} bytes`);
     return files.readUri(uri, { offset, length });
   }
@@ -97,19 +96,38 @@ export async function openZip(files, { uri, byteCount }) {
     ),
   );
 
-  async function readEntry(name) {
+  function getEntry(name) {
     if (!entriesByName.has(name)) throw new BackupError('damaged', `Missing entry ${name}`);
-    const { method, crc, storedSize, originalSize, headerOffset } = entriesByName.get(name);
+    return entriesByName.get(name);
+  }
+
+  async function readDataOffset({ headerOffset }) {
     const header = await readRange(headerOffset, LOCAL_HEADER.size);
-    const headerSize =
+    return (
+      headerOffset +
       LOCAL_HEADER.size +
       readUint16(header, LOCAL_HEADER.nameLength) +
-      readUint16(header, LOCAL_HEADER.extraLength);
-    const storedBytes = await readRange(headerOffset + headerSize, storedSize);
-    const bytes = method === METHOD_STORED ? storedBytes : inflateEntry(name, storedBytes, originalSize);
-    if (computeCrc(bytes) !== crc) throw new BackupError('damaged', `CRC mismatch in ${name}`);
+      readUint16(header, LOCAL_HEADER.extraLength)
+    );
+  }
+
+  /** Verifies the CRC. */
+  async function readEntry(name) {
+    const entry = getEntry(name);
+    const storedBytes = await readRange(await readDataOffset(entry), entry.storedSize);
+    const bytes =
+      entry.method === METHOD_STORED ? storedBytes : inflateEntry(name, storedBytes, entry.originalSize);
+    if (computeCrc(bytes) !== entry.crc) throw new BackupError('damaged', `CRC mismatch in ${name}`);
     return bytes;
   }
 
-  return { entryNames: [...entriesByName.keys()], readEntry };
+  /** Writes an entry that `readEntry` has verified to `path`. */
+  async function extractEntry(name, path) {
+    const entry = getEntry(name);
+    if (entry.method === METHOD_STORED)
+      await files.importFile(uri, path, { offset: await readDataOffset(entry), length: entry.storedSize });
+    else await files.writeFile(path, await readEntry(name));
+  }
+
+  return { entryNames: [...entriesByName.keys()], readEntry, extractEntry };
 }

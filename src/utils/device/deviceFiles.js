@@ -22,23 +22,40 @@ async function writeViaStaging(path, writeContent) {
   const stagingPath = `${CACHE_DIRECTORY}/${createId()}`;
   const targetPath = resolvePath(path);
   await fs.mkdir(CACHE_DIRECTORY);
-  await writeContent(stagingPath);
-  await fs.mkdir(getParentDirectory(targetPath));
-  // moveFile does not overwrite on iOS.
-  if (await fs.exists(targetPath)) await fs.unlink(targetPath);
-  await fs.moveFile(stagingPath, targetPath);
+  try {
+    await writeContent(stagingPath);
+    await fs.mkdir(getParentDirectory(targetPath));
+    // moveFile does not overwrite on iOS.
+    if (await fs.exists(targetPath)) await fs.unlink(targetPath);
+    await fs.moveFile(stagingPath, targetPath);
+  } catch (error) {
+    await unlinkIfPresent(stagingPath);
+    throw error;
+  }
+}
+
+async function readBase64(absolutePath, range) {
+  if (!range) return fs.readFile(absolutePath, 'base64');
+  // On iOS, a length of 0 reads to the end of the file.
+  return range.length === 0 ? '' : fs.read(absolutePath, range.length, range.offset, 'base64');
+}
+
+async function copyContent(sourcePath, targetPath, range) {
+  if (range) await fs.writeFile(targetPath, await readBase64(sourcePath, range), 'base64');
+  else await fs.copyFile(sourcePath, targetPath);
 }
 
 /**
  * The `files` service. A `path` is relative to Documents, and its directories are created as needed.
  * A `uri` names any local file, such as a picker's result. Bytes are Uint8Arrays.
- * Reading a missing file rejects; deleting one does not.
+ * A `range` is an optional `{ offset, length }` within the file. Reading a missing file rejects; deleting one does not.
+ * Converting between bytes and react-native-fs's base64 is slow on Hermes. `importFile` and `appendDocument` skip it.
  */
 export function createDeviceFiles() {
   return {
     /** Synchronous, for <Image>. */
     getUri: path => convertPathToUri(resolvePath(path)),
-    readFile: async path => toByteArray(await fs.readFile(resolvePath(path), 'base64')),
+    readFile: async path => toByteArray(await readBase64(resolvePath(path))),
     writeFile: (path, bytes) => writeViaStaging(path, stagingPath => writeBytes(stagingPath, bytes)),
     readTextFile: path => fs.readFile(resolvePath(path), 'utf8'),
     writeTextFile: (path, text) =>
@@ -56,19 +73,11 @@ export function createDeviceFiles() {
       return entries.filter(entry => entry.isFile()).map(entry => entry.name);
     },
 
-    /** Copies `uri` to `path`. */
-    importFile: (uri, path) =>
-      writeViaStaging(path, stagingPath => fs.copyFile(convertUriToPath(uri), stagingPath)),
+    /** Copies `uri`, or a `range` of it, to `path`. */
+    importFile: (uri, path, range) =>
+      writeViaStaging(path, stagingPath => copyContent(convertUriToPath(uri), stagingPath, range)),
 
-    /** `range` is an optional `{ offset, length }` that lies within the file. */
-    async readUri(uri, range) {
-      const absolutePath = convertUriToPath(uri);
-      if (!range) return toByteArray(await fs.readFile(absolutePath, 'base64'));
-      // On iOS, a length of 0 reads to the end of the file.
-      if (range.length === 0) return new Uint8Array(0);
-      return toByteArray(await fs.read(absolutePath, range.length, range.offset, 'base64'));
-    },
-
+    readUri: async (uri, range) => toByteArray(await readBase64(convertUriToPath(uri), range)),
     deleteUri: uri => unlinkIfPresent(convertUriToPath(uri)),
 
     /** Creates a temporary file called `name`, and resolves to its URI. */
@@ -79,6 +88,10 @@ export function createDeviceFiles() {
     },
 
     appendToCacheFile: (uri, bytes) => fs.appendFile(convertUriToPath(uri), fromByteArray(bytes), 'base64'),
+
+    /** Appends the file at `path` to the cache file `uri`. */
+    appendDocument: async (uri, path) =>
+      fs.appendFile(convertUriToPath(uri), await readBase64(resolvePath(path)), 'base64'),
 
     /** Deletes every file that `writeCacheFile` or the `sharing` service created. */
     clearCache: () => unlinkIfPresent(CACHE_DIRECTORY),

@@ -1,6 +1,6 @@
 import { fromByteArray } from 'base64-js';
 import { gzipSync, strToU8, zlibSync } from 'fflate';
-import { concatBytes } from '../backup/concatBytes.js';
+import { concatBytes } from './concatBytes.js';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
 const BIT_DEPTH = 8;

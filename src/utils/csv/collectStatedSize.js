@@ -1,5 +1,5 @@
 import { CsvError } from './CsvError.js';
-import { findUnit, isBoltUnit, parseAmountCell } from './parseAmountCell.js';
+import { findUnit, isBoltUnit, isSameUnitSystem, parseAmountCell } from './parseAmountCell.js';
 import { createCellError, isBareNumber, parseCellCount, parseCellLength } from './parseNumbers.js';
 import { parseUnit } from './parseWords.js';
 
@@ -8,9 +8,9 @@ const WIDTH_RANGE = /^(\d{2,3})["”″]?\s*[-–/]\s*\d{2,3}(?![\d/])/;
 
 /** Thrown for a number that is probably a length, when neither the file nor the user has given its unit. */
 export class MissingUnitError extends CsvError {
-  constructor(cell) {
+  constructor(cell, examples) {
     super(
-      createCellError(cell, 'This number has no unit. Choose one above, or write it like 2 yd or 2 FQ')
+      createCellError(cell, `This number has no unit. Choose one above, or write it like ${examples}`)
         .message,
     );
   }
@@ -32,7 +32,7 @@ function mergeSize(size, cell, values) {
  * Collects what a row's cut, unit, size, amount, quantity, length and width cells state, as the properties of
  * `parseAmountCell`'s result. `cells` is keyed by field. Throws a CsvError.
  */
-export function collectStatedSize(cells, { sewingUnit, bareLengthUnit }) {
+export function collectStatedSize(cells, { sewingUnit, bareLengthUnit, hasLengthColumn }) {
   const size = {};
   const rowUnit = parseUnit(cells.unit?.text ?? '') ?? parseUnit(cells.cut?.text ?? '');
   // The unit column may name a cut or "pieces" instead of a length unit.
@@ -49,8 +49,24 @@ export function collectStatedSize(cells, { sewingUnit, bareLengthUnit }) {
 
   function resolveUnit(cell, defaultUnit) {
     const unit = findUnit(cell.text) ?? cell.unit ?? rowUnit ?? defaultUnit;
-    if (!unit && isBareNumber(cell.text)) throw new MissingUnitError(cell);
+    if (!unit && isBareNumber(cell.text)) throw new MissingUnitError(cell, '2 yd or 2 FQ');
     return unit ?? sewingUnit;
+  }
+
+  /** A bare width is in the sewing unit, unless the length is in the other system: 112 beside 2 m may be either. */
+  function resolveWidthUnit(text) {
+    const statedUnit = findUnit(text) ?? cells.width.unit ?? (isBoltUnit(rowUnit) ? null : rowUnit);
+    if (statedUnit) return statedUnit;
+    const lengthCells = [cells.length, ...amountCells].filter(Boolean);
+    const lengthUnit =
+      lengthCells.map(cell => findUnit(cell.text) ?? cell.unit).find(Boolean) ??
+      rowUnit ??
+      (isCounted ? null : bareLengthUnit);
+    if (!lengthUnit || isSameUnitSystem(lengthUnit, sewingUnit) || !isBareNumber(text)) return sewingUnit;
+    if (!bareLengthUnit) throw new MissingUnitError(cells.width, '44 in or 112 cm');
+    if (isBoltUnit(bareLengthUnit))
+      throw createCellError(cells.width, 'Put the unit in the heading, like Width (in) or Width (cm)');
+    return bareLengthUnit;
   }
 
   if (cells.length) {
@@ -60,25 +76,24 @@ export function collectStatedSize(cells, { sewingUnit, bareLengthUnit }) {
     mergeSize(
       size,
       cells.length,
-      isCounted && isBoltUnit(unit) ? { amountIn: inches } : { lengthIn: inches, isBoltLength: true },
+      isCounted && isBoltUnit(unit)
+        ? { amountIn: inches, isBoltAmount: true }
+        : { lengthIn: inches, isBoltLength: true },
     );
   }
   if (cells.width && !/^wof$/i.test(cells.width.text)) {
-    const unit = cells.width.unit ?? (rowUnit && !isBoltUnit(rowUnit) ? rowUnit : sewingUnit);
-    mergeSize(size, cells.width, {
-      widthIn: parseCellLength(cells.width, unit, cells.width.text.replace(WIDTH_RANGE, '$1')),
-    });
+    const text = cells.width.text.replace(WIDTH_RANGE, '$1');
+    mergeSize(size, cells.width, { widthIn: parseCellLength(cells.width, resolveWidthUnit(text), text) });
   }
   for (const cell of amountCells.filter(({ text }) => isBareNumber(text))) {
     const hasSize = isCounted || size.lengthIn !== undefined || size.amountIn !== undefined;
-    const isCount = hasSize && !cell.unit && (cell === cells.quantity || !rowUnit);
-    mergeSize(
-      size,
-      cell,
-      isCount
-        ? { quantity: parseCellCount(cell) }
-        : { amountIn: parseCellLength(cell, resolveUnit(cell, bareLengthUnit)) },
-    );
+    const isCount = cell === cells.quantity ? hasSize || (hasLengthColumn && !rowUnit) : hasSize && !rowUnit;
+    if (isCount && !cell.unit) {
+      mergeSize(size, cell, { quantity: parseCellCount(cell) });
+    } else {
+      const unit = resolveUnit(cell, bareLengthUnit);
+      mergeSize(size, cell, { amountIn: parseCellLength(cell, unit), isBoltAmount: isBoltUnit(unit) });
+    }
   }
   return size;
 }

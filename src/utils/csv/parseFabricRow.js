@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { MAX_NOTES_LENGTH } from '../../constants/fabrics.js';
 import { MAX_NAME_LENGTH } from '../../constants/limits.js';
 import { unescapeCell } from './cellEscaping.js';
@@ -10,7 +11,9 @@ export const PROJECT_SEPARATOR = '\n';
 
 const FREE_TEXT_FIELDS = ['name', 'fiber', 'designerLine', 'notes', 'projects'];
 const PLACEHOLDER = /^([-–—?]+|#?n\/?a|none|null|unknown)$/i;
-const TIMESTAMP = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::[\d.]+)?) ?(?:Z|UTC|([+-]\d\d):?(\d\d))?)?$/i;
+const TIMESTAMP = /^([12]\d{3}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::[\d.]+)?) ?(?:Z|UTC|([+-]\d\d):?(\d\d))?)?$/i;
+// Date.parse would read February 31 as March 3.
+const daySchema = z.iso.date();
 // Escaping at most doubles the length of the longest field.
 const MAX_CELL_LENGTH = 2 * MAX_NOTES_LENGTH;
 
@@ -61,14 +64,17 @@ function joinDesignerLine({ designer, designerLine }) {
 
 function findProjectIds(cell, projects) {
   const names = cell ? cell.text.split(PROJECT_SEPARATOR) : [];
-  return names.flatMap(
+  const ids = names.flatMap(
     name => projects.find(project => project.name.toLowerCase() === name.trim().toLowerCase())?.id ?? [],
   );
+  return [...new Set(ids)];
 }
 
 function parseTimestamp(cell) {
   const [, day, time = '00:00', offsetHours = '+00', offsetMinutes = '00'] = TIMESTAMP.exec(cell.text) ?? [];
-  const epochMs = day ? Date.parse(`${day}T${time}${offsetHours}:${offsetMinutes}`) : NaN;
+  const epochMs = daySchema.safeParse(day).success
+    ? Date.parse(`${day}T${time}${offsetHours}:${offsetMinutes}`)
+    : NaN;
   if (Number.isNaN(epochMs)) throw createCellError(cell, 'Write the date like 2027-01-08, or leave it empty');
   return new Date(epochMs).toISOString();
 }
@@ -81,10 +87,11 @@ export function parseFabricRow(cellTexts, table, options) {
     );
   const cells = readCells(cellTexts, table.columns);
   if (!cells.name) throw new CsvError('There is no name.');
+  const hasLengthColumn = Boolean(table.columns.amount ?? table.columns.length);
   return {
     name: readLine(cells.name),
     ...parseFabricColor(cells),
-    ...parseFabricSize(cells, options),
+    ...parseFabricSize(cells, { ...options, hasLengthColumn }),
     fiber: readLine(cells.fiber) ?? '',
     designerLine: readLine(joinDesignerLine(cells)),
     notes: readText(cells.notes, MAX_NOTES_LENGTH),

@@ -48,6 +48,23 @@ test.each([
   [{ Size: 'Fat Quarter (18x21)' }, 'fat_quarter', 21, 18, 1],
   [{ Cut: 'strip', Size: '2.5" x WOF' }, 'precut_strip', 42, 2.5, 1],
   [{ Quantity: '2 yd' }, 'yardage', 40, 72, 1],
+  [{ Amount: '1/2 yd x 3' }, 'yardage', 40, 18, 3],
+  [{ Amount: '2 yd x 44' }, 'yardage', 44, 72, 1],
+  [{ Amount: '12" x 1/2 yd' }, 'yardage', 12, 18, 1],
+  [{ Cut: 'Remnant', Yards: '0.25' }, 'yardage', 40, 9, 1],
+  [{ Cut: 'Strip', Width: '2.5', Qty: '3' }, 'precut_strip', 42, 2.5, 3],
+  [{ Cut: 'Strip', Length: '44' }, 'precut_strip', 44, 2.5, 1],
+  [{ Cut: 'Strip', Size: '5 in', Qty: '3' }, 'precut_strip', 42, 5, 3],
+  [{ Cut: 'Strip', Size: '1.5 in', Width: '44' }, 'precut_strip', 44, 1.5, 1],
+  [{ Cut: 'Charm', Width: '2.5' }, 'charm', 2.5, 2.5, 1],
+  [{ Cut: 'Charm', Width: '44', Qty: '10' }, 'charm', 5, 5, 10],
+  [{ Cut: 'Charm', Size: '6 in', Qty: '3' }, 'charm', 6, 6, 3],
+  [{ Cut: 'Charm', Size: '6 in', Width: '44' }, 'charm', 6, 6, 1],
+  [{ Cut: 'Charm', Yards: '0.1', Qty: '6' }, 'charm', 5, 5, 6],
+  [{ Cut: 'FQ', Length: '22' }, 'fat_quarter', 22, 18, 1],
+  [{ Cut: 'FQ', Width: '18' }, 'fat_quarter', 22, 18, 1],
+  [{ Cut: 'FQ', Size: '18 in' }, 'fat_quarter', 22, 18, 1],
+  [{ Cut: 'FQ', Yards: '0.25', Qty: '3' }, 'fat_quarter', 22, 18, 3],
 ])('reads %j as %s, %d × %d in, quantity %d', (cells, cutType, widthIn, lengthIn, quantity) => {
   expect(previewRow(cells)).toMatchObject({
     fabric: { cutType, widthIn: expect.closeTo(widthIn), lengthIn: expect.closeTo(lengthIn), quantity },
@@ -91,6 +108,15 @@ test.each([
   [{ Cut: 'FQ', Yards: '0.4' }, 'does not fit the cut'],
   [{ Cut: 'FQ', Yards: '9000' }, 'does not fit the cut'],
   [{ Cut: 'FQ', 'Added (UTC)': '1/2/2027' }, 'like 2027-01-08'],
+  [{ Cut: 'FQ', 'Added (UTC)': '2027-02-31' }, 'like 2027-01-08'],
+  [{ Cut: 'FQ', 'Added (UTC)': '0000-01-01T00:00+01:00' }, 'like 2027-01-08'],
+  [{ Cut: 'FQ', Yards: '2', Qty: '3' }, 'does not fit the cut'],
+  [{ Cut: 'Charm', Yards: '0.1' }, 'does not fit the cut'],
+  [{ Yards: '', Qty: '1' }, 'There is no amount'],
+  [{ Amount: '12 x 1/2 yd' }, 'a width or a number of pieces'],
+  [{ Amount: '2 x 50 cm' }, 'a width or a number of pieces'],
+  [{ Amount: '110 x 2 m' }, 'Give the width a unit'],
+  [{ Meters: '2', Width: '112' }, 'has no unit'],
   [{ Cut: 'scrap' }, 'needs its width and length'],
 ])('rejects %j with "%s"', (cells, message) => {
   expect(previewRow(cells)).toMatchObject({ status: 'invalid', message: expect.stringContaining(message) });
@@ -106,6 +132,10 @@ test('reads a bare length in the unit that the user chose', () => {
   expect(previewRow({ Amount: '2' }, { bareLengthUnit: 'yd' }).fabric.lengthIn).toBe(72);
 });
 
+test('reads a bare width beside a length of the other unit system in the unit that the user chose', () => {
+  expect(previewRow({ Meters: '2', Width: '127' }, { bareLengthUnit: 'cm' }).fabric.widthIn).toBeCloseTo(50);
+});
+
 test('reads a bare width in the sewing unit', () => {
   const measure = createMeasureContext({ units: 'metric' });
   expect(previewRow({ Amount: '1 m', Width: '127' }, { measure }).fabric.widthIn).toBeCloseTo(50);
@@ -119,6 +149,17 @@ test.each(['2027-01-08 12:00', '2027-01-08T12:00:00.000Z', '2027-01-08T17:30:00+
     );
   },
 );
+
+test('links a project that is named twice once', () => {
+  const projects = [{ id: 'stars', name: 'Stars' }];
+  expect(previewRow({ Amount: 'FQ', Projects: 'Stars\nstars' }, { projects }).fabric.projectIds).toEqual([
+    'stars',
+  ]);
+});
+
+test('skips a row of dashes', () => {
+  expect(previewCsv('Name,Color,Yards\n,,-\nDot,blue,1')).toHaveLength(1);
+});
 
 test('joins a designer column to a collection column', () => {
   expect(previewRow({ Amount: 'FQ', Brand: 'Millworks', Collection: 'Harbor' }).fabric.designerLine).toBe(

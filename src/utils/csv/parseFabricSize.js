@@ -5,8 +5,8 @@ import { EPSILON } from '../measure/index.js';
 import { isPrecut } from '../stash/index.js';
 import { collectStatedSize } from './collectStatedSize.js';
 import { CsvError } from './CsvError.js';
+import { MIN_BOLT_WIDTH_IN } from './parseAmountCell.js';
 
-const MIN_BOLT_WIDTH_IN = 35;
 // Beside the name of a pack, a count from this value up is of pieces. A smaller one may be of whole packs.
 const MIN_PACK_PIECE_COUNT = 10;
 // Allows for a spreadsheet that shows ⅛ as 0.13.
@@ -27,30 +27,54 @@ function countFatCuts({ cutType, amountIn }) {
   return Math.round(count);
 }
 
-function completeFatCutSize(size) {
-  const { cutType, widthIn, lengthIn, amountIn } = size;
-  // A Width column that is filled in without a length gives the bolt, of which a fat cut is half.
-  const isBoltWidth = lengthIn === undefined && widthIn >= MIN_BOLT_WIDTH_IN;
-  return {
-    cutType,
-    widthIn: isBoltWidth ? widthIn / 2 : (widthIn ?? CUT_TYPES[cutType].widthIn),
-    lengthIn: lengthIn ?? CUT_TYPES[cutType].lengthIn,
-    quantity: size.quantity ?? (amountIn === undefined ? 1 : countFatCuts(size)),
-  };
+/** Whether the lone length beside a precut is one of its sides, such as 5 in, rather than its yardage. */
+function isAmountASide({ cutType, amountIn, isBoltAmount }) {
+  if (amountIn === undefined || isBoltAmount) return false;
+  const { widthIn, lengthIn } = CUT_TYPES[cutType];
+  return FAT_CUT_TYPES.includes(cutType)
+    ? amountIn >= lengthIn && amountIn <= widthIn
+    : amountIn < MIN_BOLT_WIDTH_IN;
 }
 
-/** Beside a square or a strip, an amount up to its standard length is its own size, such as 5 in. */
-function completeSmallPrecutSize({ cutType, widthIn, lengthIn, amountIn, quantity }) {
+function countPrecuts(size) {
+  const { cutType, amountIn, quantity } = size;
+  if (amountIn === undefined || isAmountASide(size)) return quantity ?? 1;
+  if (!FAT_CUT_TYPES.includes(cutType)) {
+    if (quantity === undefined) throw createMismatchError(cutType);
+    return quantity;
+  }
+  // The yardage is that of all the pieces, or of one.
+  const count = countFatCuts(size);
+  if (quantity !== undefined && count !== quantity && count !== 1) throw createMismatchError(cutType);
+  return quantity ?? count;
+}
+
+/** Returns `{ widthIn, lengthIn }`, with the standard size for any side that is not stated. */
+function completePrecutSides(size) {
+  const { cutType, widthIn, lengthIn, amountIn, isBoltLength } = size;
+  if (isBoltLength && widthIn !== undefined && lengthIn !== undefined) return { widthIn, lengthIn };
+
   const standard = CUT_TYPES[cutType];
-  if (amountIn > standard.lengthIn && quantity === undefined) throw createMismatchError(cutType);
-  const sideIn = Math.min(amountIn ?? Infinity, standard.lengthIn);
   const isSquare = standard.widthIn === standard.lengthIn;
-  return {
-    cutType,
-    widthIn: widthIn ?? (isSquare ? sideIn : standard.widthIn),
-    lengthIn: lengthIn ?? sideIn,
-    quantity: quantity ?? 1,
+  // A Width column that is filled in without a length may give the bolt, of which a fat cut is half.
+  const isBoltWidth = lengthIn === undefined && widthIn >= MIN_BOLT_WIDTH_IN;
+  const boltShare = FAT_CUT_TYPES.includes(cutType) ? 1 / 2 : 1;
+  const defaults = {
+    widthIn: isBoltWidth && !isSquare ? widthIn * boltShare : standard.widthIn,
+    lengthIn: standard.lengthIn,
   };
+  const sidesIn = [
+    isBoltWidth ? undefined : widthIn,
+    lengthIn,
+    isAmountASide(size) ? amountIn : undefined,
+  ].filter(sideIn => sideIn !== undefined);
+  if (sidesIn.length === 0) return defaults;
+  // The longer side runs across the bolt, whether it is written 18 x 22 or 22 x 18.
+  if (sidesIn.length > 1 || isSquare)
+    return { widthIn: Math.max(...sidesIn), lengthIn: Math.min(...sidesIn) };
+  const [sideIn] = sidesIn;
+  const isLongerSide = sideIn >= (standard.widthIn + standard.lengthIn) / 2;
+  return isLongerSide ? { ...defaults, widthIn: sideIn } : { ...defaults, lengthIn: sideIn };
 }
 
 function completeYardageSize({ widthIn, lengthIn, amountIn, quantity = 1 }, measure) {
@@ -67,20 +91,13 @@ function completeYardageSize({ widthIn, lengthIn, amountIn, quantity = 1 }, meas
   };
 }
 
-/** A precut's longer side runs across the bolt, whether it is written 18 x 22 or 22 x 18. */
-function orientPrecut(size) {
-  const isTurned = size.isBoltLength === false && size.lengthIn > size.widthIn;
-  return isTurned ? { ...size, widthIn: size.lengthIn, lengthIn: size.widthIn } : size;
-}
-
 function completeSize(size, measure) {
   const cutType = size.cutType ?? (size.isBoltLength === false ? 'scrap' : 'yardage');
   if (size.isPack && (size.quantity ?? 1) < MIN_PACK_PIECE_COUNT)
     throw new CsvError('Packs vary in size. Write the number of pieces, like 40 strips or 42 charms.');
-  if (FAT_CUT_TYPES.includes(cutType)) return completeFatCutSize(orientPrecut(size));
-  if (isPrecut(cutType)) return completeSmallPrecutSize(orientPrecut(size));
+  if (isPrecut(cutType)) return { cutType, ...completePrecutSides(size), quantity: countPrecuts(size) };
   // A remnant that is given only in yards or meters is the end of a bolt.
-  if (cutType === 'yardage' || (size.lengthIn === undefined && size.isBoltLength))
+  if (cutType === 'yardage' || (size.lengthIn === undefined && size.isBoltAmount))
     return completeYardageSize(size, measure);
   if (size.widthIn === undefined || size.lengthIn === undefined)
     throw new CsvError('A scrap needs its width and length, like 9 x 12 in.');
@@ -88,9 +105,9 @@ function completeSize(size, measure) {
 }
 
 /** Returns a row's `{ cutType, widthIn, lengthIn, quantity }`, or throws a CsvError. `cells` is keyed by field. */
-export function parseFabricSize(cells, { measure, bareLengthUnit }) {
+export function parseFabricSize(cells, { measure, bareLengthUnit, hasLengthColumn }) {
   const size = completeSize(
-    collectStatedSize(cells, { sewingUnit: SEWING_UNIT[measure.units], bareLengthUnit }),
+    collectStatedSize(cells, { sewingUnit: SEWING_UNIT[measure.units], bareLengthUnit, hasLengthColumn }),
     measure,
   );
   if (size.widthIn <= 0 || size.widthIn > MAX_DIMENSION_IN + EPSILON)

@@ -82,10 +82,10 @@ export function parseTable(rawText) {
 
   const columns = matchColumns(headings, rows);
   if (!columns.name) throw new CsvError(`The headings in row ${rowIndex + 1} need a column called Name.`);
-  // A template's unused rows hold row numbers, unticked checkboxes or formulas that give 0.
+  // A template's unused rows hold row numbers, unticked checkboxes or formulas that give 0 or a dash.
   const indexes = Object.values(columns).map(({ index }) => index);
   const isUsed = ({ cells }) =>
-    cells[columns.name.index] || indexes.some(index => /[^0.,]/.test(cells[index] ?? ''));
+    cells[columns.name.index] || indexes.some(index => /[^0.,-]/.test(cells[index] ?? ''));
   return {
     columns,
     columnCount: headings.length,

@@ -6,6 +6,8 @@ test.each([
   ['192.0.2.1', '192.0.2.1'],
   ['::ffff:192.0.2.1', '192.0.2.1'],
   ['2001:db8:1:2:3:4:5:6', '2001:db8:1:2::'],
+  ['192.0.2.1:50123', '192.0.2.1'],
+  ['[2001:db8:1:2::6]:50123', '2001:db8:1:2::'],
   ['fe80::1%eth0', 'fe80::'],
 ])('%s is counted as %s', (ip, expectedAddress) => {
   expect(getClientAddress({ ip })).toBe(expectedAddress);

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { COLOR_FAMILIES, CUT_TYPES, FABRIC_VALUE_LABELS } from '../../constants/fabrics.js';
 import { BUYING_UNIT, INCHES_PER_UNIT, SEWING_UNIT } from '../../constants/units.js';
-import { formatDecimal, isFractionalUnit } from '../measure/index.js';
+import { EPSILON, formatDecimal } from '../measure/index.js';
 import { sortAscending } from '../storage/sortRecords.js';
 import { escapeCell } from './cellEscaping.js';
 import { PROJECT_SEPARATOR } from './parseFabricRow.js';
@@ -24,14 +24,20 @@ const HEADINGS = [
   'Added (UTC)',
 ];
 
+/** The import refuses 6.985 cm, which may mean 6,985 cm, so three decimals are padded to four. */
+function formatNumber(inches, unit) {
+  const decimal = formatDecimal(inches / INCHES_PER_UNIT[unit], 4);
+  return unit === 'cm' && /\.\d{3}$/.test(decimal) ? `${decimal}0` : decimal;
+}
+
 /**
  * Formats `inches` in the first of `units` in which a short decimal is exact, so that it imports unchanged.
  * The unit in the cell also stops a spreadsheet from reading 2.5 as a date.
  */
 function formatExactLength(inches, units) {
   for (const unit of units) {
-    const decimal = formatDecimal(inches / INCHES_PER_UNIT[unit], isFractionalUnit(unit) ? 4 : 2);
-    if (Number(decimal) * INCHES_PER_UNIT[unit] === inches) return `${decimal} ${unit}`;
+    const decimal = formatNumber(inches, unit);
+    if (Math.abs(Number(decimal) * INCHES_PER_UNIT[unit] - inches) < EPSILON) return `${decimal} ${unit}`;
   }
   return `${inches} in`;
 }

@@ -56,7 +56,11 @@ test('export then import gives the same fabric, in any units', () => {
     fc.property(fabricArbitrary, fc.record({ units, buyingUnits: units }), (fabric, settings) => {
       const rows = previewCsv(formatFabric(fabric, settings), { projects: PROJECTS });
       expect(rows.map(row => row.message ?? fabricSchema.parse({ id: fabric.id, ...row.fabric }))).toEqual([
-        fabric,
+        {
+          ...fabric,
+          widthIn: expect.closeTo(fabric.widthIn, 6),
+          lengthIn: expect.closeTo(fabric.lengthIn, 6),
+        },
       ]);
     }),
     { numRuns: 2000 },
@@ -89,4 +93,22 @@ test.each([
   [50, 'imperial', '50 in'],
 ])('writes %d in of yardage for %s buying units as %s', (lengthIn, buyingUnits, expected) => {
   expect(readExportedRow({ lengthIn }, { ...DEFAULT_SETTINGS, buyingUnits }).Length).toBe(expected);
+});
+
+describe('a fat quarter exported in metric units', () => {
+  const FAT_QUARTER = { cutType: 'fat_quarter', widthIn: 22, lengthIn: 18 };
+  const METRIC_SETTINGS = { units: 'metric', buyingUnits: 'metric' };
+
+  test('has both sides in centimeters', () => {
+    expect(readExportedRow(FAT_QUARTER, METRIC_SETTINGS)).toMatchObject({
+      Width: '55.88 cm',
+      Length: '45.72 cm',
+    });
+  });
+
+  test('imports with its exact size', () => {
+    expect(previewCsv(formatFabric(createFabric(FAT_QUARTER), METRIC_SETTINGS))[0].fabric).toMatchObject(
+      FAT_QUARTER,
+    );
+  });
 });

@@ -1,6 +1,6 @@
 import { MAX_FABRIC_QUANTITY } from '../../constants/fabrics.js';
 import { MAX_YARDAGE_IN } from '../../constants/limits.js';
-import { formatDecimal, parseLength, parseNumber } from '../measure/index.js';
+import { EPSILON, formatDecimal, parseLength, parseNumber } from '../measure/index.js';
 import { CsvError, quoteCell } from './CsvError.js';
 
 // "1,125" and "1.125" are each a decimal in one locale and a thousand in another.
@@ -36,10 +36,16 @@ function resolveThreeDecimals(cell, text, unit) {
   return text.replace(separator, '.');
 }
 
+/** Makes 45.72 cm exactly 18 in. */
+function removeConversionError(inches) {
+  const rounded = Number(inches.toFixed(4));
+  return Math.abs(rounded - inches) < EPSILON ? rounded : inches;
+}
+
 /** Parses `text`, which is all or part of `cell`, into inches. `unit` applies to a bare number. */
 export function parseCellLength(cell, unit, text = cell.text) {
   const { inches, error } = parseLength(resolveThreeDecimals(cell, removeGrouping(text), unit), unit);
-  if (!error) return inches;
+  if (!error) return removeConversionError(inches);
   if (SPREADSHEET_DATE.test(text))
     throw createCellError(
       cell,

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { CANNED_REPLY } from '../../../test/support/fakeBackend.js';
 import { renderRoute } from '../../../test/support/renderRoute.jsx';
@@ -22,6 +22,15 @@ test('a link to an unknown route is not shown', async () => {
   await submitQuestion('Hello');
   await screen.findByText('Reply');
   expect(screen.queryByText('Open')).toBeNull();
+});
+
+test('a question that failed offline stops saying so after reconnecting', async () => {
+  const { network } = await renderRoute('Chat');
+  network.setOnline(false);
+  await submitQuestion('Hello');
+  await screen.findByText(/offline, try later/);
+  await act(async () => network.setOnline(true));
+  expect(screen.getByText(/no connection at the time/)).toBeOnTheScreen();
 });
 
 test('a question that cannot be stored returns to the composer', async () => {

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button.jsx';
-import { Icon } from '../../components/Icon.jsx';
 import { Text } from '../../components/Text.jsx';
-import { CHAT_FAILURE_MESSAGES } from '../../constants/chat.js';
 import { RADII, SPACING } from '../../constants/theme.js';
 import { useColors } from '../../hooks/useColors.js';
+import { FailureNotice } from './FailureNotice.jsx';
 
 export function UserMessage({ message, canRetry, onRetry, onEdit }) {
   const colors = useColors();
@@ -20,16 +19,7 @@ export function UserMessage({ message, canRetry, onRetry, onEdit }) {
       </View>
       {status === 'failed' && (
         <>
-          <View style={styles.failure}>
-            <Icon
-              name={failureCode === 'offline' ? 'wifi-off' : 'alert-circle-outline'}
-              size={20}
-              color="danger"
-            />
-            <Text variant="caption" color="danger">
-              Failed to send. {CHAT_FAILURE_MESSAGES[failureCode]}
-            </Text>
-          </View>
+          <FailureNotice failureCode={failureCode} />
           <View style={styles.actions}>
             <Button
               variant={needsEditing ? 'outline' : 'text'}
@@ -59,6 +49,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.lg,
     borderBottomRightRadius: SPACING.xs,
   },
-  failure: { flexDirection: 'row', gap: 6, maxWidth: '100%' },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.xs },
 });

@@ -10,7 +10,7 @@ import {
   startTrial,
   test,
 } from './fixtures.js';
-import { expectNoAxeViolations, expectNoHorizontalOverflow } from './screenChecks.js';
+import { expectAccessibleLayout } from './screenChecks.js';
 
 const CSV_LINES = [
   '\uFEFFMy fabric',
@@ -94,15 +94,10 @@ async function confirmRestore(page) {
   await expect(getText(page, 'Backup restored.')).toBeVisible();
 }
 
-async function expectFinishedScreen(page) {
-  await expectNoAxeViolations(page);
-  await expectNoHorizontalOverflow(page);
-}
-
 test('a backup restores identically into an empty app', async ({ page }) => {
   await openWithSampleData(page, '/backup');
   await expect(getAnswer(page)).toContainText('No backup yet');
-  await expectFinishedScreen(page);
+  await expectAccessibleLayout(page);
   const expected = await readStoredData(page);
   expect(expected.photos).not.toEqual({});
   const backup = await downloadFile(page, 'Save a backup');
@@ -133,7 +128,7 @@ test('a restore into a full app says what it replaces, and can be undone after a
   await page.goto('/backup');
   await chooseBackup(page, backup);
   await expect(page.getByLabel(`Fabrics: ${fabricCount + 2} now, ${fabricCount} after`)).toBeVisible();
-  await expectFinishedScreen(page);
+  await expectAccessibleLayout(page);
   await confirmRestore(page);
   expect(await readStoredData(page)).toEqual(backupData);
 
@@ -173,7 +168,7 @@ test('a backup shows its progress and can be stopped', async ({ page }) => {
   });
   await getButton(page, 'Save a backup').click();
   await expect(getDialog(page, 'Making your backup')).toContainText(/[1-9]\d*% done/);
-  await expectFinishedScreen(page);
+  await expectAccessibleLayout(page);
   await getButton(page, 'Stop').click();
   await page.evaluate(() => window.resumeReads());
   await expect(getDialog(page, 'Making your backup')).toBeHidden();
@@ -206,7 +201,7 @@ test('Delete all data removes photos and snapshots', async ({ page }) => {
 test('the CSV preview names each bad row and duplicate, and asks for a missing unit', async ({ page }) => {
   await openWithSampleData(page, '/stash-csv');
   await expect(getButton(page, 'Choose a CSV file')).toBeVisible();
-  await expectFinishedScreen(page);
+  await expectAccessibleLayout(page);
   await chooseCsv(page, CSV_LINES);
   await expect(getAnswer(page)).toContainText('2 fabrics to add');
   for (const text of [
@@ -216,7 +211,7 @@ test('the CSV preview names each bad row and duplicate, and asks for a missing u
     'not imported: Bin',
   ])
     await expect(getText(page, text)).toBeVisible();
-  await expectFinishedScreen(page);
+  await expectAccessibleLayout(page);
 
   await page.getByRole('radio', { name: 'Yards' }).click();
   await page.getByRole('switch', { name: 'Add these again' }).click();

@@ -14,6 +14,11 @@ function failNextRequest(page, path, status) {
   return page.route(`**/api/${path}`, route => route.fulfill({ status }), { times: 1 });
 }
 
+async function countStoredRecords(page, collection) {
+  const keys = await page.evaluate(() => window.piecewiseDev.services.storage.getAllKeys());
+  return keys.filter(key => key.startsWith(`${collection}:`)).length;
+}
+
 test.describe('chat', () => {
   test.beforeEach(async ({ page }) => {
     await startTrial(page);
@@ -31,7 +36,7 @@ test.describe('chat', () => {
     await page.clock.install();
     await page.reload();
     await page.route('**/api/chat', () => {});
-    await askQuestion(page);
+    await Promise.all([page.waitForRequest('**/api/chat'), askQuestion(page)]);
     await expect(getText(page, 'Perle is typing')).toBeVisible();
     await page.clock.fastForward(20_000);
     await expect(getQuestions(page)).toContainText('took too long');
@@ -43,6 +48,14 @@ test.describe('chat', () => {
     await expect(getText(page, 'Perle is typing')).toBeVisible();
     await page.reload();
     await expect(getButton(page, 'Retry')).toBeEnabled();
+  });
+
+  test('a question that fails offline links to the calculators', async ({ page, context }) => {
+    await getField(page, 'Your question').waitFor();
+    await context.setOffline(true);
+    await askQuestion(page);
+    await getButton(page, 'Calculators work offline').click();
+    await expect(page.getByRole('heading', { name: 'Calculators' })).toBeVisible();
   });
 
   test('Edit moves a rejected question to the composer', async ({ page }) => {
@@ -60,9 +73,10 @@ test.describe('chat', () => {
   });
 
   test('a long thread reopens at its last reply and pages back to its first question', async ({ page }) => {
-    for (let index = 1; index <= 11; index += 1) await askQuestion(page);
-    await expect(getButton(page, 'Show earlier messages')).toBeAttached();
-    await expect(getText(page, 'Perle is typing')).toHaveCount(0);
+    for (let questionCount = 1; questionCount <= 11; questionCount += 1) {
+      await askQuestion(page);
+      await expect.poll(() => countStoredRecords(page, 'chatMessages')).toBe(2 * questionCount);
+    }
     await page.reload();
     await expect(getReplies(page).last()).toBeInViewport();
     await getButton(page, 'Show earlier messages').click();
@@ -92,8 +106,7 @@ test.describe('support, without a subscription', () => {
   });
 
   test('the draft survives a restart', async ({ page }) => {
-    const listStorageKeys = () => page.evaluate(() => window.piecewiseDev.services.storage.getAllKeys());
-    await expect.poll(listStorageKeys).toContainEqual(expect.stringContaining('draft'));
+    await expect.poll(() => countStoredRecords(page, 'supportRequests')).toBe(1);
     await page.reload();
     await expect(getField(page, 'Your name')).toHaveValue('Test Quilter');
   });
@@ -106,6 +119,7 @@ test.describe('support, without a subscription', () => {
 
   test('the diagnostics that are sent are those in the preview', async ({ page }) => {
     await page.getByRole('switch', { name: 'Include app diagnostics' }).click();
+    await expect(page.getByTestId('diagnostic-value')).toHaveCount(4);
     const previewValues = await page.getByTestId('diagnostic-value').allTextContents();
     const request = page.waitForRequest('**/api/support');
     await getButton(page, 'Send').click();
@@ -165,6 +179,7 @@ for (const colorScheme of ['light', 'dark']) {
       await page.goto('/support');
       await page.getByRole('switch').click();
       await getButton(page, 'Send').click();
+      await getText(page, 'Enter your name').waitFor();
       await expectAccessibleLayout(page);
       await fillSupportForm(page);
       await getButton(page, 'Send').click();

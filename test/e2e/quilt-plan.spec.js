@@ -88,6 +88,22 @@ test('plans 108 half-square triangles from fat quarters through to the list in a
   expect(await page.evaluate(() => window.tapCount)).toBe(11);
 });
 
+test('a one-way border is cut along the selvage and takes more fabric', async ({ page }) => {
+  await openNewPlan(page);
+  await getRadio(page, 'Nine Patch').click();
+  await getTool(page, 'Borders').click();
+  await getButton(page, 'Increase Border 1').click();
+  await getTool(page, 'Fabrics').click();
+  await getRadio(page, 'Border 1').click();
+  await page.getByRole('switch', { name: 'Madder is a one-way print' }).click();
+
+  await getRadio(page, 'Shop').click();
+  await expect(getSupply(page, 'Madder')).toHaveAccessibleName(/one-way print. Need: 1½\syd/);
+  await getRadio(page, 'Cut').click();
+  await getButton(page, /^Madder Border 1/).click();
+  await expect(getText(page, /^Cut 1 full-width panel 48½\sin long/)).toBeVisible();
+});
+
 test('plans 25 blocks on point that finish at 96 × 96 in through to the list', async ({ page }) => {
   await openNewPlan(page);
   await getTool(page, 'Size').click();

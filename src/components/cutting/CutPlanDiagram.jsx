@@ -50,8 +50,8 @@ export const CutPlanDiagram = memo(function CutPlanDiagram({ diagram, legend }) 
           </View>
         </View>
       </View>
-      {legend.map(({ tone, letter, text }) => (
-        <View key={letter} style={styles.legendRow}>
+      {legend.map(({ tone, letter, text }, index) => (
+        <View key={index} style={styles.legendRow}>
           <View style={styles.swatch}>
             <Piece
               shape={{ type: 'rect', x: 0, y: 0, width: 1, height: 1, tone, label: letter }}

@@ -44,27 +44,30 @@ function listCrosscuts(columns, stripWidthIn, plan, measure) {
   return [...rowCuts.filter(cut => !cut.trimIn), ...sectionCuts, ...rowCuts.filter(cut => cut.trimIn)];
 }
 
-/** One sentence for each of `crosscuts`. `source` names what the first is cut from. */
-function describeCrosscuts(crosscuts, source, measure) {
+/** One sentence for each of `crosscuts`. `source` names what the first is cut from, and `dimension` what a trim reduces. */
+function describeCrosscuts(crosscuts, { source, dimension = 'wide' }, measure) {
   const sentences = crosscuts.map(({ text, trimIn }, index) => {
     const fabric = index === 0 ? source : 'the rest';
     return trimIn
-      ? `Trim ${fabric} to ${measure.formatLength(trimIn)} wide and cut ${text}.`
+      ? `Trim ${fabric} to ${measure.formatLength(trimIn)} ${dimension} and cut ${text}.`
       : `From ${fabric} cut ${text}.`;
   });
   return sentences.join(' ');
 }
 
 function describeStrip({ lengthIn, repeat, columns }, plan, measure) {
-  const strips = `${formatCount(repeat, 'strip')} ${measure.formatLength(lengthIn)} wide`;
+  const [noun, dimension] = isAtMost(lengthIn, plan.usableWidthIn)
+    ? ['strip', 'wide']
+    : ['full-width panel', 'long'];
+  const strips = `${formatCount(repeat, noun)} ${measure.formatLength(lengthIn)} ${dimension}`;
   const crosscuts = listCrosscuts(columns, lengthIn, plan, measure);
-  const text = describeCrosscuts(crosscuts, repeat === 1 ? 'it' : 'each', measure);
+  const text = describeCrosscuts(crosscuts, { source: repeat === 1 ? 'it' : 'each', dimension }, measure);
   return `Cut ${strips}; ${text[0].toLowerCase()}${text.slice(1)}`;
 }
 
 function describeLeftover({ leftoverStrip, stripWidthIn, repeat }, plan, measure) {
   const crosscuts = listCrosscuts(leftoverStrip.columns, stripWidthIn, plan, measure);
-  return describeCrosscuts(crosscuts, `${repeat === 1 ? 'the' : 'each'} leftover end`, measure);
+  return describeCrosscuts(crosscuts, { source: `${repeat === 1 ? 'the' : 'each'} leftover end` }, measure);
 }
 
 function describeRun(run, plan, measure) {

@@ -120,6 +120,12 @@ test('cuts an over-wide piece lengthwise', () => {
   expect(planOn40([createPiece(60, 5, 4)]).lengthIn).toBe(60);
 });
 
+test('calls a cut that is longer than the fabric is wide a panel', () => {
+  expect(listSteps(planOn40([createPiece(4.5, 80.5, 2), createPiece(4.5, 68.5, 2)]))).toEqual([
+    'Cut 1 full-width panel 80½ in long; from it cut 2 rectangles 4½ × 80½ in (A). Trim the rest to 68½ in long and cut 2 rectangles 4½ × 68½ in (B).',
+  ]);
+});
+
 test.each([
   [79.5, 2],
   [79.75, 3],

@@ -4,6 +4,8 @@ import { createJoinablePiece, createSquarePiece } from './pieces.js';
 /** Added to a mitered border's finished outer length, for its seams and for room to mark both miters. */
 export const MITER_EXTRA_IN = 6;
 
+export const SIDE_BORDER_LABEL = 'side border';
+
 function getCutLengths({ inner, outer, corners }, measure) {
   if (corners === 'mitered') {
     return {
@@ -38,7 +40,7 @@ export function getBorderCuts(
     const cutWidthIn = getCutSizeIn('patch', finishedWidthIn, measure);
     const { sideLengthIn, endLengthIn } = getCutLengths({ inner, outer, corners }, measure);
     const pieces = [
-      { widthIn: cutWidthIn, lengthIn: sideLengthIn, count: 2, label: 'side border' },
+      { widthIn: cutWidthIn, lengthIn: sideLengthIn, count: 2, label: SIDE_BORDER_LABEL },
       { widthIn: cutWidthIn, lengthIn: endLengthIn, count: 2, label: 'end border' },
     ];
     cuts.push({

@@ -25,6 +25,11 @@ export function listBlockUnits(blockKey) {
   ];
 }
 
+/** The units of listBlockUnits after `turn` quarter turns of the block. */
+export function listTurnedUnits(blockKey, turn) {
+  return listBlockUnits(blockKey).map(unit => rotateUnit(unit, BLOCKS[blockKey].gridSize, turn));
+}
+
 /** The block's patches after `turn` quarter turns, each `{ part, points }` in fractions of the block's side. */
 export function listBlockPatches(blockKey, turn = 0) {
   const { gridSize } = BLOCKS[blockKey];
@@ -36,7 +41,7 @@ export function listBlockPatches(blockKey, turn = 0) {
         .map(([x, y]) => [(unit.x + x * unit.width) / gridSize, (unit.y + y * unit.height) / gridSize]),
     }));
   return getCachedPatches(`${blockKey} ${turn}`, () =>
-    listBlockUnits(blockKey).flatMap(unit => listUnitPatches(rotateUnit(unit, gridSize, turn))),
+    listTurnedUnits(blockKey, turn).flatMap(listUnitPatches),
   );
 }
 

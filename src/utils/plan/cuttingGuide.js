@@ -7,6 +7,7 @@ import { formatCutCount, isPrecut } from '../stash/fabricAmount.js';
 import { joinPhrases } from '../text/joinPhrases.js';
 import { assignPieceLetters } from './pieceLetters.js';
 import { BINDING_ROLE } from './planEntries.js';
+import { hasOneWayFabric } from './planFabrics.js';
 
 /*
  * A source is fabric that some of a supply's pieces are cut from: `{ origin, cutType, lengthIn, need, layouts? }`.
@@ -20,7 +21,8 @@ function createPurchaseSource(item, measure) {
   const { widthIn, lengthIn } = getTrimmedSize(purchase);
   const source = { origin: 'that you buy', cutType, lengthIn, need };
   if (!isPrecut(cutType)) return source;
-  const { layouts } = fitPieces({ pieces: need.pieces, cuts: [{ widthIn, lengthIn, count: quantity }] });
+  const cuts = [{ widthIn, lengthIn, count: quantity }];
+  const { layouts } = fitPieces({ pieces: need.pieces, cuts, directional: need.directional });
   return { ...source, layouts };
 }
 
@@ -128,6 +130,15 @@ export function* createCuttingGuide(quilt, supplies, measure) {
   return guide;
 }
 
-export function describeCuttingRules({ seamAllowanceIn, formatLength }) {
-  return `Sizes include ${formatLength(seamAllowanceIn)} seam allowances. Cut strips across the width of the fabric, or along the long side of a fat quarter. Label the pieces with their letters.`;
+export function describeCuttingRules(quilt, { seamAllowanceIn, formatLength }) {
+  return [
+    `Sizes include ${formatLength(seamAllowanceIn)} seam allowances.`,
+    'Cut strips across the width of the fabric, or along the long side of a fat quarter.',
+    hasOneWayFabric(quilt) && 'On a one-way print, the first size of a rectangle runs across the fabric.',
+    quilt.design.borderWidthsIn.length > 0 &&
+      'Cut the borders to length only once you have measured your sewn top.',
+    'Label the pieces with their letters.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

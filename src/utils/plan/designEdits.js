@@ -21,6 +21,7 @@ const STARTER_DESIGN = {
   arrangement: 'aligned',
   turns: {},
   buysFatQuarters: false,
+  oneWayFabricKeys: [],
   fabrics: STARTER_FABRICS,
 };
 
@@ -93,6 +94,11 @@ export function createTurnEdit({ turns }, position) {
 
 export function createFabricEdit({ fabrics }, part, choices) {
   return { fabrics: { ...fabrics, [part]: choices } };
+}
+
+export function createOneWayEdit({ oneWayFabricKeys }, fabricKey, isOneWay) {
+  const otherKeys = oneWayFabricKeys.filter(key => key !== fabricKey);
+  return { oneWayFabricKeys: isOneWay ? [...otherKeys, fabricKey] : otherKeys };
 }
 
 /** The borders outside the one removed move inward with their fabrics. */

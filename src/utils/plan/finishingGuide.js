@@ -35,7 +35,7 @@ function createBindingStep({ bindingCalculatorKey, stripWidthIn }, measure) {
       'Trim the batting and the back even with the top.',
       ...(bindingCalculatorKey === 'binding_bias'
         ? [`Take the binding fabric. ${marking}`, `${cutting}.`]
-        : []),
+        : ['If the binding was cut in several lengths, join them on the diagonal.']),
       'Press the binding strip in half along its length, wrong sides together.',
       `Sew it to the front, raw edges even, with a ${measure.formatLength(measure.seamAllowanceIn)} seam. Start along one side, and leave a tail as long as your hand.`,
       'Stop a seam’s width before each corner. Fold the strip up at 45°, then down along the next side, and sew on.',

@@ -1,7 +1,10 @@
 import { formatLetter } from '../cutting/index.js';
 import { getTopPieces } from './topPieces.js';
 
-const getPieceKey = (fabricKey, { widthIn, lengthIn, label }) => [fabricKey, widthIn, lengthIn, label].join();
+/** Identifies a piece of one fabric, whichever way it is turned. */
+export function getPieceKey(fabricKey, { widthIn, lengthIn, label }) {
+  return [fabricKey, Math.min(widthIn, lengthIn), Math.max(widthIn, lengthIn), label].join();
+}
 
 /**
  * Gives each piece of `quilt` a letter that no other has, fabric by fabric.

@@ -197,6 +197,38 @@ describe('the cutting guide', () => {
   });
 });
 
+describe('a one-way print', () => {
+  const oneWayFabricKeys = [SOLIDS.indigo.color];
+
+  test('in a border lengthens the listed need from 5 strips to 3 strips and a side border', async () => {
+    const edit = {
+      blockKey: 'nine_patch',
+      borderWidthsIn: [4],
+      fabrics: { main: [SOLIDS.teal], border1: [SOLIDS.indigo] },
+    };
+    const store = await createListedPlan(edit);
+    expect(findItem(store, 'Indigo').need.lengthIn).toBe(5 * 4.5);
+    await changePlan(store, { ...edit, oneWayFabricKeys });
+    expect(findItem(store, 'Indigo').need).toMatchObject({ lengthIn: 3 * 4.5 + 48.5, directional: true });
+  });
+
+  test('is not turned on the fat quarters to buy', async () => {
+    const edit = { blockKey: 'rail_fence', buysFatQuarters: true, oneWayFabricKeys };
+    expect(listCuttingSections(await createPlanStore(), edit)).toMatchObject([
+      {
+        title: 'From each of 4 fat quarters that you buy',
+        steps: [{ text: 'Cut 3 strips 4½ in wide; from each cut 1 rectangle 12½ × 4½ in (A).' }],
+      },
+    ]);
+  });
+
+  test('gives a rectangle one letter whichever way it is cut', async () => {
+    const edit = { blockKey: 'rail_fence', arrangement: 'woven', oneWayFabricKeys };
+    const [{ legend }] = listCuttingSections(await createPlanStore(), edit);
+    expect(legend.map(entry => entry.letter)).toEqual(['A', 'A']);
+  });
+});
+
 describe('changing a listed plan', () => {
   test('resizes its items and the back', async () => {
     const store = await createListedPlan(BABY_EDIT);

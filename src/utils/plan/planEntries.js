@@ -4,11 +4,10 @@ import { createFinishSource } from '../finishing/listEntries.js';
 import { createFabricNeed } from '../needs/fabricNeed.js';
 import { listSourceItems } from '../shopping/syncSourceItems.js';
 import { classifyLightness, getHexLightness } from '../value/lightness.js';
+import { listCutRequests } from './cutRequests.js';
 import { getPartFabricKey } from './planFabrics.js';
-import { createQuiltGrid } from './quiltGrid.js';
 import { measureTop } from './quiltSize.js';
 import { resolveQuilt } from './resolveQuilt.js';
-import { getTopPieces } from './topPieces.js';
 
 export const BINDING_ROLE = 'Binding';
 
@@ -17,8 +16,8 @@ export const createTopSource = projectId => ({ type: 'quiltPlan', id: projectId 
 /** A sliced task that returns the cutting plan of each fabric in the top, by fabric key. */
 export function* planTopCuts(design, measure) {
   const cutPlans = {};
-  for (const [key, pieces] of Object.entries(getTopPieces(design, createQuiltGrid(design), measure)))
-    cutPlans[key] = yield* searchStripLayout({ pieces, usableWidthIn: measure.usableWidthIn });
+  for (const request of listCutRequests(design, measure))
+    cutPlans[request.fabricKey] = yield* searchStripLayout(request);
   return cutPlans;
 }
 
@@ -35,7 +34,13 @@ function createTopEntry({ design, fabric, role }, { lengthIn, usableWidthIn, pie
   // Borders would need a seam every 22 in, so their fabric is bought by the yard.
   const isFatQuarters = design.buysFatQuarters && !pieces.some(piece => piece.joinable);
   return {
-    need: createFabricNeed({ role, lengthIn, fabricWidthIn: usableWidthIn, pieces }),
+    need: createFabricNeed({
+      role,
+      lengthIn,
+      fabricWidthIn: usableWidthIn,
+      pieces,
+      directional: fabric.isOneWay,
+    }),
     description: fabric.name,
     cutType: isFatQuarters ? 'fat_quarter' : 'yardage',
     ...getFabricDetails(fabric),

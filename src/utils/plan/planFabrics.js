@@ -7,6 +7,10 @@ const MAX_SUGGESTED_FABRICS = 60;
 /** Parts whose choices have the same key are cut from the same fabric. */
 export const getFabricKey = choice => choice.stashId ?? choice.color;
 
+export const isOneWayFabric = (design, fabricKey) => design.oneWayFabricKeys.includes(fabricKey);
+
+export const hasOneWayFabric = ({ fabrics }) => Object.values(fabrics).some(fabric => fabric.isOneWay);
+
 export function getPartFabricKey(design, part, variant = 0) {
   const choices = design.fabrics[part];
   return getFabricKey(choices[variant % choices.length]);
@@ -79,15 +83,15 @@ function resolveFabric(records, choice) {
 }
 
 /**
- * The fabrics of `parts` by key, each `{ key, name, chosenName, color, colorFamily, stashFabric, isDeleted, parts }`.
- * A stash fabric has its current `name` and `color`. Renaming it does not change `chosenName`.
+ * The fabrics of `parts` by key, each `{ key, name, chosenName, color, colorFamily, stashFabric, isDeleted, isOneWay,
+ * parts }`. A stash fabric has its current `name` and `color`. Renaming it does not change `chosenName`.
  */
 export function resolveFabrics(records, design, parts) {
   const fabrics = {};
   for (const part of parts) {
     for (const choice of design.fabrics[part]) {
       const key = getFabricKey(choice);
-      fabrics[key] ??= resolveFabric(records, choice);
+      fabrics[key] ??= { ...resolveFabric(records, choice), isOneWay: isOneWayFabric(design, key) };
       fabrics[key].parts.push(part);
     }
   }

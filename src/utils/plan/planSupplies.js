@@ -9,8 +9,9 @@ import { BINDING_ROLE, createListRequests } from './planEntries.js';
 
 function createTopSupply(item, fabric, cutPlans) {
   const partLabels = fabric.parts.filter(part => part !== 'binding').map(part => PART_LABELS[part]);
-  const { key, name } = fabric;
-  return { key, title: name, subtitle: partLabels.join(', '), fabric, item, cutPlan: cutPlans[key] };
+  const { key, name, isOneWay } = fabric;
+  const subtitle = `${partLabels.join(', ')}${isOneWay ? ' · one-way print' : ''}`;
+  return { key, title: name, subtitle, fabric, item, cutPlan: cutPlans[key] };
 }
 
 function createFinishingSupply(item, bindingFabric, measure) {

@@ -1,12 +1,12 @@
 import { BLOCKS, PLAIN_BLOCK_KEY } from '../../constants/blocks.js';
 import { BORDER_PARTS } from '../../constants/quiltPlan.js';
 import { formatCount } from '../measure/index.js';
-import { getCutSizeIn, getOnPointSetCuts } from '../piecing/index.js';
+import { getCutSizeIn, getEdgeSashingIn, getOnPointSetCuts, SIDE_BORDER_LABEL } from '../piecing/index.js';
 import { joinPhrases } from '../text/joinPhrases.js';
 import { listAssemblyInstructions } from './blockAssembly.js';
 import { findTurnableBlockKey, listBlockUnits } from './blockGeometry.js';
 import { assignPieceLetters } from './pieceLetters.js';
-import { getPartFabricKey } from './planFabrics.js';
+import { getPartFabricKey, hasOneWayFabric } from './planFabrics.js';
 import { getBlockSet, isOnPoint, measureTop } from './quiltSize.js';
 import { countBlocks, countUnits, getSettingPieces, resolveUnit } from './topPieces.js';
 import { UNIT_TYPES } from './unitTypes.js';
@@ -99,6 +99,31 @@ function describeBlockPlacement({ design, grid }) {
   return countBlocks(grid).length > 1 ? 'Place the blocks as in the picture of the quilt.' : null;
 }
 
+function describeOnPointSashing(letters) {
+  const pieces = joinPhrases(
+    [
+      'sashing strips',
+      letters.cornerstone && `cornerstones (${letters.cornerstone})`,
+      letters['edge square'] && `a half cornerstone (${letters['edge square']}) at each end`,
+    ].filter(Boolean),
+  );
+  return `Put a sashing strip (${letters['sashing strip']}) between the blocks of a row and at both ends. Between rows, and outside the first and last, goes a row of ${pieces}.`;
+}
+
+/** Beside whole cornerstones, a side triangle spans a row of blocks and one row of sashing. */
+function listSideTriangleSentences(design) {
+  const hasWholeCornerstones = getEdgeSashingIn(getBlockSet(design)) > 0;
+  const hasEqualRows = design.across !== design.down;
+  return [
+    hasWholeCornerstones &&
+      'A side triangle also spans a cornerstone, so first sew each sashing row to the longer block row beside it.',
+    hasWholeCornerstones &&
+      hasEqualRows &&
+      'Between two equally long rows, leave the ends of the sashing unsewn until their triangles are in.',
+    'End the rows with side triangles, except where a corner triangle goes, then join the rows.',
+  ];
+}
+
 function listOnPointSteps(quilt, measure) {
   const { design } = quilt;
   const { settingTriangleCount, halfCornerstoneCount } = getOnPointSetCuts(getBlockSet(design), measure);
@@ -116,9 +141,9 @@ function listOnPointSteps(quilt, measure) {
       `Join ${formatCount(design.across + design.down - 1, 'diagonal row')}`,
       describePlainBlocks(quilt, measure),
       describeBlockPlacement(quilt),
-      design.sashingIn > 0 &&
-        `Put a sashing strip (${letters['sashing strip']}) on both sides of each block in a row, and a row of sashing and cornerstones (${letters.cornerstone ?? letters['edge square']}) between rows and outside the first and last.`,
-      'End the rows with side triangles, and add the corners last.',
+      design.sashingIn > 0 && describeOnPointSashing(letters),
+      ...(settingTriangleCount > 0 ? listSideTriangleSentences(design) : []),
+      'Add the corner triangles last.',
     ),
   ];
 }
@@ -151,8 +176,8 @@ function listBorderSteps(quilt, measure) {
     const letters = getLettersByLabel(quilt, [BORDER_PARTS[index]], measure);
     return createStep(
       `Add border ${index + 1}`,
-      `Sides (${letters['side border']}) first, at ${measure.formatLength(sideLengthIn)}, then top and bottom (${letters['end border']}), at ${measure.formatLength(endLengthIn)}.`,
-      index === 0 && 'Measure your top through the middle before you trim them.',
+      `Sides (${letters[SIDE_BORDER_LABEL]}) first, at ${measure.formatLength(sideLengthIn)}, then top and bottom (${letters['end border']}), at ${measure.formatLength(endLengthIn)}.`,
+      index === 0 && 'Measure your top through the middle before you cut them to length.',
     );
   });
 }
@@ -168,6 +193,9 @@ export function createSewingGuide(resolvedQuilt, measure) {
   ].filter(stage => stage.steps.length > 0);
 }
 
-export function describeSewingRules({ seamAllowanceIn, formatLength }) {
-  return `Sew right sides together with a ${formatLength(seamAllowanceIn)} seam. Letters are those of the cutting steps.`;
+export function describeSewingRules(quilt, { seamAllowanceIn, formatLength }) {
+  const rules = `Sew right sides together with a ${formatLength(seamAllowanceIn)} seam. Letters are those of the cutting steps.`;
+  return hasOneWayFabric(quilt)
+    ? `${rules} To keep a one-way print upright, lay out each block as it is turned in the quilt. On some triangles the print will run sideways.`
+    : rules;
 }

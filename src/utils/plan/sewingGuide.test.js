@@ -42,6 +42,22 @@ test.each([
 });
 
 test.each([
+  ['whole', true],
+  ['halved', false],
+])(
+  'with %s edge cornerstones, sews the sashing rows on before the side triangles: %s',
+  (edgeCornerstones, expected) => {
+    expect(getGuideText({ ...ON_POINT_EDIT, edgeCornerstones }).includes('first sew each sashing row')).toBe(
+      expected,
+    );
+  },
+);
+
+test('one block on point has no side triangles', () => {
+  expect(getGuideText({ ...ON_POINT_EDIT, across: 1, down: 1 })).not.toContain('side triangle');
+});
+
+test.each([
   ...Object.keys(PIECED_BLOCKS).map(blockKey => ({ blockKey })),
   { ...ON_POINT_EDIT, edgeCornerstones: 'halved' },
   { ...ON_POINT_EDIT, edgeCornerstones: 'halved', across: 1, down: 1 },

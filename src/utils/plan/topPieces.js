@@ -6,10 +6,17 @@ import { getPartFabricKey } from './planFabrics.js';
 import { getBlockSet, isOnPoint, measureTop } from './quiltSize.js';
 import { UNIT_TYPES } from './unitTypes.js';
 
+/** The distinct tiles of the blocks, each with its `count`. */
+export function countBlockTiles(grid) {
+  const counts = new Map();
+  for (const { tile } of grid.blocks) counts.set(tile, (counts.get(tile) ?? 0) + 1);
+  return Array.from(counts, ([tile, count]) => ({ ...tile, count }));
+}
+
 /** The distinct blocks to sew, each `{ blockKey, fabricKeys, count }`. */
 export function countBlocks(grid) {
   return mergePieces(
-    grid.blocks.map(({ tile }) => ({ blockKey: tile.blockKey, fabricKeys: tile.fabricKeys, count: 1 })),
+    countBlockTiles(grid).map(({ blockKey, fabricKeys, count }) => ({ blockKey, fabricKeys, count })),
   );
 }
 

@@ -1,14 +1,13 @@
 import { validateCutRequest } from '../cutting/validateCutRequest.js';
+import { listCutRequests } from './cutRequests.js';
 import { getFabricKey } from './planFabrics.js';
-import { createQuiltGrid } from './quiltGrid.js';
 import { validateTopSize } from './quiltSize.js';
-import { getTopPieces } from './topPieces.js';
 
 function validateCutting(design, measure) {
   const choices = Object.values(design.fabrics).flat();
-  for (const [key, pieces] of Object.entries(getTopPieces(design, createQuiltGrid(design), measure))) {
-    const error = validateCutRequest({ pieces, usableWidthIn: measure.usableWidthIn });
-    if (error) return `${choices.find(choice => getFabricKey(choice) === key).name}: ${error}`;
+  for (const request of listCutRequests(design, measure)) {
+    const error = validateCutRequest(request);
+    if (error) return `${choices.find(choice => getFabricKey(choice) === request.fabricKey).name}: ${error}`;
   }
   return null;
 }

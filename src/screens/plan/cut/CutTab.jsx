@@ -37,7 +37,7 @@ export const CutTab = memo(function CutTab({ projectId, quilt, supplies }) {
     <>
       <Section title="Cut the fabric">
         <Text variant="caption" color="textMuted">
-          {describeCuttingRules(measure)}
+          {describeCuttingRules(quilt, measure)}
         </Text>
         {cuttingGuide.map(supply => (
           <FabricCutting

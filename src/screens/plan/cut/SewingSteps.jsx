@@ -23,7 +23,7 @@ export function SewingSteps({ projectId, quilt, completedKeys, onStepChange }) {
   return (
     <Section title="Sew it together">
       <Text variant="caption" color="textMuted">
-        {describeSewingRules(measure)}
+        {describeSewingRules(quilt, measure)}
       </Text>
       {stages.map(({ title, steps }) => (
         <Card key={title}>

@@ -20,7 +20,7 @@ export function FabricsPanel({ projectId, quilt, isCompact, footer, onEdit }) {
     <Panel footer={footer}>
       <PartChips quilt={quilt} value={part} onChange={setSelectedPart} />
       <PartFabrics
-        design={quilt.design}
+        quilt={quilt}
         part={part}
         stashFabrics={stashFabrics}
         isCompact={isCompact}

@@ -16,13 +16,15 @@ import {
 } from '../../../utils/plan/planFabrics.js';
 import { ChoiceStrip } from './ChoiceStrip.jsx';
 import { SolidChoice, SourceSwitch, StashChoice } from './FabricChoice.jsx';
+import { OneWaySwitches } from './OneWaySwitches.jsx';
 
 const SOLID_CHOICES = Object.values(SOLIDS);
 const STASH_ITEM_WIDTH = 86;
 const SOLID_ITEM_WIDTH = 68;
 
 /** Chooses the fabric of one `part`, or a mix of several. */
-export function PartFabrics({ design, part, stashFabrics, isCompact, onEdit, onSearchResult }) {
+export function PartFabrics({ quilt, part, stashFabrics, isCompact, onEdit, onSearchResult }) {
+  const { design } = quilt;
   const { fontScale } = useLayout();
   const { showToast } = useFeedback();
   const choices = design.fabrics[part];
@@ -111,6 +113,7 @@ export function PartFabrics({ design, part, stashFabrics, isCompact, onEdit, onS
           onChange={changeMixing}
         />
       )}
+      {part !== 'binding' && <OneWaySwitches quilt={quilt} part={part} onEdit={onEdit} />}
       {!hasStash && (
         <Text variant="caption" color="textMuted">
           Add fabrics to your stash, with a photo, to see this quilt in your own prints.

@@ -33,7 +33,7 @@ export const ShopTab = memo(function ShopTab({ projectId, quilt, supplies, onEdi
       />
       <SupplyTable supplies={supplies} />
       <Text variant="caption" color="textMuted">
-        {describeBuyingRules(measure)}
+        {describeBuyingRules(measure)} A one-way print can take more: mark it under Design, Fabrics.
       </Text>
       <ListCard>
         <ListRow

@@ -93,19 +93,15 @@ function createCuttingSection({ title, diagram, legend, steps }) {
   const legendLines = legend.map(({ letter, text }) =>
     createText([{ text: `${letter}: `, font: 'semibold' }, { text }], TEXT_STYLES.caption),
   );
-  const overview = createRow(
-    [createStack([createText(title), ...legendLines], 2), createDiagramBlock(diagram)],
-    {
-      widths: [null, DIAGRAM_WIDTH],
-    },
-  );
+  const pieceList = createStack([createText(title), ...legendLines], 2);
+  const overview = createRow([pieceList, createDiagramBlock(diagram)], { widths: [null, DIAGRAM_WIDTH] });
   return [keepWithNext(createBox(overview, { top: 8, bottom: 2 })), ...steps.map(createStepItem)];
 }
 
-function createCutting(cuttingGuide, measure) {
+function createCutting(quilt, cuttingGuide, measure) {
   return [
     createHeading('Cutting'),
-    keepWithNext(createNote(describeCuttingRules(measure))),
+    keepWithNext(createNote(describeCuttingRules(quilt, measure))),
     ...cuttingGuide.flatMap(supply => {
       const label = createBox(createFabricLabel(supply), {
         top: 5,
@@ -121,7 +117,7 @@ function createCutting(cuttingGuide, measure) {
 function createSewing(quilt, measure) {
   return [
     createHeading('Sewing'),
-    keepWithNext(createNote(describeSewingRules(measure))),
+    keepWithNext(createNote(describeSewingRules(quilt, measure))),
     ...createSewingGuide(quilt, measure).flatMap(({ title, steps }) => [
       createSubheading(title),
       ...steps.map(step => createSewingItem(step, quilt.fabrics)),
@@ -147,7 +143,7 @@ export async function createPatternPdf({ records, project, quilt, quiltJpeg, mea
     blocks: [
       ...createCover(project, quilt, measure),
       ...createRequirements(records, supplies, measure),
-      ...createCutting(cuttingGuide, measure),
+      ...createCutting(quilt, cuttingGuide, measure),
       ...createSewing(quilt, measure),
       ...createFinishing(createFinishingStage(records, { projectId: project.id, design }, measure)),
     ],

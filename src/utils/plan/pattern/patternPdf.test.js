@@ -29,6 +29,13 @@ test('prints the requirements, cutting, layout and sewing', async () => {
   expect(expectedTexts.filter(expected => !text.includes(expected))).toEqual([]);
 });
 
+test('names a one-way print and cuts its side borders lengthwise', async () => {
+  const pages = await renderPages({ borderWidthsIn: [4], oneWayFabricKeys: [SOLIDS.madder.color] });
+  expect(pages.map(page => page.text).join(' ')).toMatch(
+    /one-way print.*Cut 1 full-width panel 48½ in long/s,
+  );
+});
+
 test('ends with the backing, quilting and binding on one page', async () => {
   const pages = await renderPages({});
   expect(pages.at(-1).text).toMatch(/Make the back.*Layer and quilt.*Bind the edges/s);

@@ -49,6 +49,8 @@ const designSchema = z.object({
   // Clockwise quarter turns added to the arrangement, by "row,column".
   turns: z.record(z.string().regex(/^\d+,\d+$/), z.number().int().min(0).max(3)),
   buysFatQuarters: z.boolean(),
+  // The stash id, or else the color, of each fabric whose print must stay upright.
+  oneWayFabricKeys: z.array(z.string()).default([]),
   fabrics: z.record(createEnumSchema(PART_LABELS), z.array(fabricChoiceSchema).min(1).max(MAX_MIXED_FABRICS)),
 });
 

@@ -15,7 +15,7 @@ const MAX_WIDTH = 480;
  * and feedback contexts, so it receives callbacks as props.
  */
 export function Dialog({ title, onDismiss, actions = [], children }) {
-  const { contentWidth } = useLayout();
+  const { contentWidth, isLargeText } = useLayout();
   useHiddenBackground();
   return (
     <Portal>
@@ -29,7 +29,7 @@ export function Dialog({ title, onDismiss, actions = [], children }) {
             <View role="dialog" aria-modal aria-label={title} style={styles.body}>
               <KeyboardAccessoryProvider>
                 <FormScrollView contentContainerStyle={styles.content}>
-                  <Heading>{title}</Heading>
+                  <Heading variant={isLargeText ? 'strong' : 'title'}>{title}</Heading>
                   {children}
                 </FormScrollView>
                 <View style={styles.actions}>

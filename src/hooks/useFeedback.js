@@ -8,7 +8,7 @@ export const FeedbackContext = createContext(null);
  *     resolves to the chosen action's value, or null when the dialog is dismissed
  *   confirmAction({ title, message, confirmLabel, cancelLabel?, isDestructive? }) resolves to a boolean
  *   showToast(message, action?) where `action` is `{ label, onPress }`
- *   dismissStaleToast() hides a toast that was shown before the latest navigation began
+ *   dismissStaleToast() hides a toast that was shown before the latest touch
  */
 export function useFeedback() {
   return useContext(FeedbackContext);

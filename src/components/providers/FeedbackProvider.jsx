@@ -1,5 +1,5 @@
-import { useMemo, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { useMemo, useRef, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { MAX_CONTENT_WIDTH, RADII, TOUCH_TARGET, TYPOGRAPHY } from '../../constants/theme.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
@@ -9,13 +9,12 @@ import { Text } from '../Text.jsx';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
-/** A toast this new belongs to the action that caused a navigation, and stays for the next screen. */
-const FRESH_TOAST_MS = 1500;
 const FOOTER_CLEARANCE = 76;
 
 export function FeedbackProvider({ children }) {
   const [prompts, setPrompts] = useState([]);
   const [toast, setToast] = useState(null);
+  const isToastStaleRef = useRef(false);
   useAnnouncement(toast?.message);
 
   const feedback = useMemo(() => {
@@ -30,12 +29,21 @@ export function FeedbackProvider({ children }) {
       ];
       return Boolean(await showPrompt({ ...options, actions }));
     }
-    const showToast = (message, action) =>
-      setToast(previous => ({ message, action, shownAt: Date.now(), id: (previous?.id ?? 0) + 1 }));
-    const dismissStaleToast = () =>
-      setToast(current => (current && Date.now() - current.shownAt < FRESH_TOAST_MS ? current : null));
+    function showToast(message, action) {
+      isToastStaleRef.current = false;
+      setToast(previous => ({ message, action, id: (previous?.id ?? 0) + 1 }));
+    }
+    function dismissStaleToast() {
+      if (isToastStaleRef.current) setToast(null);
+    }
     return { showPrompt, confirmAction, showToast, dismissStaleToast };
   }, []);
+
+  /** Returns false, so that the touch still reaches its target. */
+  function markToastStale() {
+    isToastStaleRef.current = true;
+    return false;
+  }
 
   const [prompt] = prompts;
   function resolvePrompt(value) {
@@ -45,7 +53,9 @@ export function FeedbackProvider({ children }) {
 
   return (
     <FeedbackContext value={feedback}>
-      {children}
+      <View testID="touch-observer" style={styles.fill} onStartShouldSetResponderCapture={markToastStale}>
+        {children}
+      </View>
       {toast && (
         <Snackbar
           key={toast.id}
@@ -82,6 +92,7 @@ export function FeedbackProvider({ children }) {
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   toastWrapper: { bottom: FOOTER_CLEARANCE, maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   toast: { borderRadius: RADII.md },
   action: { minHeight: TOUCH_TARGET },

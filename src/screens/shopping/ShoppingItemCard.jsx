@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   actionColumn: {
     alignItems: 'center',
     marginLeft: SPACING.xs,
-    marginRight: -SPACING.sm,
+    marginRight: -SPACING.xs,
     paddingVertical: SPACING.xs,
   },
   actionRow: { justifyContent: 'flex-end', marginRight: -SPACING.md },

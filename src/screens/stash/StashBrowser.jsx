@@ -13,21 +13,24 @@ import { createOptions } from '../../utils/fields/options.js';
 import { formatCount } from '../../utils/measure/index.js';
 import { FabricGrid } from './FabricGrid.jsx';
 
-function FilterChips({ filters, onChange }) {
+/** `isProjectFirst` keeps a project filter that the route set in view. */
+function FilterChips({ filters, isProjectFirst, onChange }) {
   const lineOptions = useDesignerLines().map(line => ({ value: line, label: line }));
   const projectOptions = useProjects().map(({ id, name }) => ({ value: id, label: name }));
   const bindFilter = name => ({ value: filters[name], onChange: value => onChange(name, value) });
+  const projectChip = projectOptions.length > 0 && (
+    <FilterChip label="Project" options={projectOptions} {...bindFilter('projectId')} />
+  );
   return (
     <ChipScroller>
+      {isProjectFirst && projectChip}
       <ColorFilterChip {...bindFilter('colorFamily')} />
       <FilterChip label="Cut" options={createOptions(CUT_TYPES)} {...bindFilter('cutType')} />
       <FilterChip label="Value" options={createOptions(FABRIC_VALUE_LABELS)} {...bindFilter('value')} />
       {lineOptions.length > 0 && (
         <FilterChip label="Designer" options={lineOptions} {...bindFilter('designerLine')} />
       )}
-      {projectOptions.length > 0 && (
-        <FilterChip label="Project" options={projectOptions} {...bindFilter('projectId')} />
-      )}
+      {!isProjectFirst && projectChip}
     </ChipScroller>
   );
 }
@@ -51,7 +54,7 @@ export function StashBrowser({ fabrics, initialProjectId, isInitiallyGray }) {
           value={filters.query ?? ''}
           onChange={query => setFilter('query', query)}
         />
-        <FilterChips filters={filters} onChange={setFilter} />
+        <FilterChips filters={filters} isProjectFirst={Boolean(initialProjectId)} onChange={setFilter} />
       </View>
       {deferredFabrics && (
         <FabricGrid

@@ -5,6 +5,9 @@ const DEFAULT_JOIN_LOSS_IN = 0.5;
 
 export const getJoinLossIn = piece => piece.joinLossIn ?? DEFAULT_JOIN_LOSS_IN;
 
+/** Whether `pieces` is a single joined strip, such as a binding. */
+export const isOneStrip = pieces => pieces.length === 1 && pieces[0].joinable && pieces[0].count === 1;
+
 /** The fewest strips of `usableWidthIn` that join to at least `lengthIn`. */
 export function countJoinedStrips(lengthIn, usableWidthIn, joinLossIn) {
   return Math.max(1, ceilCount((lengthIn - joinLossIn) / (usableWidthIn - joinLossIn)));

@@ -1,5 +1,6 @@
 import { describeCutPlan, fitPieces, searchStripLayout } from '../cutting/index.js';
 import { formatCount, isAtMost } from '../measure/index.js';
+import { allocateSupply } from '../shopping/allocateSupply.js';
 import { getOpenDemand } from '../shopping/coverage.js';
 import { planPurchase } from '../shopping/planPurchase.js';
 import { getTrimmedSize } from '../shopping/supply.js';
@@ -32,16 +33,26 @@ function describeOrigin(stashFabric, supply) {
   return stashFabric.id === supply.fabric.key ? 'in your stash' : `of ${stashFabric.name} in your stash`;
 }
 
+/** A use stores no layouts, because the same need and supply always give the same ones. */
+function restoreLayouts({ need, supply }, measure) {
+  const { layouts } = allocateSupply({ demand: { need }, supply, settings: measure });
+  return { need, supply, layouts };
+}
+
+function createAllocationSource({ supply, need, layouts }, origin) {
+  return { origin, cutType: supply.cutType, lengthIn: getTrimmedSize(supply).lengthIn, need, layouts };
+}
+
 function listSources(supply, measure) {
   const { item } = supply;
-  const ownedSources = item.allocations.map(({ fabric, purchase, need, layouts }) => ({
-    origin: describeOrigin(fabric, supply),
-    cutType: (fabric ?? purchase).cutType,
-    lengthIn: getTrimmedSize(fabric ?? purchase).lengthIn,
-    need,
-    layouts,
-  }));
-  return item.status === 'to_buy' ? [...ownedSources, createPurchaseSource(item, measure)] : ownedSources;
+  const usedSources = item.uses
+    .flatMap(use => use.allocations)
+    .map(allocation => createAllocationSource(restoreLayouts(allocation, measure), 'that you used'));
+  const ownedSources = item.allocations.map(allocation =>
+    createAllocationSource(allocation, describeOrigin(allocation.fabric, supply)),
+  );
+  const purchaseSources = item.status === 'to_buy' ? [createPurchaseSource(item, measure)] : [];
+  return [...usedSources, ...ownedSources, ...purchaseSources];
 }
 
 const formatCopies = (count, cutType) =>

@@ -10,10 +10,11 @@ export function describeAmounts(records, item, measure) {
   const reservedAmounts = item.reservations.map(reservation =>
     formatReservedAmount(records.getRecord('fabrics', reservation.fabricId), [reservation], measure),
   );
+  const usedAmounts = item.uses.length > 0 ? [item.isUsed ? 'Used' : 'Some used'] : [];
   const metAmount = item.status === 'bought' ? 'Bought' : null;
   return {
     need: item.need.pack ?? measure.formatPurchase(item.need.lengthIn),
-    inStash: reservedAmounts.join(' + ') || null,
+    inStash: [...usedAmounts, ...reservedAmounts].join(' + ') || null,
     toBuy: item.status === 'to_buy' ? formatItemAmount(item, measure) : metAmount,
   };
 }

@@ -13,6 +13,7 @@ import { clearBoughtItems } from '../shopping/clearItems.js';
 import { markItemBought, movePurchaseToStash } from '../shopping/purchaseChanges.js';
 import { syncSourceItems } from '../shopping/syncSourceItems.js';
 import { deleteFabric, saveFabric } from '../stash/fabricChanges.js';
+import { recordItemUse } from '../stash/usageChanges.js';
 import { createCuttingGuide } from './cuttingGuide.js';
 import { describeAmounts } from './describeSupplies.js';
 import { removePlan, savePlan, setStepCompleted, updateListedItems } from './planChanges.js';
@@ -226,6 +227,55 @@ describe('a one-way print', () => {
     const edit = { blockKey: 'rail_fence', arrangement: 'woven', oneWayFabricKeys };
     const [{ legend }] = listCuttingSections(await createPlanStore(), edit);
     expect(legend.map(entry => entry.letter)).toEqual(['A', 'A']);
+  });
+});
+
+describe('fat quarters that were marked used', () => {
+  const edit = { ...STASH_EDIT, down: 8 };
+
+  async function createUsedPlan() {
+    const store = await createListedPlan(edit);
+    await store.commit(recordItemUse, findItem(store, 'Dots').id);
+    return store;
+  }
+
+  test('keep their cutting steps and the keys of their ticks', async () => {
+    const [{ steps }] = listCuttingSections(await createListedPlan(edit), edit);
+    expect(listCuttingSections(await createUsedPlan(), edit)).toMatchObject([
+      { title: 'From each of 3 fat quarters that you used', steps },
+    ]);
+  });
+
+  test('show as used in the table', async () => {
+    expect(getAmounts(await createUsedPlan(), edit).Dots).toEqual({
+      need: '¾ yd',
+      inStash: 'Used',
+      toBuy: null,
+    });
+  });
+
+  test('count toward a larger quilt', async () => {
+    expect(getAmounts(await createUsedPlan(), STASH_EDIT).Dots).toEqual({
+      need: '1 yd',
+      inStash: 'Some used + 1 fat quarter',
+      toBuy: '¼ yd',
+    });
+  });
+
+  test.each([
+    ['size', STASH_EDIT],
+    ['fabric', BABY_EDIT],
+  ])('stay used when the %s changes and changes back', async (_, otherEdit) => {
+    const store = await createUsedPlan();
+    await changePlan(store, otherEdit);
+    await changePlan(store, edit);
+    expect(findItem(store, 'Dots')).toMatchObject({ isUsed: true, reservations: [] });
+  });
+
+  test('are forgotten when the plan is removed', async () => {
+    const store = await createUsedPlan();
+    await store.commit(removePlan, BABY_STARS.id);
+    expect(listRoles(store)).toEqual(['Backing', 'Batting', 'Binding']);
   });
 });
 

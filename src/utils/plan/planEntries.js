@@ -47,6 +47,14 @@ function createTopEntry({ design, fabric, role }, { lengthIn, usableWidthIn, pie
   };
 }
 
+/** Whether the stash fabric `fabricId` was bought for `item`, or has been cut for it. */
+function isItemOfFabric({ purchases, uses, sourceFabricIds }, fabricId) {
+  return (
+    purchases.some(purchase => purchase.fabricId === fabricId) ||
+    (uses.length > 0 && sourceFabricIds.includes(fabricId))
+  );
+}
+
 /**
  * A unique role for each of `fabrics`, which ties it to its shopping item. A stash fabric that was bought for one of
  * `listedItems` takes over that item, so that it is not listed again when it replaces the plain color.
@@ -54,8 +62,7 @@ function createTopEntry({ design, fabric, role }, { lengthIn, usableWidthIn, pie
 function assignRoles(fabrics, listedItems) {
   const roles = [];
   for (const { key, chosenName } of fabrics) {
-    const boughtRole = listedItems.find(item => item.purchases.some(({ fabricId }) => fabricId === key))
-      ?.source.role;
+    const boughtRole = listedItems.find(item => isItemOfFabric(item, key))?.source.role;
     const baseRole =
       boughtRole && !fabrics.some(other => other.chosenName === boughtRole) ? boughtRole : chosenName;
     let role = baseRole;

@@ -17,10 +17,5 @@ function getAmounts(item, need, settings) {
 
 /** Returns `item` with a recalculated `need`, unresolved. The amount that the user typed stays while it is enough. */
 export function applyNeed(item, need, settings) {
-  return {
-    ...item,
-    need,
-    ...getAmounts(item, need, settings),
-    isUsed: item.isUsed && isSameNeed(item.need, need),
-  };
+  return { ...item, need, ...getAmounts(item, need, settings) };
 }

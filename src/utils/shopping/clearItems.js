@@ -10,7 +10,23 @@ export function isItemCleared({ isUsed, status, purchases }) {
   return isUsed || (status === 'bought' && purchases.length > 0 && purchases.every(entry => entry.isCleared));
 }
 
+/** Returns `item` without a row, a reservation or a purchase. What was cut for it still counts. */
+export function keepOnlyUses(item) {
+  return {
+    ...item,
+    isUsed: true,
+    status: 'covered',
+    shortfall: null,
+    typedYards: null,
+    purchases: [],
+    reservations: [],
+    coveredByStashId: null,
+  };
+}
+
 function clearPurchases(item) {
+  if (item.purchases.length === 0 && item.uses.length > 0)
+    return putRecord('shoppingItems', keepOnlyUses(item));
   const isRecordNeeded = item.status === 'to_buy' || item.reservations.length > 0 || isTrackedByProject(item);
   if (!isRecordNeeded || item.purchases.length === 0) return deleteRecord('shoppingItems', item.id);
   const purchases = item.purchases.map(purchase => ({ ...purchase, isCleared: true }));

@@ -3,6 +3,7 @@ import { deleteRecord, putRecord } from '../storage/changes.js';
 import { sortAscending } from '../storage/sortRecords.js';
 import { allocateSupply } from './allocateSupply.js';
 import { isBatting, isNotion, planShortfall } from './demand.js';
+import { subtractUses } from './subtractUses.js';
 import { createFabricSupply, createReservationIndex, getFreeLengths } from './supply.js';
 
 const SIZE_PROPERTIES = ['cutType', 'widthIn', 'lengthIn', 'quantity'];
@@ -57,33 +58,31 @@ function getItemSettings({ need, purchases: [purchase] }, settings) {
     : settings;
 }
 
-/** A used item has no providers left, so its cutting instructions assume one length. */
-function createUsedAllocation({ need }) {
-  return { purchase: { cutType: 'yardage', widthIn: need.fabricWidthIn, lengthIn: need.lengthIn }, need };
-}
-
 /** Returns `item` with its reservations, shortfall and status computed from `fabricIds` and its purchases. */
 function resolveItem({ item, fabricIds }, { getFabric, listReservations, currentSettings }) {
   if (isNotion(item)) return item;
-  if (item.isUsed) return { ...item, allocations: [createUsedAllocation(item)] };
   const settings = getItemSettings(item, currentSettings);
-  const { amountYards, need, cutType } = item;
+  const { amountYards, need, cutType, uses = [] } = item;
   const wholeDemand = { amountYards, need };
   const reservations = [];
   const allocations = [];
-  let demand = wholeDemand;
+  const uncutDemand = uses.length > 0 ? subtractUses(need, uses, settings) : wholeDemand;
+  let demand = uncutDemand;
 
   for (const { fabric, purchase } of listProviders(item, fabricIds, getFabric)) {
+    if (!demand) break;
     const supply = fabric
-      ? createFabricSupply(fabric, listReservations(fabric.id), need, settings)
+      ? {
+          ...createFabricSupply(fabric, listReservations(fabric.id), need, settings),
+          lengthIn: fabric.lengthIn,
+        }
       : { ...purchase, lengthsIn: getFreeLengths(purchase, []) };
     const allocation = allocateSupply({ demand, cutType, supply, settings });
     if (!allocation) continue;
     if (fabric)
       reservations.push({ fabricId: fabric.id, lengthsIn: trimTrailingZeros(allocation.lengthsIn) });
-    allocations.push({ fabric, purchase, need: demand.need, layouts: allocation.layouts });
+    allocations.push({ fabric, supply, need: demand.need, layouts: allocation.layouts });
     demand = planShortfall(allocation.shortfall, settings);
-    if (!demand) break;
   }
 
   const metStatus = item.purchases.length > 0 ? 'bought' : 'covered';
@@ -95,6 +94,8 @@ function resolveItem({ item, fabricIds }, { getFabric, listReservations, current
     coveredByStashId: reservations[0]?.fabricId ?? null,
     shortfall: demand === wholeDemand ? null : demand,
     status: demand ? 'to_buy' : metStatus,
+    uses,
+    isUsed: uncutDemand === null && item.purchases.length === 0,
   };
 }
 

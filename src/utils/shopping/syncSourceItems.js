@@ -1,6 +1,7 @@
 import { getSettings } from '../settings/settingsRecord.js';
 import { putRecord } from '../storage/changes.js';
 import { applyNeed } from './applyNeed.js';
+import { keepOnlyUses } from './clearItems.js';
 import { buildCoverageChanges, listChosenFabricIds, resolveItems } from './coverage.js';
 import { createItem } from './itemChanges.js';
 
@@ -16,6 +17,10 @@ export function listSourceItems(records, source) {
 }
 
 const isObsolete = (item, entries) => !entries.some(({ need }) => need.role === item.source.role);
+
+/** Purchases and cut pieces count again if the role returns. A source without entries forgets what was cut. */
+const isRetained = ({ purchases, uses }, entries) =>
+  purchases.length > 0 || (uses.length > 0 && entries.length > 0);
 
 /** The description and designer line of an entry, with the user's edits while the source names the same fabric. */
 function mergeLabels(existing, { need, description, designerLine }) {
@@ -49,7 +54,7 @@ export function createSourceUpdate(records, { source, projectId = null, entries 
       return { item, fabricIds: [...stashFabricIds, ...userFabricIds, ...chosenFabricIds] };
     },
   );
-  const deletedItems = items.filter(item => isObsolete(item, entries) && item.purchases.length === 0);
+  const deletedItems = items.filter(item => isObsolete(item, entries) && !isRetained(item, entries));
   return { requests, deletedItemIds: deletedItems.map(item => item.id) };
 }
 
@@ -59,14 +64,16 @@ export function createSourceUpdate(records, { source, projectId = null, entries 
  * and then only the difference is listed.
  */
 export function syncSourceItems(transaction, request) {
-  const partlyBoughtItems = listSourceItems(transaction, request.source).filter(
-    item => isObsolete(item, request.entries) && item.status === 'to_buy' && item.purchases.length > 0,
-  );
+  const { source, entries } = request;
+  const retainedItems = listSourceItems(transaction, source)
+    .filter(item => isObsolete(item, entries) && isRetained(item, entries))
+    .filter(item => item.status !== 'bought' && !item.isUsed)
+    .map(item =>
+      item.purchases.length > 0 ? { ...item, status: 'bought', shortfall: null } : keepOnlyUses(item),
+    );
   return [
     ...buildCoverageChanges(transaction, createSourceUpdate(transaction, request)),
-    ...partlyBoughtItems.map(item =>
-      putRecord('shoppingItems', { ...item, status: 'bought', shortfall: null }),
-    ),
+    ...retainedItems.map(item => putRecord('shoppingItems', item)),
   ];
 }
 

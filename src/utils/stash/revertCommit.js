@@ -13,13 +13,17 @@ function restoreItem(transaction, item) {
   };
 }
 
-/** Reverts on `current` the flags that a commit set between `previous` and `committed`. Later edits are kept. */
+/** Reverts on `current` the use or the clearing that a commit recorded between `previous` and `committed`. Later edits are kept. */
 function restoreRows(current, previous, committed) {
+  const hasAddedUse = item => item?.uses.length > previous.uses.length;
+  if (hasAddedUse(committed) && hasAddedUse(current)) {
+    const { uses, typedYards, purchases } = previous;
+    return { ...current, uses, typedYards, purchases: [...purchases, ...current.purchases] };
+  }
   const wasClearedByCommit = index =>
     committed?.purchases[index]?.isCleared && !previous.purchases[index].isCleared;
   return {
     ...current,
-    isUsed: current.isUsed && (previous.isUsed || !committed?.isUsed),
     purchases: current.purchases.map((purchase, index) =>
       wasClearedByCommit(index) ? previous.purchases[index] : purchase,
     ),

@@ -1,5 +1,5 @@
-import { isTrackedByProject } from '../shopping/clearItems.js';
-import { buildCoverageChanges, createRequest, dependsOnFabric } from '../shopping/coverage.js';
+import { isTrackedByProject, keepOnlyUses } from '../shopping/clearItems.js';
+import { buildCoverageChanges, createRequest, dependsOnFabric, resolveItems } from '../shopping/coverage.js';
 import { getFreeLengths, getTrimmedSize } from '../shopping/supply.js';
 import { createId, deleteRecord, putRecord } from '../storage/changes.js';
 import { sortAscending } from '../storage/sortRecords.js';
@@ -56,10 +56,11 @@ export function recordFabricUse(transaction, fabricId, lengthsIn) {
   return applyUsages(transaction, [{ fabricId, lengthsIn }], []);
 }
 
-/** The purchases are unlinked from their fabrics, which have been cut, so that they count whole if the need grows. */
-function createUsedItem(item) {
-  const purchases = item.purchases.map(purchase => ({ ...purchase, fabricId: null, isCleared: true }));
-  return { ...item, isUsed: true, purchases, reservations: [], coveredByStashId: null };
+/** Replaces the reservations and purchases of `item` with a record of what was cut from them. */
+function createUsedItem(transaction, item) {
+  const [{ allocations }] = resolveItems(transaction, { requests: [createRequest(item)] });
+  const addedUses = allocations.length > 0 ? [{ need: allocations[0].need, allocations }] : [];
+  return keepOnlyUses({ ...item, uses: [...item.uses, ...addedUses] });
 }
 
 /** Subtracts everything that an item reserves from the stash, and takes the item off the list. */
@@ -70,7 +71,7 @@ export function recordItemUse(transaction, itemId) {
   if (!isTrackedByProject(item)) return changes;
   return changes.map(change =>
     change.collection === 'shoppingItems' && change.id === itemId
-      ? putRecord('shoppingItems', createUsedItem(item))
+      ? putRecord('shoppingItems', createUsedItem(transaction, item))
       : change,
   );
 }

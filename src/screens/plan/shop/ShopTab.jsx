@@ -14,9 +14,10 @@ import { SupplyTable } from './SupplyTable.jsx';
 export const ShopTab = memo(function ShopTab({ projectId, quilt, supplies, onEdit }) {
   const navigation = useNavigation();
   const measure = useMeasure();
-  const deletedNames = Object.values(quilt.fabrics)
-    .filter(fabric => fabric.isDeleted)
-    .map(fabric => fabric.name);
+  const deletedSupplies = supplies.filter(
+    ({ fabric, item }) => fabric?.isDeleted && item.status === 'to_buy',
+  );
+  const deletedNames = Array.from(new Set(deletedSupplies.map(({ fabric }) => fabric.name)));
   return (
     <>
       <AnswerCard {...summarizeSupplies(supplies, quilt.design, measure)} />

@@ -44,7 +44,7 @@ function SupplyRow({ supply: { title, subtitle, fabric, item } }) {
               color={key === 'toBuy' ? 'primary' : 'text'}
               style={!isLargeText && styles[key]}
             >
-              {isLargeText ? labeledAmounts[index] : (amounts[key] ?? '–')}
+              {isLargeText ? labeledAmounts[index] : (amounts[key]?.replace(/ \+/g, '\n+') ?? '–')}
             </Text>
           ))}
         </View>
@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   need: { width: '28%', flexShrink: 0 },
   // Each takes the width that the other does not need.
   inStash: { flexGrow: 1 },
-  toBuy: { flexGrow: 1, textAlign: 'right' },
+  toBuy: { flexGrow: 1, minWidth: '30%', textAlign: 'right' },
 });

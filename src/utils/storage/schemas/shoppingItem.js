@@ -41,6 +41,21 @@ const purchaseSchema = z.object({
   isCleared: z.boolean().default(false),
 });
 
+const supplySchema = z.object({
+  cutType: createEnumSchema(CUT_TYPES),
+  widthIn: z.number().positive(),
+  // The length of a whole copy, and the part of each copy that was free.
+  lengthIn: z.number().positive(),
+  lengthsIn: z.array(z.number().nonnegative()),
+});
+
+const fabricUseSchema = z.object({
+  // What was cut.
+  need: needSchema,
+  // Each fabric as it was before the cut, with what was still to cut at its turn. They reproduce the cutting steps.
+  allocations: z.array(z.object({ need: needSchema, supply: supplySchema })),
+});
+
 export const shoppingItemSchema = createRecordSchema({
   projectId: createNullableSchema(idSchema),
   description: createTextSchema(MAX_DESCRIPTION_LENGTH).min(1, 'Say what to buy'),
@@ -63,7 +78,9 @@ export const shoppingItemSchema = createRecordSchema({
   purchases: z.array(purchaseSchema).default([]),
   // What is left to buy when reservations and purchases supply only part of the item.
   shortfall: createNullableSchema(z.object(demandShape)),
-  // The need has been cut. The item has no row, and takes no fabric until its need changes.
+  // One entry for each time that the item was marked used.
+  uses: z.array(fabricUseSchema).default([]),
+  // Only its `uses` remain, so the item has no row.
   isUsed: z.boolean().default(false),
 }).refine(item => (item.amountYards === null) !== (item.notionCount === null), {
   message: 'Expected exactly one of amountYards and notionCount',

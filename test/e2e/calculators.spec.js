@@ -97,6 +97,33 @@ test('the quilt-size planner starts from the size of its project', async ({ page
   await expect(getAnswer(page)).toContainText('3 × 4 blocks');
 });
 
+test('a wide-back listed from the calculator is the back of the Finish Planner', async ({ page }) => {
+  await createFirstProject(page);
+  await getButton(page, 'Add a calculation').click();
+  await openFromCatalog(page, 'backing', 'Backing Panels');
+  await getOption(page, 'Wide-back').click();
+  await getButton(page, 'Add to list').click();
+  await expect(getText(page, 'Added to your shopping list')).toBeVisible();
+
+  await page.goto('/finish-planner');
+  await expect(getAnswer(page)).toContainText('Buy 1⅝ yd');
+  await getButton(page, 'Add to list').click();
+  await getButton(page, 'View list').click();
+  await expect(page.getByRole('checkbox', { name: /Backing/ })).toHaveCount(1);
+});
+
+test('the next calculator opens on the project that the last one was saved to', async ({ page }) => {
+  await createFirstProject(page);
+  await page.goto('/calculators');
+  await openFromCatalog(page, 'HST', 'Half-square');
+  await getButton(page, 'Save to project').click();
+  await getOption(page, /^Baby Stars/).click();
+  await expect(getText(page, 'Saved to Baby Stars')).toBeVisible();
+  await getButton(page, 'Back').click();
+  await openFromCatalog(page, 'wadding', 'Batting');
+  await expect(getAnswer(page)).toContainText('Crib pack');
+});
+
 test('each border goes to the shopping list as its own fabric', async ({ page }) => {
   await openCalculator(page, 'borders');
   await getButton(page, 'Add a border').click();

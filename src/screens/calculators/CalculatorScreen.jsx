@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { EmptyState } from '../../components/EmptyState.jsx';
+import { NotFoundScreen } from '../../components/NotFoundScreen.jsx';
 import { ProjectPickerDialog, ProjectSelectField } from '../../components/projects/ProjectPicker.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { findCalculator } from '../../utils/calculators/index.js';
@@ -8,6 +8,7 @@ import { getVisibleFields } from '../../utils/fields/validateFields.js';
 import { MainFields, MoreOptions } from './CalculatorFields.jsx';
 import { LiveResult, useDisplayedAnswer } from './LiveResult.jsx';
 import { useCalculatorForm } from './useCalculatorForm.js';
+import { useCatalogProject } from './useCatalogProject.js';
 import { useSavedCalculation } from './useSavedCalculation.js';
 
 /** The size to prefill a new project with: the one that the result arrives at, or else the one typed. */
@@ -28,6 +29,7 @@ function Calculator({ calculator, params }) {
   const answer = useDisplayedAnswer(form);
   const [isPickingProject, setIsPickingProject] = useState(false);
   const { result, lastAnswer, projectId } = form;
+  useCatalogProject(projectId);
   // The project comes first only where it fills in the fields right under it.
   const startsWithQuiltSize = Boolean(calculator.fields[0].projectProperty);
 
@@ -90,13 +92,11 @@ export function CalculatorScreen({ navigation, route }) {
   if (calculator)
     return <Calculator key={JSON.stringify(route.params)} calculator={calculator} params={route.params} />;
   return (
-    <Screen title="Calculator">
-      <EmptyState
-        mood="thinking"
-        title="That calculator is not here"
-        message="It may need a newer version of Piecewise."
-        actions={[{ label: 'See all calculators', onPress: () => navigation.replace('Calculators') }]}
-      />
-    </Screen>
+    <NotFoundScreen
+      screenTitle="Calculator"
+      title="That calculator is not here"
+      message="It may need a newer version of Piecewise."
+      action={{ label: 'See all calculators', onPress: () => navigation.replace('Calculators') }}
+    />
   );
 }

@@ -5,14 +5,17 @@ import { useSettings } from '../../hooks/useSettings.js';
 import { useSlicedTask } from '../../hooks/useSlicedTask.js';
 import { calculateInSlices } from '../../utils/calculators/index.js';
 import { applyFieldDefaults, getExampleInputs } from '../../utils/fields/validateFields.js';
+import { getFinishingForm, isFinishingCalculator } from '../../utils/finishing/calculatorChoices.js';
 import { createMeasureContext } from '../../utils/measure/index.js';
 
-function getProjectInputs(calculator, project) {
+/** The `inputs` and setting `overrides` that `project` fills in. */
+function getProjectForm(calculator, store, project) {
   if (!project) return {};
+  if (isFinishingCalculator(calculator)) return getFinishingForm(store, calculator, project);
   const sizeEntries = calculator.fields
     .filter(field => field.projectProperty)
     .map(field => [field.name, project[field.projectProperty]]);
-  return { ...Object.fromEntries(sizeEntries), ...calculator.projectInputs };
+  return { inputs: { ...Object.fromEntries(sizeEntries), ...calculator.projectInputs } };
 }
 
 function pickSettings(values = {}) {
@@ -37,11 +40,12 @@ function createInitialState(calculator, store, params, units) {
   const project = store.getRecord('projects', params.projectId);
   // A link with inputs must reproduce `calculate`, so what it omits takes the default and not the example.
   const examples = params.inputs ? {} : getExampleInputs(calculator.fields, units);
-  const inputs = { ...examples, ...getProjectInputs(calculator, project), ...params.inputs };
+  const projectForm = getProjectForm(calculator, store, project);
+  const inputs = { ...examples, ...projectForm.inputs, ...params.inputs };
   return {
     projectId: project?.id ?? null,
     inputs: applyFieldDefaults(calculator.fields, inputs),
-    overrides: pickSettings(params.inputs),
+    overrides: { ...projectForm.overrides, ...pickSettings(params.inputs) },
   };
 }
 
@@ -79,12 +83,14 @@ export function useCalculatorForm(calculator, params) {
       setState(state => ({ ...state, overrides: { ...state.overrides, [name]: value } })),
     /** Changes the project and leaves the inputs as they are. */
     linkProject: id => setState(state => ({ ...state, projectId: id })),
-    /** Changes the project and fills in its size. */
-    selectProject: id =>
+    /** Changes the project and fills in its size and finishing choices. */
+    selectProject(id) {
+      const projectForm = getProjectForm(calculator, store, store.getRecord('projects', id));
       setState(state => ({
-        ...state,
         projectId: id,
-        inputs: { ...state.inputs, ...getProjectInputs(calculator, store.getRecord('projects', id)) },
-      })),
+        inputs: { ...state.inputs, ...projectForm.inputs },
+        overrides: { ...state.overrides, ...projectForm.overrides },
+      }));
+    },
   };
 }

@@ -10,8 +10,10 @@ import {
   findIdenticalCalculation,
   saveCalculation,
 } from '../../utils/calculators/calculationRecords.js';
+import { createFinishingRequest, getFinishingChoices } from '../../utils/finishing/calculatorChoices.js';
 import { isAtMost } from '../../utils/measure/index.js';
 import { getBuyLengthIn } from '../../utils/needs/fabricNeed.js';
+import { includeFinishingUpdates } from '../../utils/shopping/refreshListedItems.js';
 import { createId, deleteRecord } from '../../utils/storage/changes.js';
 import { useAddToList } from '../shopping/useAddToList.jsx';
 
@@ -60,10 +62,17 @@ export function useSavedCalculation(calculator, form, initialCalculationId) {
   async function saveToProject(projectId) {
     const draft = createCalculationDraft(calculator, { ...form, projectId });
     const id = await resolveCalculationId(draft);
-    if (!id || !(await runTransaction(transaction => saveCalculation(transaction, id, draft)))) return;
+    if (!id) return;
+    const choices = getFinishingChoices(store, calculator, { ...form, projectId });
+    const commit = await runTransaction(transaction => {
+      const changes = saveCalculation(transaction, id, draft, choices);
+      return choices ? includeFinishingUpdates(transaction, changes, { projectId }) : changes;
+    });
+    if (!commit) return;
     markAsSaved(id);
     form.linkProject(projectId);
-    showToast(`Saved to ${store.getRecord('projects', projectId).name}.`);
+    const { name } = store.getRecord('projects', projectId);
+    showToast(choices ? `Saved to ${name}. Its Finish Planner now matches.` : `Saved to ${name}.`);
   }
 
   async function addNeedsToList() {
@@ -75,11 +84,15 @@ export function useSavedCalculation(calculator, form, initialCalculationId) {
     const draft = createCalculationDraft(calculator, form);
     const id = await resolveCalculationId(draft);
     if (!id) return;
+    const { projectId } = form;
+    const choices = getFinishingChoices(store, calculator, form);
+    const request = choices
+      ? createFinishingRequest(store, { projectId, choices, roles: result.needs.map(need => need.role) })
+      : { source: { type: 'calculation', id }, entries: result.needs.map(need => ({ need })) };
     const wasAdded = await addToList({
-      source: { type: 'calculation', id },
-      projectId: form.projectId,
-      entries: result.needs.map(need => ({ need })),
-      buildExtraChanges: transaction => saveCalculation(transaction, id, draft),
+      ...request,
+      projectId,
+      buildExtraChanges: transaction => saveCalculation(transaction, id, draft, choices),
     });
     if (wasAdded) markAsSaved(id);
   }

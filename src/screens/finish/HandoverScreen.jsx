@@ -1,7 +1,7 @@
 import { ListCard } from '../../components/Card.jsx';
-import { EmptyState } from '../../components/EmptyState.jsx';
 import { DeclaredFields } from '../../components/fields/DeclaredFields.jsx';
 import { TextField } from '../../components/fields/TextField.jsx';
+import { NotFoundScreen } from '../../components/NotFoundScreen.jsx';
 import { Steps } from '../../components/results/Steps.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { CollapsibleSection, Section } from '../../components/Section.jsx';
@@ -114,13 +114,11 @@ export function HandoverScreen({ navigation, route }) {
   const project = useRecord('projects', route.params?.projectId);
   if (project) return <Handover key={project.id} project={project} />;
   return (
-    <Screen title="Handover sheet">
-      <EmptyState
-        mood="thinking"
-        title="A handover sheet needs a project"
-        message="Choose a project, then open its handover sheet."
-        actions={[{ label: 'See my projects', onPress: () => navigation.replace('Projects') }]}
-      />
-    </Screen>
+    <NotFoundScreen
+      screenTitle="Handover sheet"
+      title="A handover sheet needs a project"
+      message="Choose a project, then open its handover sheet."
+      action={{ label: 'See my projects', onPress: () => navigation.replace('Projects') }}
+    />
   );
 }

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
-import { EmptyState, LoadingState } from '../../components/EmptyState.jsx';
+import { LoadingState } from '../../components/EmptyState.jsx';
+import { NotFoundScreen } from '../../components/NotFoundScreen.jsx';
 import { Screen } from '../../components/Screen.jsx';
 import { useRecord, useRecordStoreState } from '../../hooks/useRecords.js';
 import { yieldToEventLoop } from '../../utils/async/timing.js';
@@ -24,14 +25,12 @@ export function QuiltPlanScreen({ navigation, route }) {
 
   if (!project) {
     return (
-      <Screen title="Quilt plan">
-        <EmptyState
-          mood="thinking"
-          title="A plan needs a project"
-          message="Open one of your projects, or create one, and plan its quilt from there."
-          actions={[{ label: 'Go to projects', onPress: () => navigation.replace('Projects') }]}
-        />
-      </Screen>
+      <NotFoundScreen
+        screenTitle="Quilt plan"
+        title="A plan needs a project"
+        message="Open one of your projects, or create one, and plan its quilt from there."
+        action={{ label: 'Go to projects', onPress: () => navigation.replace('Projects') }}
+      />
     );
   }
   if (!PlanEditor || !isStashLoaded) {

@@ -92,6 +92,7 @@ export const batting = {
       name: 'rollWidthIn',
       type: 'length',
       label: 'Roll width',
+      hint: 'Also used if no pack fits',
       ...defineExample(90, 228),
       min: 20,
       keywords: ['roll', 'bolt'],

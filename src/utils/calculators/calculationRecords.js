@@ -1,3 +1,4 @@
+import { saveChoices } from '../finishing/choices.js';
 import { updateProject } from '../projects/projectChanges.js';
 import { putRecord } from '../storage/changes.js';
 
@@ -28,10 +29,12 @@ export function findIdenticalCalculation(records, draft) {
   );
 }
 
-export function saveCalculation(transaction, id, draft) {
+/** `finishingChoices`, from getFinishingChoices, are saved to the project's Finish Planner. */
+export function saveCalculation(transaction, id, draft, finishingChoices = null) {
   const createdAt = transaction.getRecord('calculations', id)?.createdAt ?? transaction.now;
   return [
     putRecord('calculations', { ...draft, id, createdAt }),
+    ...(finishingChoices ? saveChoices(transaction, draft.projectId, finishingChoices) : []),
     ...updateProject(transaction, draft.projectId),
   ];
 }

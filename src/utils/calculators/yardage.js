@@ -80,7 +80,7 @@ export const yardage = {
         },
       ],
     },
-    DIRECTIONAL_FIELD,
+    { ...DIRECTIONAL_FIELD, hint: 'Widths, and lengths joined from strips, run across the fabric' },
   ],
   settingNames: PIECING_SETTING_NAMES,
 

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { BLOCKS, PIECED_BLOCKS } from '../../../constants/blocks.js';
 import { SPACING } from '../../../constants/theme.js';
+import { useColumnCount } from '../../../hooks/useColumnCount.js';
 import { useFeedback } from '../../../hooks/useFeedback.js';
-import { useLayout } from '../../../hooks/useLayout.js';
 import { useMeasure } from '../../../hooks/useSettings.js';
 import { createBlockEdit } from '../../../utils/plan/designEdits.js';
 import { BlockChoice } from './BlockChoice.jsx';
@@ -15,9 +15,8 @@ const INITIAL_ROW_COUNT = 3;
 
 export function BlockPanel({ quilt: { design }, footer, onEdit }) {
   const { units } = useMeasure();
-  const { contentWidth, fontScale } = useLayout();
   const { showToast } = useFeedback();
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(contentWidth / (MIN_COLUMN_WIDTH * fontScale)));
+  const columnCount = useColumnCount(MIN_COLUMN_WIDTH, { minCount: MIN_COLUMN_COUNT });
 
   function selectBlock(blockKey) {
     // Choosing the current block again keeps its turns.

@@ -34,6 +34,7 @@ export function PartFabrics({ quilt, part, stashFabrics, isCompact, onEdit, onSe
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const [isStashShown, setIsStashShown] = useState(true);
   const hasStash = stashFabrics.length > 0;
+  const isMixable = MIXABLE_PARTS.includes(part);
   const isMixing = mixingPart === part || hasCustomMix(design, part);
   const mixHint = isMixing ? ': tap to add to the mix or remove' : '';
   const isChosen = key => choices.some(choice => getFabricKey(choice) === key);
@@ -62,7 +63,7 @@ export function PartFabrics({ quilt, part, stashFabrics, isCompact, onEdit, onSe
   const stashStrip = (
     <ChoiceStrip
       key="stash"
-      label={`Your stash${mixHint}`}
+      label={`Your stash${mixHint || (isMixable ? ': pick one, or mix several below' : '')}`}
       role="group"
       isCompact={isCompact}
       items={stashItems}
@@ -105,7 +106,7 @@ export function PartFabrics({ quilt, part, stashFabrics, isCompact, onEdit, onSe
           {solidStrip}
         </>
       )}
-      {MIXABLE_PARTS.includes(part) && (
+      {isMixable && (
         <SwitchRow
           label="Mix several fabrics"
           hint="The blocks take turns with them, for a scrappy look."

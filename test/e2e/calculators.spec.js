@@ -199,6 +199,14 @@ test('a link can override a setting', async ({ page }) => {
   await expect(getAnswer(page)).toContainText('Cut 5¾ in squares');
 });
 
+test('the list has the amount of a calculation with its own squaring allowance', async ({ page }) => {
+  await openWithInputs(page, 'binding_straight', { squaringAllowanceIn: 9 });
+  await expect(getAnswer(page)).toContainText('Buy ⅞ yd');
+  await getButton(page, 'Add to list').click();
+  await getButton(page, 'View').click();
+  await expect(page.getByRole('checkbox', { name: /Binding/ })).toContainText('⅞ yd');
+});
+
 test('an emptied setting shows an error and no answer', async ({ page }) => {
   await openCalculator(page, 'seam_allowance');
   await getField(page, 'Seam allowance').clear();

@@ -6,6 +6,7 @@ import { useRecord, useRecordStore } from '../../hooks/useRecords.js';
 import { useTransaction } from '../../hooks/useTransaction.js';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard.js';
 import {
+  applySquaringOverride,
   createCalculationDraft,
   findIdenticalCalculation,
   saveCalculation,
@@ -90,7 +91,8 @@ export function useSavedCalculation(calculator, form, initialCalculationId) {
       ? createFinishingRequest(store, { projectId, choices, roles: result.needs.map(need => need.role) })
       : { source: { type: 'calculation', id }, entries: result.needs.map(need => ({ need })) };
     const wasAdded = await addToList({
-      ...request,
+      source: request.source,
+      entries: request.entries.map(entry => applySquaringOverride(store, entry, form)),
       projectId,
       buildExtraChanges: transaction => saveCalculation(transaction, id, draft, choices),
     });

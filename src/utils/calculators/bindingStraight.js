@@ -1,4 +1,4 @@
-import { countJoinedStrips } from '../cutting/index.js';
+import { countJoinedStrips, getJoinedLengthIn } from '../cutting/index.js';
 import { ceilCount, formatCount } from '../measure/index.js';
 import { createBuyStep, createFabricNeed, getYardageValues } from '../needs/fabricNeed.js';
 import { createJoinablePiece } from '../piecing/index.js';
@@ -22,7 +22,7 @@ export const bindingStraight = {
     const { usableWidthIn, formatLength } = measure;
     const bindingLengthIn = getBindingLengthIn(inputs);
     // Each diagonal join consumes one strip width.
-    const getJoinedLengthIn = count => count * usableWidthIn - (count - 1) * stripWidthIn;
+    const getYieldIn = count => getJoinedLengthIn(count, usableWidthIn, stripWidthIn);
     const strips = countJoinedStrips(bindingLengthIn, usableWidthIn, stripWidthIn);
     const stripsIgnoringJoins = ceilCount(bindingLengthIn / usableWidthIn);
     const piece = { widthIn: stripWidthIn, lengthIn: bindingLengthIn, count: 1 };
@@ -35,7 +35,7 @@ export const bindingStraight = {
     const yardage = getYardageValues(need, measure);
 
     return {
-      values: { bindingLengthIn, strips, joinedLengthIn: getJoinedLengthIn(strips), ...yardage },
+      values: { bindingLengthIn, strips, joinedLengthIn: getYieldIn(strips), ...yardage },
       headline: `Buy ${measure.formatPurchase(yardage.buyIn)}`,
       detail: `${formatCount(strips, 'strip')} cut ${formatLength(stripWidthIn)} wide · ${formatLength(bindingLengthIn)} of binding`,
       diagrams: createStraightBindingDiagrams({ strips, stripWidthIn }, measure),
@@ -43,7 +43,7 @@ export const bindingStraight = {
         createBindingLengthStep(inputs, measure),
         {
           text: `Strips of ${formatLength(usableWidthIn)}, less ${formatLength(stripWidthIn)} at each diagonal join`,
-          result: `${formatLength(getJoinedLengthIn(strips))} from ${formatCount(strips, 'strip')}`,
+          result: `${formatLength(getYieldIn(strips))} from ${formatCount(strips, 'strip')}`,
         },
         createNeedStep(`${strips} × ${formatLength(stripWidthIn)}`, need, measure),
         createBuyStep(need, measure),
@@ -51,7 +51,7 @@ export const bindingStraight = {
       needs: [need],
       tip:
         stripsIgnoringJoins < strips
-          ? `Some charts stop at ${stripsIgnoringJoins}, but once joined those make only ${formatLength(getJoinedLengthIn(stripsIgnoringJoins))}.`
+          ? `Some charts stop at ${stripsIgnoringJoins}, but once joined those make only ${formatLength(getYieldIn(stripsIgnoringJoins))}.`
           : null,
     };
   },

@@ -1,5 +1,8 @@
+import { INCHES_PER_YARD } from '../../constants/units.js';
 import { saveChoices } from '../finishing/choices.js';
+import { getBuyLengthIn } from '../needs/fabricNeed.js';
 import { updateProject } from '../projects/projectChanges.js';
+import { getSettings } from '../settings/settingsRecord.js';
 import { putRecord } from '../storage/changes.js';
 
 export function createCalculationDraft(calculator, { projectId, inputs, measure, result }) {
@@ -37,4 +40,12 @@ export function saveCalculation(transaction, id, draft, finishingChoices = null)
     ...(finishingChoices ? saveChoices(transaction, draft.projectId, finishingChoices) : []),
     ...updateProject(transaction, draft.projectId),
   ];
+}
+
+/** The list adds the squaring allowance of the settings, so a calculation with its own lists a typed amount. */
+export function applySquaringOverride(records, entry, { measure, result }) {
+  const isOverridden = measure.squaringAllowanceIn !== getSettings(records).squaringAllowanceIn;
+  if (!isOverridden || !result.needs.some(need => need.role === entry.need.role)) return entry;
+  const amountYards = getBuyLengthIn(entry.need, measure) / INCHES_PER_YARD;
+  return { ...entry, amountYards, typedYards: amountYards };
 }

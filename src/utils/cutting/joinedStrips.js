@@ -8,6 +8,10 @@ export const getJoinLossIn = piece => piece.joinLossIn ?? DEFAULT_JOIN_LOSS_IN;
 /** Whether `pieces` is a single joined strip, such as a binding. */
 export const isOneStrip = pieces => pieces.length === 1 && pieces[0].joinable && pieces[0].count === 1;
 
+export function getJoinedLengthIn(stripCount, usableWidthIn, joinLossIn) {
+  return stripCount * usableWidthIn - (stripCount - 1) * joinLossIn;
+}
+
 /** The fewest strips of `usableWidthIn` that join to at least `lengthIn`. */
 export function countJoinedStrips(lengthIn, usableWidthIn, joinLossIn) {
   return Math.max(1, ceilCount((lengthIn - joinLossIn) / (usableWidthIn - joinLossIn)));
@@ -22,7 +26,7 @@ function createRun(pieces, lengths, repeat, usableWidthIn) {
   const joinLossIn = getJoinLossIn(firstPiece);
   const totalIn = lengths.reduce((sum, { piece, count }) => sum + count * pieces[piece].lengthIn, 0);
   const stripCount = countJoinedStrips(totalIn, usableWidthIn, joinLossIn);
-  const leftoverIn = stripCount * usableWidthIn - (stripCount - 1) * joinLossIn - totalIn;
+  const leftoverIn = getJoinedLengthIn(stripCount, usableWidthIn, joinLossIn) - totalIn;
   return { stripWidthIn: firstPiece.widthIn, joinLossIn, stripCount, leftoverIn, lengths, repeat };
 }
 

@@ -45,19 +45,14 @@ export function* searchStripLayout(request) {
   return { lengthIn, usableWidthIn, pieces, runs, strips };
 }
 
-/** `planCuts` as a sliced task. */
-export function* searchCutPlan(request) {
-  const plan = yield* searchStripLayout(request);
-  return plan.error ? plan : { ...plan, placements: listPlacements(plan) };
-}
-
 /**
  * Plans `{ pieces, usableWidthIn, directional }` on one length of fabric. Returns `{ error }` or
  * `{ lengthIn, placements: [{ piece, xIn, yIn, widthIn, lengthIn }], strips, runs }`, where `piece` is an index
  * and x runs from selvage to selvage.
  */
 export function planCuts(request) {
-  return runToCompletion(searchCutPlan(request));
+  const plan = measureCutPlan(request);
+  return plan.error ? plan : { ...plan, placements: listPlacements(plan) };
 }
 
 /** The result of `planCuts` without `placements`, and without the cost of listing them. */

@@ -6,7 +6,7 @@ import {
 } from '../../../test/support/cutPlanAssertions.js';
 import { runInSlices } from '../async/slices.js';
 import { createMeasureContext } from '../measure/index.js';
-import { describeCutPlan, planCuts, searchCutPlan } from './index.js';
+import { describeCutPlan, planCuts, searchStripLayout } from './index.js';
 
 const sizeArbitrary = fc.oneof(
   fc.integer({ min: 8, max: 120 }).map(eighths => eighths / 8),
@@ -165,10 +165,10 @@ describe('run in slices', () => {
   };
 
   test('gives the same plan', async () => {
-    expect((await runInSlices(searchCutPlan(request))).strips).toEqual(planCuts(request).strips);
+    expect((await runInSlices(searchStripLayout(request))).strips).toEqual(planCuts(request).strips);
   });
 
   test('gives no plan once aborted', async () => {
-    expect(await runInSlices(searchCutPlan(request), AbortSignal.abort())).toBeUndefined();
+    expect(await runInSlices(searchStripLayout(request), AbortSignal.abort())).toBeUndefined();
   });
 });

@@ -56,9 +56,7 @@ export const BATTING_SIZE_FIELDS = [
   ...pickCalculatorFields('backing', ['overhangIn']),
 ];
 
-export const ESTIMATE_FIELDS = findCalculator('longarm_cost').fields.filter(
-  field => !field.projectProperty && field.type !== 'preset',
-);
+export const ESTIMATE_FIELDS = findCalculator('longarm_cost').fields.filter(field => !field.projectProperty);
 
 /** Free text, printed on the handover sheet. */
 export const WISH_FIELDS = [

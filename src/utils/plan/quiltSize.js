@@ -1,5 +1,6 @@
 import { MAX_DIMENSION_IN } from '../../constants/limits.js';
 import { MAX_BLOCKS_PER_SIDE } from '../../constants/quiltPlan.js';
+import { isWithinQuiltLimit } from '../calculators/quiltLimit.js';
 import { isAtMost } from '../measure/index.js';
 import { getBorderCuts, getOnPointSetSize, getStraightSetSize } from '../piecing/index.js';
 
@@ -44,7 +45,7 @@ export function countBlocksToFit(design, targetIn, measure) {
 /** Returns a message for the user when the top is too large, or null. */
 export function validateTopSize(design, measure) {
   const { widthIn, lengthIn } = measureTop(design, measure);
-  return isAtMost(Math.max(widthIn, lengthIn), MAX_DIMENSION_IN)
+  return isWithinQuiltLimit({ widthIn, lengthIn })
     ? null
     : `That would make the top ${measure.formatSize(widthIn, lengthIn)}. A side can be up to ${measure.formatLength(MAX_DIMENSION_IN)}.`;
 }

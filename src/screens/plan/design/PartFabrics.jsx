@@ -114,7 +114,7 @@ export function PartFabrics({ quilt, part, stashFabrics, isCompact, onEdit, onSe
           onChange={changeMixing}
         />
       )}
-      {part !== 'binding' && <OneWaySwitches quilt={quilt} part={part} onEdit={onEdit} />}
+      <OneWaySwitches quilt={quilt} part={part} onEdit={onEdit} />
       {!hasStash && (
         <Text variant="caption" color="textMuted">
           Add fabrics to your stash, with a photo, to see this quilt in your own prints.

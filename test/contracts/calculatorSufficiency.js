@@ -203,7 +203,8 @@ export const SUFFICIENCY_CHECKS = {
   binding_bias(inputs, { needs }, { seamAllowanceIn }) {
     const [{ widthIn, lengthIn }] = getFirstPieces(needs);
     const [tubeWidthIn, tubeLengthIn] = [widthIn, lengthIn].map(sideIn => sideIn - 2 * seamAllowanceIn);
-    const rowCount = Math.floor(tubeLengthIn / Math.SQRT2 / inputs.stripWidthIn);
+    const minRowWidthIn = inputs.stripWidthIn - 1 / 16;
+    const rowCount = Math.floor(tubeLengthIn / Math.SQRT2 / minRowWidthIn);
     expectAtLeast(rowCount * tubeWidthIn * Math.SQRT2, getRequiredBinding(inputs));
   },
 

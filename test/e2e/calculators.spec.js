@@ -31,7 +31,7 @@ const JOURNEYS = {
   strips: { choose: ['I need strips'], type: { 'How many': '20' }, answer: 'Buy 1½ yd' },
   backing: { choose: ['Wide-back'], type: QUEEN_SIZE, answer: 'Buy 3 yd' },
   binding_straight: { type: QUEEN_SIZE, answer: '11 strips' },
-  binding_bias: { type: QUEEN_SIZE, answer: '33 in square' },
+  binding_bias: { type: QUEEN_SIZE, answer: '32 in square' },
   batting: { type: QUEEN_SIZE, answer: 'King pack' },
   unit_converter: { type: { Length: '5/8' }, answer: '57.15 cm' },
   seam_allowance: { type: { 'Seam allowance': '3/8' }, answer: 'Cut 4¾ in' },

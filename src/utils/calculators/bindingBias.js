@@ -6,13 +6,22 @@ import { createBindingLengthStep, getBindingLengthIn } from './bindingLength.js'
 import { BINDING_STRIP_FIELD, PIECING_SETTING_NAMES, QUILT_SIZE_FIELDS } from './commonFields.js';
 import { createBiasBindingDiagrams } from './diagrams/bindingDiagrams.js';
 
+const MAX_ROW_NARROWING_IN = 1 / 16;
+
+/** The first seam narrows the parallelogram. Its rows share that loss, up to MAX_ROW_NARROWING_IN each. */
+function countRows(lengthIn, stripWidthIn, seamLossIn) {
+  const rowCount = floorCount(lengthIn / Math.SQRT2 / stripWidthIn);
+  const sewnHeightIn = Math.max(0, lengthIn - seamLossIn) / Math.SQRT2;
+  return isAtMost(rowCount * (stripWidthIn - MAX_ROW_NARROWING_IN), sewnHeightIn) ? rowCount : rowCount - 1;
+}
+
 /**
- * What the continuous method yields from `widthIn` × `lengthIn`, in whole rows. The first seam shortens the edge along
- * which the rows are marked. Each row loses the tube's seam, and as much again toward the strip's pointed ends.
+ * What the continuous method yields from `widthIn` × `lengthIn`, in whole rows. Each row loses the tube's seam, and
+ * as much again toward the strip's pointed ends.
  */
 function getBiasYield({ widthIn, lengthIn }, stripWidthIn, measure) {
   const seamLossIn = getAllowanceIn('patch', measure);
-  const rowCount = floorCount((lengthIn - seamLossIn) / Math.SQRT2 / stripWidthIn);
+  const rowCount = countRows(lengthIn, stripWidthIn, seamLossIn);
   const rowLengthIn = (widthIn - 2 * seamLossIn) * Math.SQRT2;
   return { rowCount, yieldIn: rowCount * rowLengthIn };
 }

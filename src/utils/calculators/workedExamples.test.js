@@ -206,13 +206,19 @@ describe('binding and batting', () => {
     expect(getValues('binding_bias')).toMatchObject({ squareIn: 28, cutSquareIn: 29 });
   });
 
-  test('the first seam of a 32 in bias square costs its ninth row, so a 90 × 95 quilt takes 33 in', () => {
-    expect(getValues('binding_bias', { widthIn: 90, lengthIn: 95 }).cutSquareIn).toBe(33);
+  test('nine rows share the first seam of a 32 in bias square, which binds a 90 × 95 quilt', () => {
+    expect(getValues('binding_bias', { widthIn: 90, lengthIn: 95 }).cutSquareIn).toBe(32);
+  });
+
+  test('a bias row is dropped when the first seam would narrow each row by more than 1/16 in', () => {
+    // An 18 in square has the height for five rows, of 2.4 in after a ½ in seam.
+    const { values } = calculate('binding_bias', { widthIn: 24, lengthIn: 24 }, { seamAllowanceIn: 0.5 });
+    expect(values.cutSquareIn).toBe(19);
   });
 
   test('a bias square past the usable width becomes a full-width rectangle', () => {
     const [need] = calculate('binding_bias', {}, { usableWidthIn: 21 }).needs;
-    expect(need.pieces).toEqual([{ widthIn: 21, lengthIn: 40, count: 1 }]);
+    expect(need.pieces).toEqual([{ widthIn: 21, lengthIn: 39, count: 1 }]);
   });
 
   test.each([

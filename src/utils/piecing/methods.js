@@ -35,8 +35,9 @@ export const SQUARE_IN_SQUARE_METHOD =
 
 /** The two stages of making continuous bias strip from a square or rectangle. */
 export function describeBiasMethod(stripWidthIn, measure) {
+  const firstSeamLoss = measure.formatLength(measure.roundCutSize(Math.SQRT2 * measure.seamAllowanceIn));
   return {
-    marking: `Cut at 45° from one corner, and sew the triangle to the opposite edge with a ${formatSeam(measure)} seam. Mark lines ${measure.formatLength(stripWidthIn)} apart, parallel to the bias edges, and cut off any narrower last row.`,
+    marking: `Cut at 45° from one corner, and sew the triangle to the opposite edge with a ${formatSeam(measure)} seam. Mark lines ${measure.formatLength(stripWidthIn)} apart, parallel to the bias edges. If the last row lacks ${firstSeamLoss} or less, space the lines evenly to keep it; otherwise cut it off.`,
     cutting: 'Sew the straight edges into a tube, offset by one row, and cut along the line',
   };
 }

@@ -1,7 +1,7 @@
 import { CUT_TYPES, SQ_IN_PER_YARD } from '../../constants/fabrics.js';
 import { INCHES_PER_YARD } from '../../constants/units.js';
 import { fitPieces } from '../cutting/index.js';
-import { getJoinLossIn } from '../cutting/joinedStrips.js';
+import { getJoinLossIn, isOneStrip } from '../cutting/joinedStrips.js';
 import { isAtMost, sumValues } from '../measure/index.js';
 import { isPrecut } from '../stash/fabricAmount.js';
 import { createDemand, isBatting, listPieces } from './demand.js';
@@ -51,9 +51,7 @@ function fitPartOfStrip(strip, request) {
 function fitNeed(need, cuts) {
   const request = { pieces: listPieces(need), cuts, directional: need.directional };
   const fit = fitPieces(request);
-  const [firstPiece] = request.pieces;
-  const isOneStrip = request.pieces.length === 1 && firstPiece.joinable && firstPiece.count === 1;
-  return !fit.fits && isOneStrip ? (fitPartOfStrip(firstPiece, request) ?? fit) : fit;
+  return !fit.fits && isOneStrip(request.pieces) ? (fitPartOfStrip(request.pieces[0], request) ?? fit) : fit;
 }
 
 const countUsedCopies = fit => fit.usage.flat().length;

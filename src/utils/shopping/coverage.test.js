@@ -202,3 +202,14 @@ describe('items that are resolved in one write', () => {
     expect(stash.getItem('background')).toMatchObject({ status: 'covered', coveredByStashId: 'teal' });
   });
 });
+
+test('a shortfall is as long as its own cutting plan, even where fewer pieces plan longer', async () => {
+  const size = { widthIn: 4.5, lengthIn: 6 };
+  const createNeed = count =>
+    createPiecesNeed({ role: 'Bricks', pieces: [{ ...size, count }], fabricWidthIn: 40 });
+  const item = await coverItem(
+    { need: createNeed(60) },
+    createFabric('scrap', { cutType: 'scrap', ...size }),
+  );
+  expect(item.shortfall.need.lengthIn).toBe(createNeed(59).lengthIn);
+});

@@ -35,10 +35,9 @@ function planLength(need) {
   };
 }
 
-/** Shortens a shortfall of allocateSupply to the length that its remaining pieces take. */
+/** Gives a shortfall of allocateSupply the length of the cutting plan for its remaining pieces. */
 export function planShortfall(shortfall, settings) {
   if (!shortfall?.need?.pieces.length) return shortfall;
   const { need } = shortfall;
-  const planned = planLength(need);
-  return planned.lengthIn < need.lengthIn ? createDemand({ ...need, ...planned }, settings) : shortfall;
+  return createDemand({ ...need, ...planLength(need) }, settings);
 }

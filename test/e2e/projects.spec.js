@@ -68,6 +68,16 @@ test('the focused field stays in view when the keyboard takes the lower part of 
   await expect(getField(page, 'Squaring allowance')).toBeInViewport({ ratio: 1 });
 });
 
+test('the error of a field stays in view after the focus moves to it', async ({ page }) => {
+  await page.setViewportSize({ width: 390, height: 500 });
+  await page.goto('/settings');
+  await getField(page, 'Seam allowance').focus();
+  await expect(getButton(page, 'Done')).toBeVisible();
+  await getField(page, 'Wide-back width').evaluate(input => input.scrollIntoView({ block: 'end' }));
+  await getField(page, 'Wide-back width').fill('0');
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});
+
 test('switching units and back leaves a size unchanged', async ({ page }) => {
   await page.goto('/project-editor');
   await getField(page, 'Finished width').fill('3⅞');

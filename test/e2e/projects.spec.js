@@ -31,6 +31,20 @@ test('a project’s backing and binding are on the list after a reload', async (
   await expect(page.getByRole('checkbox', { name: /Binding/ })).toContainText('½ yd');
 });
 
+test('a back of another size can replace the project’s listed one', async ({ page }) => {
+  await createFirstProject(page);
+  await getButton(page, 'Add a calculation').click();
+  await searchAndOpen(page, 'Backing');
+  await getButton(page, 'Add to list').click();
+  await getButton(page, 'Dismiss').click();
+  await getField(page, 'Finished width').fill('40');
+  await getButton(page, 'Add to list').click();
+  await getButton(page, 'Replace').click();
+  await getButton(page, 'Use the new one').click();
+  await getButton(page, 'View').click();
+  await expect(page.getByRole('checkbox', { name: /Backing/ })).toHaveText([/2⅞ yd/]);
+});
+
 test('a saved calculation reopens with its inputs', async ({ page }) => {
   await createFirstProject(page);
   await openCalculator(page, 'hst');

@@ -12,6 +12,8 @@ const BACKING_WIDTH_NAMES = ['usableWidthIn', 'wideBackWidthIn'];
 /** The Finish Planner takes these from the settings. */
 const BINDING_SETTING_NAMES = ['usableWidthIn', 'seamAllowanceIn'];
 
+const isSameLength = (firstIn, secondIn) => isAtMost(Math.abs(firstIn - secondIn), 0);
+
 export const isFinishingCalculator = calculator => calculator.group === 'Finishing';
 
 function getProjectInputs(records, project, unsavedChoices) {
@@ -31,22 +33,22 @@ export function getFinishingForm(records, calculator, project) {
 }
 
 /**
- * The values for saveChoices that make a calculator's form the project's choice. Null when the form is about another
- * size, or overrides a setting that the Finish Planner cannot.
+ * The values for saveChoices that make a calculator's form the project's choice. Null when the form has neither its
+ * planned nor its measured size, or overrides a setting that the Finish Planner cannot.
  */
 export function getFinishingChoices(records, calculator, { projectId, inputs, measure }) {
   const project = records.getRecord('projects', projectId);
   if (!project || !isFinishingCalculator(calculator)) return null;
   const projectInputs = getFinishingForm(records, calculator, project).inputs;
-  const isProjectSize = ['widthIn', 'lengthIn'].every(name =>
-    isAtMost(Math.abs(inputs[name] - projectInputs[name]), 0),
-  );
-  if (!isProjectSize) return null;
+  const hasSize = size => ['widthIn', 'lengthIn'].every(name => isSameLength(inputs[name], size[name]));
+  if (!hasSize(projectInputs) && !hasSize(getProjectSize(project))) return null;
 
   const settings = getSettings(records);
   const isOverridden = name => measure[name] !== settings[name];
   const choices = selectValidChoices(inputs);
-  if (calculator.key === 'batting') return choices;
+  // The overhang also sizes the back, which a batting calculation must not change.
+  if (calculator.key === 'batting')
+    return isSameLength(inputs.overhangIn, projectInputs.overhangIn) ? choices : null;
   if (calculator.key === 'backing') {
     const widths = BACKING_WIDTH_NAMES.map(name => [name, isOverridden(name) ? measure[name] : undefined]);
     return { ...choices, ...Object.fromEntries(widths) };

@@ -6,6 +6,7 @@ import { createMeasureContext } from '../measure/index.js';
 import { getFinishingChoices, getFinishingForm } from './calculatorChoices.js';
 import { saveChoices } from './choices.js';
 import { getFinishingNeeds } from './finishPlan.js';
+import { createMeasurementChoices } from './squareness.js';
 
 const PROJECT_SIZE = { widthIn: 36, lengthIn: 48 };
 
@@ -36,6 +37,7 @@ test.each([
 test.each([
   ['another size', 'backing', { widthIn: 18 }, {}],
   ['a binding from fabric of another width', 'binding_straight', {}, { usableWidthIn: 36 }],
+  ['a batting with another overhang', 'batting', { overhangIn: 2 }, {}],
   ['another calculator', 'borders', {}, {}],
 ])('%s is not the project’s choice', async (_, key, inputs, settings) => {
   expect(getChoices(await createPlanStore(), key, inputs, settings)).toBeNull();
@@ -48,4 +50,17 @@ test('the backing calculator opens with the project’s choices', async () => {
     inputs: { ...PROJECT_SIZE, overhangIn: 6 },
     overrides: { usableWidthIn: 58 },
   });
+});
+
+test('a back at the planned size is still the project’s once its top is measured', async () => {
+  const store = await createPlanStore();
+  const widths = { topWidthIn: 36, middleWidthIn: 36, bottomWidthIn: 36.5 };
+  const lengths = { leftLengthIn: 48.5, middleLengthIn: 48.5, rightLengthIn: 48.5 };
+  await store.commit(
+    saveChoices,
+    BABY_STARS.id,
+    createMeasurementChoices({ ...widths, ...lengths }, PROJECT_SIZE),
+  );
+  expect(getFinishingForm(store, findCalculator('backing'), BABY_STARS).inputs.widthIn).toBe(36.5);
+  expect(getChoices(store, 'backing', { type: 'wide' })).toMatchObject({ type: 'wide' });
 });

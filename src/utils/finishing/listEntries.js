@@ -1,6 +1,8 @@
 import { listSourceItems } from '../shopping/syncSourceItems.js';
 import { putRecord } from '../storage/changes.js';
 
+const FINISHING_ROLES = ['Backing', 'Binding', 'Batting'];
+
 /** `id` is a project's id, or any unique id for a typed size. */
 export const createFinishSource = id => ({ type: 'finishPlan', id });
 
@@ -21,6 +23,24 @@ export function selectEntriesToList(records, { source, entries, roles }) {
     if (item) return { ...entry, stashFabricIds: item.sourceFabricIds };
     return roles.includes(entry.need.role) ? entry : [];
   });
+}
+
+/** The unbought items, of other sources, to which `entries` would add a second back, binding or batting for `projectId`. */
+export function listConflictingItems(records, { source, projectId, entries }) {
+  if (!projectId) return [];
+  const listedRoles = getListedRoles(records, source);
+  const addedRoles = entries
+    .map(entry => entry.need.role)
+    .filter(role => FINISHING_ROLES.includes(role) && !listedRoles.includes(role));
+  return records
+    .listRecords('shoppingItems')
+    .filter(
+      item =>
+        item.projectId === projectId &&
+        addedRoles.includes(item.source?.role) &&
+        item.purchases.length === 0 &&
+        !item.isUsed,
+    );
 }
 
 export function getListedRoles(records, source) {

@@ -1,4 +1,4 @@
-import { recordItemUse } from '../stash/usageChanges.js';
+import { recordFabricUse, recordItemUse } from '../stash/usageChanges.js';
 import { applyPendingChanges } from './applyPendingChanges.js';
 import { isItemCleared, removeItem } from './clearItems.js';
 
@@ -9,14 +9,23 @@ export function listActiveItems(records, projectId) {
     .filter(item => item.projectId === projectId && (!isItemCleared(item) || item.reservations.length > 0));
 }
 
-/** Records the use of each covered or bought item of `projectId`, and removes those that are still to buy. */
+/** Subtracts from the stash what the items of `projectId` reserve, and takes them off the list. */
 export function closeProjectItems(transaction, projectId) {
-  // Items can share a fabric, so each reads the result of the previous ones, and a record's last change is kept.
+  // Items can share a fabric, so each step reads the result of the previous ones, and a record's last change is kept.
   const changesByKey = new Map();
-  for (const { id, status } of listActiveItems(transaction, projectId)) {
-    const records = applyPendingChanges(transaction, [...changesByKey.values()]);
-    const changes = status === 'to_buy' ? removeItem(records, id) : recordItemUse(records, id);
+  const getRecords = () => applyPendingChanges(transaction, [...changesByKey.values()]);
+  const addChanges = changes =>
     changes.forEach(change => changesByKey.set(`${change.collection}:${change.id}`, change));
+
+  for (const { id } of listActiveItems(transaction, projectId)) {
+    const { status, reservations } = getRecords().getRecord('shoppingItems', id);
+    if (status === 'to_buy') {
+      addChanges(removeItem(getRecords(), id));
+      for (const { fabricId, lengthsIn } of reservations)
+        addChanges(recordFabricUse(getRecords(), fabricId, lengthsIn));
+    } else {
+      addChanges(recordItemUse(getRecords(), id));
+    }
   }
   return [...changesByKey.values()];
 }

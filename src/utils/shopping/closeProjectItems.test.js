@@ -13,11 +13,11 @@ let commit;
 
 beforeEach(async () => {
   stash = await createStash({
-    fabrics: [createYardage('teal', 144)],
+    fabrics: [createYardage('teal', 144), createYardage('cream', 18)],
     items: [
       createYardItem('stars', { projectId, fabricIds: ['teal'] }),
       createYardItem('binding', { projectId, fabricIds: ['teal'] }),
-      createYardItem('border', { projectId }),
+      createYardItem('border', { projectId, fabricIds: ['cream'] }),
       createYardItem('pillow', { fabricIds: ['teal'] }),
     ],
   });
@@ -27,6 +27,10 @@ beforeEach(async () => {
 
 test('subtracts the reservations of every item from a shared fabric', () => {
   expect(stash.getFabric('teal').lengthIn).toBe(72);
+});
+
+test('subtracts the reserved part of an item that is still to buy', () => {
+  expect(stash.getFabric('cream')).toBeNull();
 });
 
 test('leaves the project no active item', () => {

@@ -4,7 +4,7 @@ import { createCutPlanDiagram, getPieceTone } from './cutPlanDiagram.js';
 import { countRunStrips } from './joinedStrips.js';
 import { getPieceLetter } from './pieceLetters.js';
 
-function describePieces({ widthIn, lengthIn, joinable }, count, measure) {
+export function describePieces({ widthIn, lengthIn, joinable }, count, measure) {
   if (Math.abs(widthIn - lengthIn) < EPSILON)
     return `${formatCount(count, 'square')} ${measure.formatLength(widthIn)}`;
   return `${formatCount(count, joinable ? 'length' : 'rectangle')} ${measure.formatSize(widthIn, lengthIn)}`;

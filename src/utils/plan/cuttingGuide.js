@@ -1,8 +1,9 @@
-import { describeCutPlan, fitPieces, searchStripLayout } from '../cutting/index.js';
+import { describeCutPlan, describePieces, fitPieces, searchStripLayout } from '../cutting/index.js';
 import { formatCount, isAtMost } from '../measure/index.js';
 import { allocateSupply } from '../shopping/allocateSupply.js';
 import { getOpenDemand } from '../shopping/coverage.js';
 import { planPurchase } from '../shopping/planPurchase.js';
+import { splitPiecesByUses } from '../shopping/subtractUses.js';
 import { getTrimmedSize } from '../shopping/supply.js';
 import { formatCutCount, isPrecut } from '../stash/fabricAmount.js';
 import { joinPhrases } from '../text/joinPhrases.js';
@@ -43,16 +44,19 @@ function createAllocationSource({ supply, need, layouts }, origin) {
   return { origin, cutType: supply.cutType, lengthIn: getTrimmedSize(supply).lengthIn, need, layouts };
 }
 
-function listSources(supply, measure) {
-  const { item } = supply;
-  const usedSources = item.uses
+function listUsedSources({ uses }, measure) {
+  return uses
     .flatMap(use => use.allocations)
     .map(allocation => createAllocationSource(restoreLayouts(allocation, measure), 'that you used'));
+}
+
+function listUncutSources(supply, measure) {
+  const { item } = supply;
   const ownedSources = item.allocations.map(allocation =>
     createAllocationSource(allocation, describeOrigin(allocation.fabric, supply)),
   );
   const purchaseSources = item.status === 'to_buy' ? [createPurchaseSource(item, measure)] : [];
-  return [...usedSources, ...ownedSources, ...purchaseSources];
+  return [...ownedSources, ...purchaseSources];
 }
 
 const formatCopies = (count, cutType) =>
@@ -95,9 +99,38 @@ function annotatePlan({ plan, stripCounts = [] }, cutType, getLetter) {
   };
 }
 
+/** A key omits the pieces' letters, which change when another fabric gains or loses a piece. */
+function createSteps(texts, keyPrefix) {
+  return texts.map((text, index) => ({
+    key: `${keyPrefix}:${index}:${text.replace(/ \([A-Z]+\)/g, '')}`,
+    text,
+  }));
+}
+
+/** Replaces the steps of an earlier design with the pieces that they supply for the current one. */
+function listReuseSections({ key, item }, getLetter, measure) {
+  const texts = splitPiecesByUses(item.need.pieces, item.uses).reusedPieces.map(
+    piece =>
+      `Set aside ${describePieces(piece, piece.count, measure)} (${getLetter(piece)}), trimming any that are larger.`,
+  );
+  if (texts.length === 0) return [];
+  return [
+    {
+      title: 'From the pieces that you already cut',
+      diagram: null,
+      legend: [],
+      steps: createSteps(texts, `${key}:reused`),
+    },
+  ];
+}
+
 function* listSections(supply, getLetter, measure) {
-  const sections = [];
-  for (const source of listSources(supply, measure)) {
+  const areUsesCurrent = supply.item.uses.every(use =>
+    use.need.pieces.every(piece => getLetter(piece) !== null),
+  );
+  const usedSources = areUsesCurrent ? listUsedSources(supply.item, measure) : [];
+  const sections = areUsesCurrent ? [] : listReuseSections(supply, getLetter, measure);
+  for (const source of [...usedSources, ...listUncutSources(supply, measure)]) {
     const layouts = source.layouts ?? (yield* planWholeLength(source.need, supply));
     for (const [layoutIndex, layout] of layouts.entries()) {
       const { diagram, legend, steps } = describeCutPlan(
@@ -109,7 +142,10 @@ function* listSections(supply, getLetter, measure) {
         title: getSectionTitle(source, layout, layoutIndex, measure),
         diagram,
         legend,
-        steps: steps.map(({ text }) => ({ key: `${keyPrefix}:${text}`, text })),
+        steps: createSteps(
+          steps.map(step => step.text),
+          keyPrefix,
+        ),
       });
       yield;
     }
@@ -129,6 +165,7 @@ function listSuppliesToCut(supplies) {
 /**
  * A sliced task that returns those of `supplies` that are cut into pieces, each with `sections` of
  * `{ title, diagram, legend, steps }`: first for the fabric that is owned, then for what is still to buy.
+ * A section of pieces that are already cut has a null `diagram`.
  */
 export function* createCuttingGuide(quilt, supplies, measure) {
   const { getLetter, bindingLetter } = assignPieceLetters(quilt, measure);

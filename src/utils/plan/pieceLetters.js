@@ -8,7 +8,7 @@ export function getPieceKey(fabricKey, { widthIn, lengthIn, label }) {
 
 /**
  * Gives each piece of `quilt` a letter that no other has, fabric by fabric.
- * Returns `{ getLetter(fabricKey, piece), bindingLetter }`.
+ * Returns `{ getLetter(fabricKey, piece), bindingLetter }`. A piece that the quilt lacks has the letter null.
  */
 export function assignPieceLetters({ design, grid, fabrics }, measure) {
   const piecesByFabric = getTopPieces(design, grid, measure);
@@ -16,7 +16,10 @@ export function assignPieceLetters({ design, grid, fabrics }, measure) {
     (piecesByFabric[fabricKey] ?? []).map(piece => getPieceKey(fabricKey, piece)),
   );
   return {
-    getLetter: (fabricKey, piece) => formatLetter(pieceKeys.indexOf(getPieceKey(fabricKey, piece))),
+    getLetter(fabricKey, piece) {
+      const index = pieceKeys.indexOf(getPieceKey(fabricKey, piece));
+      return index === -1 ? null : formatLetter(index);
+    },
     bindingLetter: formatLetter(pieceKeys.length),
   };
 }

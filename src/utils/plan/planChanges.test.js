@@ -6,10 +6,17 @@ import {
   createQuilt,
   ON_POINT_EDIT,
 } from '../../../test/support/planFixtures.js';
-import { createFabric, createYardage, IMPERIAL } from '../../../test/support/stashFixtures.js';
+import {
+  createFabric,
+  createItemValues,
+  createSquaresNeed,
+  createYardage,
+  IMPERIAL,
+} from '../../../test/support/stashFixtures.js';
 import { SOLIDS } from '../../constants/quiltPlan.js';
 import { runToCompletion } from '../async/slices.js';
 import { clearBoughtItems } from '../shopping/clearItems.js';
+import { saveItem } from '../shopping/itemChanges.js';
 import { markItemBought, movePurchaseToStash } from '../shopping/purchaseChanges.js';
 import { syncSourceItems } from '../shopping/syncSourceItems.js';
 import { deleteFabric, saveFabric } from '../stash/fabricChanges.js';
@@ -188,6 +195,22 @@ describe('the cutting guide', () => {
     expect(getCuttingGuide(store, { fabrics: { main, binding: main } })[0].title).toBe('Binding');
   });
 
+  test('keeps the binding’s step keys when its letter changes', async () => {
+    const store = await createPlanStore();
+    const getBindingKey = edit => getCuttingGuide(store, edit).at(-1).sections[0].steps[0].key;
+    expect(getBindingKey(BABY_EDIT)).toBe(getBindingKey({}));
+  });
+
+  test('is unchanged when another item reserves its leftovers', async () => {
+    const edit = { fabrics: STASH_EDIT.fabrics };
+    const store = await createListedPlan(edit);
+    const expectedSections = listCuttingSections(store, edit);
+    await store.commit(saveItem, createItemValues('other', { need: createSquaresNeed(54) }), [
+      FAT_QUARTERS.id,
+    ]);
+    expect(listCuttingSections(store, edit)).toEqual(expectedSections);
+  });
+
   test('keeps its step keys when the fabric is bought', async () => {
     const store = await createListedPlan(STASH_EDIT);
     const listKeys = () =>
@@ -243,6 +266,20 @@ describe('fat quarters that were marked used', () => {
     const [{ steps }] = listCuttingSections(await createListedPlan(edit), edit);
     expect(listCuttingSections(await createUsedPlan(), edit)).toMatchObject([
       { title: 'From each of 3 fat quarters that you used', steps },
+    ]);
+  });
+
+  test('are trimmed for a smaller block', async () => {
+    expect(listCuttingSections(await createUsedPlan(), { ...edit, blockIn: 3 })).toMatchObject([
+      { steps: [{ text: 'Set aside 36 squares 3⅞ in (A), trimming any that are larger.' }] },
+    ]);
+  });
+
+  test('have no steps for a larger block', async () => {
+    const sections = listCuttingSections(await createUsedPlan(), { ...edit, blockIn: 5 });
+    expect(sections.map(section => section.title)).toEqual([
+      'From 1 fat quarter in your stash',
+      'From the yardage that you buy',
     ]);
   });
 
@@ -335,4 +372,45 @@ test('removing a plan keeps only its bought fabric and the finishing on the list
   await store.commit(removePlan, BABY_STARS.id);
   expect(store.listRecords('quiltPlans')).toEqual([]);
   expect(listRoles(store)).toEqual(['Backing', 'Batting', 'Binding', 'Cream']);
+});
+
+describe('a binding that was bought', () => {
+  const TEAL_EDIT = { fabrics: { binding: [SOLIDS.teal] } };
+  let store;
+  let boughtId;
+
+  beforeEach(async () => {
+    store = await createListedPlan();
+    boughtId = findItem(store, 'Binding').id;
+    await store.commit(markItemBought, boughtId);
+  });
+
+  test('does not count for another fabric', async () => {
+    await changePlan(store, TEAL_EDIT);
+    expect(findItem(store, 'Binding')).toMatchObject({ description: 'Teal binding', status: 'to_buy' });
+  });
+
+  test('does not count for another fabric once it is used', async () => {
+    await store.commit(recordItemUse, boughtId);
+    expect(getAmounts(store, TEAL_EDIT).Binding).toMatchObject({ inStash: null, toBuy: '½ yd' });
+  });
+
+  test('keeps its name when the binding gets another fabric', async () => {
+    await changePlan(store, TEAL_EDIT);
+    expect(store.getItem(boughtId)).toMatchObject({ description: 'Indigo binding', status: 'bought' });
+  });
+
+  test('is the only binding again when its fabric returns', async () => {
+    await changePlan(store, TEAL_EDIT);
+    await changePlan(store, {});
+    const bindings = store.listRecords('shoppingItems').filter(item => item.need.role === 'Binding');
+    expect(bindings).toMatchObject([{ id: boughtId, status: 'bought', source: { role: 'Binding' } }]);
+  });
+
+  test('is not listed again when its stash fabric replaces the plain color', async () => {
+    await store.commit(movePurchaseToStash, boughtId);
+    const boughtFabric = store.getFabric(store.getItem(boughtId).purchases[0].fabricId);
+    await changePlan(store, { fabrics: { binding: [createStashChoice(boughtFabric)] } });
+    expect(findItem(store, 'Binding')).toMatchObject({ id: boughtId, status: 'bought' });
+  });
 });

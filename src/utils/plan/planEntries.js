@@ -2,7 +2,7 @@ import { searchStripLayout } from '../cutting/index.js';
 import { getFinishingNeeds } from '../finishing/finishPlan.js';
 import { createFinishSource } from '../finishing/listEntries.js';
 import { createFabricNeed } from '../needs/fabricNeed.js';
-import { listSourceItems } from '../shopping/syncSourceItems.js';
+import { isItemOfFabric, listSourceItems } from '../shopping/syncSourceItems.js';
 import { classifyLightness, getHexLightness } from '../value/lightness.js';
 import { listCutRequests } from './cutRequests.js';
 import { getPartFabricKey } from './planFabrics.js';
@@ -47,14 +47,6 @@ function createTopEntry({ design, fabric, role }, { lengthIn, usableWidthIn, pie
   };
 }
 
-/** Whether the stash fabric `fabricId` was bought for `item`, or has been cut for it. */
-function isItemOfFabric({ purchases, uses, sourceFabricIds }, fabricId) {
-  return (
-    purchases.some(purchase => purchase.fabricId === fabricId) ||
-    (uses.length > 0 && sourceFabricIds.includes(fabricId))
-  );
-}
-
 /**
  * A unique role for each of `fabrics`, which ties it to its shopping item. A stash fabric that was bought for one of
  * `listedItems` takes over that item, so that it is not listed again when it replaces the plain color.
@@ -88,7 +80,12 @@ export function createListRequests(records, { projectId, design, cutPlans }, mea
   const bindingFabric = fabrics[getPartFabricKey(design, 'binding')];
   const finishingEntries = getFinishingNeeds(records, projectId, measureTop(design, measure)).map(entry =>
     entry.need.role === BINDING_ROLE
-      ? { ...entry, description: `${bindingFabric.name} binding`, ...getFabricDetails(bindingFabric) }
+      ? {
+          ...entry,
+          fabricKey: bindingFabric.key,
+          description: `${bindingFabric.name} binding`,
+          ...getFabricDetails(bindingFabric),
+        }
       : entry,
   );
   return {

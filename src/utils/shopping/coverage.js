@@ -1,10 +1,11 @@
 import { getSettings } from '../settings/settingsRecord.js';
 import { deleteRecord, putRecord } from '../storage/changes.js';
 import { sortAscending } from '../storage/sortRecords.js';
+import { allocateFabric } from './allocateFabric.js';
 import { allocateSupply } from './allocateSupply.js';
 import { isBatting, isNotion, planShortfall } from './demand.js';
 import { subtractUses } from './subtractUses.js';
-import { createFabricSupply, createReservationIndex, getFreeLengths } from './supply.js';
+import { createReservationIndex, getFreeLengths } from './supply.js';
 
 const SIZE_PROPERTIES = ['cutType', 'widthIn', 'lengthIn', 'quantity'];
 
@@ -22,12 +23,6 @@ export function listChosenFabricIds({ reservations, purchases }) {
 export function dependsOnFabric({ reservations, purchases, status }, fabricId) {
   const activePurchases = purchases.filter(purchase => !(purchase.isCleared && status === 'bought'));
   return [...reservations, ...activePurchases].some(entry => entry.fabricId === fabricId);
-}
-
-function trimTrailingZeros(values) {
-  let length = values.length;
-  while (values[length - 1] === 0) length -= 1;
-  return values.slice(0, length);
 }
 
 /**
@@ -58,11 +53,17 @@ function getItemSettings({ need, purchases: [purchase] }, settings) {
     : settings;
 }
 
+function allocatePurchase({ item, demand, purchase, settings }) {
+  const supply = { ...purchase, lengthsIn: getFreeLengths(purchase, []) };
+  const allocation = allocateSupply({ demand, cutType: item.cutType, supply, settings });
+  return allocation && { ...allocation, supply };
+}
+
 /** Returns `item` with its reservations, shortfall and status computed from `fabricIds` and its purchases. */
 function resolveItem({ item, fabricIds }, { getFabric, listReservations, currentSettings }) {
   if (isNotion(item)) return item;
   const settings = getItemSettings(item, currentSettings);
-  const { amountYards, need, cutType, uses = [] } = item;
+  const { amountYards, need, uses } = item;
   const wholeDemand = { amountYards, need };
   const reservations = [];
   const allocations = [];
@@ -71,17 +72,12 @@ function resolveItem({ item, fabricIds }, { getFabric, listReservations, current
 
   for (const { fabric, purchase } of listProviders(item, fabricIds, getFabric)) {
     if (!demand) break;
-    const supply = fabric
-      ? {
-          ...createFabricSupply(fabric, listReservations(fabric.id), need, settings),
-          lengthIn: fabric.lengthIn,
-        }
-      : { ...purchase, lengthsIn: getFreeLengths(purchase, []) };
-    const allocation = allocateSupply({ demand, cutType, supply, settings });
+    const allocation = fabric
+      ? allocateFabric({ item, demand, fabric, otherReservations: listReservations(fabric.id), settings })
+      : allocatePurchase({ item, demand, purchase, settings });
     if (!allocation) continue;
-    if (fabric)
-      reservations.push({ fabricId: fabric.id, lengthsIn: trimTrailingZeros(allocation.lengthsIn) });
-    allocations.push({ fabric, supply, need: demand.need, layouts: allocation.layouts });
+    if (fabric) reservations.push(allocation.reservation);
+    allocations.push({ fabric, supply: allocation.supply, need: demand.need, layouts: allocation.layouts });
     demand = planShortfall(allocation.shortfall, settings);
   }
 
@@ -94,7 +90,6 @@ function resolveItem({ item, fabricIds }, { getFabric, listReservations, current
     coveredByStashId: reservations[0]?.fabricId ?? null,
     shortfall: demand === wholeDemand ? null : demand,
     status: demand ? 'to_buy' : metStatus,
-    uses,
     isUsed: uncutDemand === null && item.purchases.length === 0,
   };
 }

@@ -31,7 +31,7 @@ describe('an item with only an amount', () => {
 
   test('takes whole fat quarters when it is for fat quarters', async () => {
     const item = await coverItem({ amountYards: 0.5 }, createFabric('dot', { quantity: 3 }));
-    expect(item.reservations).toEqual([{ fabricId: 'dot', lengthsIn: [18, 18] }]);
+    expect(item.reservations).toEqual([{ fabricId: 'dot', lengthsIn: [18, 18], priorLengthsIn: [] }]);
   });
 
   test('lists only the fat quarters that are missing', async () => {
@@ -182,8 +182,12 @@ describe('items that are resolved in one write', () => {
     });
     const requests = ['binding', 'top'].map(id => createRequest(stash.getItem(id)));
     await stash.commit(buildCoverageChanges, { requests });
-    expect(stash.getItem('top').reservations).toEqual([{ fabricId: 'teal', lengthsIn: [36] }]);
-    expect(stash.getItem('binding').reservations).toEqual([{ fabricId: 'teal', lengthsIn: [9] }]);
+    expect(stash.getItem('top').reservations).toEqual([
+      { fabricId: 'teal', lengthsIn: [36], priorLengthsIn: [] },
+    ]);
+    expect(stash.getItem('binding').reservations).toEqual([
+      { fabricId: 'teal', lengthsIn: [9], priorLengthsIn: [36] },
+    ]);
   });
 
   test('can swap fabrics when they have the same source', async () => {

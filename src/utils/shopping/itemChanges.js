@@ -12,6 +12,7 @@ export function createItem(values) {
     sourceFabricIds: [],
     reservations: [],
     purchases: [],
+    uses: [],
     ...values,
   };
 }

@@ -50,7 +50,9 @@ test('a purchase becomes a fabric only once', async () => {
 
 test('a purchase for a quilt stays reserved in the stash', async () => {
   const stash = await buyAndStashItem({ need: BABY_BACK_NEED });
-  expect(stash.getItem('item').reservations).toEqual([{ fabricId: 'purchase', lengthsIn: [88] }]);
+  expect(stash.getItem('item').reservations).toEqual([
+    { fabricId: 'purchase', lengthsIn: [88], priorLengthsIn: [] },
+  ]);
 });
 
 test('a purchase for no quilt is free in the stash', async () => {

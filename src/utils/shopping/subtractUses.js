@@ -17,20 +17,33 @@ function canReplace(cutPiece, piece) {
   );
 }
 
-/** Each piece takes the smallest of `cutPieces` that can replace it. */
-function subtractPieces(pieces, cutPieces) {
+/** The count that `cutPieces` leave of each of `pieces`. A piece takes the smallest that can replace it. */
+function countUncutPieces(pieces, cutPieces) {
   const available = cutPieces
     .map(piece => ({ ...piece }))
     .sort((first, second) => getArea(first) - getArea(second));
-  return pieces.flatMap(piece => {
+  return pieces.map(piece => {
     let { count } = piece;
     for (const cutPiece of available.filter(candidate => canReplace(candidate, piece))) {
       const takenCount = Math.min(count, cutPiece.count);
       cutPiece.count -= takenCount;
       count -= takenCount;
     }
-    return count > 0 ? [{ ...piece, count }] : [];
+    return count;
   });
+}
+
+const listCutPieces = uses => uses.flatMap(use => use.need.pieces);
+
+/** Splits `pieces` into the `reusedPieces` that `uses` supply, and the `uncutPieces`. */
+export function splitPiecesByUses(pieces, uses) {
+  const uncutCounts = countUncutPieces(pieces, listCutPieces(uses));
+  const applyCounts = getCount =>
+    pieces.map((piece, index) => ({ ...piece, count: getCount(index) })).filter(piece => piece.count > 0);
+  return {
+    reusedPieces: applyCounts(index => pieces[index].count - uncutCounts[index]),
+    uncutPieces: applyCounts(index => uncutCounts[index]),
+  };
 }
 
 /** One joined strip, such as a binding, is lengthened by joining more to the strips that are wide enough. */
@@ -53,9 +66,8 @@ export function subtractUses(need, uses, settings) {
     );
     return isCovered ? null : createDemand(need, settings);
   }
-  const cutPieces = uses.flatMap(use => use.need.pieces);
   const pieces = isOneStrip(need.pieces)
-    ? subtractStrips(need.pieces[0], cutPieces)
-    : subtractPieces(need.pieces, cutPieces);
+    ? subtractStrips(need.pieces[0], listCutPieces(uses))
+    : splitPiecesByUses(need.pieces, uses).uncutPieces;
   return pieces.length > 0 ? planShortfall(createDemand({ ...need, pieces }, settings), settings) : null;
 }

@@ -36,7 +36,7 @@ export function FabricCutting({ supply, isOpen, completedKeys, onToggle, onStepC
             <Heading level={3} variant="strong" color="primary">
               {section.title}
             </Heading>
-            <CutPlanDiagram diagram={section.diagram} legend={section.legend} />
+            {section.diagram && <CutPlanDiagram diagram={section.diagram} legend={section.legend} />}
             <StepChecklist steps={section.steps} completedKeys={completedKeys} onChange={onStepChange} />
           </View>
         ))}

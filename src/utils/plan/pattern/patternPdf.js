@@ -94,7 +94,9 @@ function createCuttingSection({ title, diagram, legend, steps }) {
     createText([{ text: `${letter}: `, font: 'semibold' }, { text }], TEXT_STYLES.caption),
   );
   const pieceList = createStack([createText(title), ...legendLines], 2);
-  const overview = createRow([pieceList, createDiagramBlock(diagram)], { widths: [null, DIAGRAM_WIDTH] });
+  const overview = diagram
+    ? createRow([pieceList, createDiagramBlock(diagram)], { widths: [null, DIAGRAM_WIDTH] })
+    : pieceList;
   return [keepWithNext(createBox(overview, { top: 8, bottom: 2 })), ...steps.map(createStepItem)];
 }
 

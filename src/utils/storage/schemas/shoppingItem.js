@@ -15,12 +15,16 @@ const sourceSchema = z.object({
   role: z.string(),
   // The description of the last sync. The user's edits are kept until it changes.
   description: createNullableSchema(z.string()),
+  // The quilt plan's fabric, for a role that does not identify one, such as the binding.
+  fabricKey: createNullableSchema(z.string()),
 });
 
 const reservationSchema = z.object({
   fabricId: idSchema,
   // Index n is the full-width length reserved from copy n of the fabric. Later copies are untouched.
   lengthsIn: z.array(z.number().nonnegative()).min(1),
+  // What other items had reserved from each copy when this one was laid out.
+  priorLengthsIn: z.array(z.number().nonnegative()).default([]),
 });
 
 const demandShape = {

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme.js';
+import { useColors } from '../hooks/useColors.js';
 import { Button } from './Button.jsx';
 import { Perle } from './perle/Perle.jsx';
 import { Heading, Text } from './Text.jsx';
@@ -22,9 +22,10 @@ export function EmptyState({ title, message, mood, actions = [] }) {
 }
 
 export function LoadingState({ label }) {
+  const colors = useColors();
   return (
     <View testID="loading" style={styles.container}>
-      <ActivityIndicator aria-label={label} />
+      <ActivityIndicator aria-label={label} size="large" color={colors.primary} />
       <Text color="textMuted" align="center">
         {label}
       </Text>

@@ -1,5 +1,4 @@
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner.jsx';
 import { Button, IconButton } from '../../components/Button.jsx';
 import { Icon } from '../../components/Icon.jsx';
@@ -27,7 +26,7 @@ export function FabricPhotoField({ values, picker, onRemove }) {
               ]}
             >
               {picker.isSaving ? (
-                <ActivityIndicator aria-label="Reading the photo" />
+                <ActivityIndicator aria-label="Reading the photo" color={colors.primary} />
               ) : (
                 <Icon name="texture-box" size={40} color="outline" />
               )}

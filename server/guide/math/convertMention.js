@@ -1,6 +1,6 @@
 import { INCHES_PER_UNIT, SEWING_UNIT } from '../../../src/constants/units.js';
 import { CENTS_PER_UNIT, roundCents } from '../../../src/utils/fields/money.js';
-import { createMeasureContext, EPSILON } from '../../../src/utils/measure/index.js';
+import { createMeasureContext, isSameLength } from '../../../src/utils/measure/index.js';
 import { isNamedSize, isYardage } from '../mentions/readMentions.js';
 
 /** A rate per square inch below this is in dollars, whatever it is called: ".025 cents" is 2.5 cents. */
@@ -36,8 +36,7 @@ function convertSides([widthIn, lengthIn], mention, slot) {
       : null;
   }
   const longSideIn = Math.max(widthIn, lengthIn);
-  const hasAspectRatio =
-    Math.abs(longSideIn - Math.min(widthIn, lengthIn) * (slot.aspectRatio ?? 1)) < EPSILON;
+  const hasAspectRatio = isSameLength(longSideIn, Math.min(widthIn, lengthIn) * (slot.aspectRatio ?? 1));
   return hasAspectRatio && slot.need !== 'cued' && slot.need !== 'assumed'
     ? { [slot.path]: longSideIn }
     : null;

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { COLOR_FAMILIES, CUT_TYPES, FABRIC_VALUE_LABELS } from '../../constants/fabrics.js';
 import { BUYING_UNIT, INCHES_PER_UNIT, SEWING_UNIT } from '../../constants/units.js';
-import { EPSILON, formatDecimal } from '../measure/index.js';
+import { formatDecimal, isSameLength } from '../measure/index.js';
 import { sortAscending } from '../storage/sortRecords.js';
 import { escapeCell } from './cellEscaping.js';
 import { PROJECT_SEPARATOR } from './parseFabricRow.js';
@@ -37,7 +37,7 @@ function formatNumber(inches, unit) {
 function formatExactLength(inches, units) {
   for (const unit of units) {
     const decimal = formatNumber(inches, unit);
-    if (Math.abs(Number(decimal) * INCHES_PER_UNIT[unit] - inches) < EPSILON) return `${decimal} ${unit}`;
+    if (isSameLength(Number(decimal) * INCHES_PER_UNIT[unit], inches)) return `${decimal} ${unit}`;
   }
   return `${inches} in`;
 }

@@ -1,6 +1,6 @@
 import { MAX_FABRIC_QUANTITY } from '../../constants/fabrics.js';
 import { MAX_YARDAGE_IN } from '../../constants/limits.js';
-import { EPSILON, formatDecimal, parseLength, parseNumber } from '../measure/index.js';
+import { formatDecimal, isSameLength, parseLength, parseNumber } from '../measure/index.js';
 import { CsvError, quoteCell } from './CsvError.js';
 
 // "1,125" and "1.125" are each a decimal in one locale and a thousand in another.
@@ -39,7 +39,7 @@ function resolveThreeDecimals(cell, text, unit) {
 /** Makes 45.72 cm exactly 18 in. */
 function removeConversionError(inches) {
   const rounded = Number(inches.toFixed(4));
-  return Math.abs(rounded - inches) < EPSILON ? rounded : inches;
+  return isSameLength(rounded, inches) ? rounded : inches;
 }
 
 /** Parses `text`, which is all or part of `cell`, into inches. `unit` applies to a bare number. */

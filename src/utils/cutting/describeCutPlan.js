@@ -1,17 +1,17 @@
-import { EPSILON, formatCount, isAtMost } from '../measure/index.js';
+import { formatCount, isAtMost, isSameLength } from '../measure/index.js';
 import { joinPhrases } from '../text/joinPhrases.js';
 import { createCutPlanDiagram, getPieceTone } from './cutPlanDiagram.js';
 import { countRunStrips } from './joinedStrips.js';
 import { getPieceLetter } from './pieceLetters.js';
 
-export function describePieces({ widthIn, lengthIn, joinable }, count, measure) {
-  if (Math.abs(widthIn - lengthIn) < EPSILON)
+export function formatPieceCount({ widthIn, lengthIn, joinable }, count, measure) {
+  if (isSameLength(widthIn, lengthIn))
     return `${formatCount(count, 'square')} ${measure.formatLength(widthIn)}`;
   return `${formatCount(count, joinable ? 'length' : 'rectangle')} ${measure.formatSize(widthIn, lengthIn)}`;
 }
 
 function describeStack({ orientation: { piece }, rowCount, piecesPerRow }, repeat, plan, measure) {
-  return `${describePieces(plan.pieces[piece], repeat * rowCount * piecesPerRow, measure)} (${getPieceLetter(plan, piece)})`;
+  return `${formatPieceCount(plan.pieces[piece], repeat * rowCount * piecesPerRow, measure)} (${getPieceLetter(plan, piece)})`;
 }
 
 function describeSections({ widthIn, repeat, stacks }, plan, measure) {
@@ -72,7 +72,7 @@ function describeLeftover({ leftoverStrip, stripWidthIn, repeat }, plan, measure
 
 function describeRun(run, plan, measure) {
   const strips = `${formatCount(countRunStrips(run), 'strip')} ${measure.formatLength(run.stripWidthIn)} wide`;
-  const seam = Math.abs(run.joinLossIn - run.stripWidthIn) < EPSILON ? 'on the diagonal' : 'end to end';
+  const seam = isSameLength(run.joinLossIn, run.stripWidthIn) ? 'on the diagonal' : 'end to end';
   const joining =
     run.stripCount > 1
       ? `join them ${seam}${run.repeat > 1 ? ` in sets of ${run.stripCount}` : ''}, then `
@@ -95,7 +95,7 @@ export function describeCutPlan(plan, measure) {
     .map((piece, index) => ({
       tone: getPieceTone(index),
       letter: getPieceLetter(plan, index),
-      text: [describePieces(piece, piece.count, measure), piece.label].filter(Boolean).join(' · '),
+      text: [formatPieceCount(piece, piece.count, measure), piece.label].filter(Boolean).join(' · '),
     }))
     .filter((_, index) => plan.pieces[index].count > 0);
   const sentences = [

@@ -1,4 +1,4 @@
-export { describeCutPlan, describePieces } from './describeCutPlan.js';
+export { describeCutPlan, formatPieceCount } from './describeCutPlan.js';
 export { fitPieces } from './fitPieces.js';
 export { countJoinedStrips, getJoinedLengthIn } from './joinedStrips.js';
 export { layOutOneSize } from './layOutOneSize.js';

@@ -1,4 +1,4 @@
-import { EPSILON } from '../measure/index.js';
+import { EPSILON, isSameLength } from '../measure/index.js';
 
 /** The stacks of one strip as grids: `{ piece, xIn, yIn, widthIn, lengthIn, columns, rows }`, sized per piece. */
 export function listStripGrids(strip, startXIn = 0) {
@@ -7,7 +7,7 @@ export function listStripGrids(strip, startXIn = 0) {
   strip.columns.forEach(column => {
     let yIn = 0;
     column.stacks.forEach(({ orientation, rowCount, piecesPerRow }) => {
-      const isFlush = Math.abs(piecesPerRow * orientation.widthIn - column.widthIn) < EPSILON;
+      const isFlush = isSameLength(piecesPerRow * orientation.widthIn, column.widthIn);
       const gridCount = isFlush ? 1 : column.repeat;
       for (let index = 0; index < gridCount; index += 1) {
         grids.push({

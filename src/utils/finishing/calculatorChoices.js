@@ -1,4 +1,4 @@
-import { isAtMost } from '../measure/index.js';
+import { isSameLength } from '../measure/index.js';
 import { getProjectSize } from '../projects/getProjectSize.js';
 import { getSettings } from '../settings/settingsRecord.js';
 import { getSavedChoices, selectValidChoices } from './choices.js';
@@ -11,8 +11,6 @@ import { createFinishSource, selectEntriesToList } from './listEntries.js';
 const BACKING_WIDTH_NAMES = ['usableWidthIn', 'wideBackWidthIn'];
 /** The Finish Planner takes these from the settings. */
 const BINDING_SETTING_NAMES = ['usableWidthIn', 'seamAllowanceIn'];
-
-const isSameLength = (firstIn, secondIn) => isAtMost(Math.abs(firstIn - secondIn), 0);
 
 export const isFinishingCalculator = calculator => calculator.group === 'Finishing';
 

@@ -10,6 +10,7 @@ const PURCHASE_STEP_IN = { imperial: INCHES_PER_YARD / 8, metric: 10 * INCHES_PE
 export const ceilCount = value => Math.ceil(value - EPSILON) + 0;
 export const floorCount = value => Math.floor(value + EPSILON);
 export const isAtMost = (value, limit) => value <= limit + EPSILON;
+export const isSameLength = (firstIn, secondIn) => Math.abs(firstIn - secondIn) < EPSILON;
 export const roundUpToStep = (value, step) => ceilCount(value / step) * step;
 
 /** Rounds up to ⅛ in or 1 mm. */

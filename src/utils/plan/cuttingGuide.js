@@ -1,4 +1,4 @@
-import { describeCutPlan, describePieces, fitPieces, searchStripLayout } from '../cutting/index.js';
+import { describeCutPlan, formatPieceCount, fitPieces, searchStripLayout } from '../cutting/index.js';
 import { formatCount, isAtMost } from '../measure/index.js';
 import { allocateSupply } from '../shopping/allocateSupply.js';
 import { getOpenDemand } from '../shopping/coverage.js';
@@ -111,7 +111,7 @@ function createSteps(texts, keyPrefix) {
 function listReuseSections({ key, item }, getLetter, measure) {
   const texts = splitPiecesByUses(item.need.pieces, item.uses).reusedPieces.map(
     piece =>
-      `Set aside ${describePieces(piece, piece.count, measure)} (${getLetter(piece)}), trimming any that are larger.`,
+      `Set aside ${formatPieceCount(piece, piece.count, measure)} (${getLetter(piece)}), trimming any that are larger.`,
   );
   if (texts.length === 0) return [];
   return [

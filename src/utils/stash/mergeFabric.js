@@ -1,5 +1,5 @@
 import { MAX_FABRIC_QUANTITY, MAX_NOTES_LENGTH } from '../../constants/fabrics.js';
-import { EPSILON } from '../measure/index.js';
+import { isSameLength } from '../measure/index.js';
 
 const mergeNotes = (fabric, added) => [...new Set([fabric.notes, added.notes])].filter(Boolean).join('\n');
 
@@ -7,8 +7,8 @@ const mergeNotes = (fabric, added) => [...new Set([fabric.notes, added.notes])].
 export function canMergeFabrics(fabric, candidate) {
   return (
     fabric.cutType === candidate.cutType &&
-    Math.abs(fabric.widthIn - candidate.widthIn) < EPSILON &&
-    Math.abs(fabric.lengthIn - candidate.lengthIn) < EPSILON &&
+    isSameLength(fabric.widthIn, candidate.widthIn) &&
+    isSameLength(fabric.lengthIn, candidate.lengthIn) &&
     fabric.quantity + candidate.quantity <= MAX_FABRIC_QUANTITY &&
     mergeNotes(fabric, candidate).length <= MAX_NOTES_LENGTH
   );

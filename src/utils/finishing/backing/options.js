@@ -1,4 +1,4 @@
-import { EPSILON, isAtMost, roundPurchase } from '../../measure/index.js';
+import { EPSILON, isAtMost, isSameLength, roundPurchase } from '../../measure/index.js';
 import { createFabricNeed, getBuyLengthIn } from '../../needs/fabricNeed.js';
 import {
   BACKING_SEAM_IN,
@@ -13,7 +13,7 @@ const isSeamless = layout => layout.seamLines.length === 0;
 /** Returns the layout with least fabric, or undefined. A tie goes to fewer seams, then to the earlier one. */
 function findCheapestLayout(layouts) {
   const compareLayouts = (first, second) =>
-    Math.abs(first.needIn - second.needIn) < EPSILON
+    isSameLength(first.needIn, second.needIn)
       ? first.seamLines.length - second.seamLines.length
       : first.needIn - second.needIn;
   return layouts.find(layout => layouts.every(other => compareLayouts(layout, other) <= 0));
